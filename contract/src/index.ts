@@ -1,0 +1,29 @@
+export * from './limits';
+export * from './problems';
+export * from './vocabulary';
+
+export * from './rules/agreements';
+export * from './rules/codes';
+export * from './rules/days';
+export * from './rules/money';
+export * from './rules/phones';
+export * from './rules/search';
+export * from './rules/stays';
+export * from './rules/vouchers';
+
+export * from './inputs/forms';
+export { problemOfIssue } from './inputs/issues';
+
+export type * from './records/agreement';
+export type * from './records/business';
+export type * from './records/commission';
+export type * from './records/customer';
+export type * from './records/home';
+export * from './records/refusal';
+export type * from './records/stay';
+export type * from './records/user';
+export type { Page } from './records/values';
+export type * from './records/voucher';
+
+export * from './routes';
+export type { Caller, Route } from './routes/route';

@@ -1,0 +1,104 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+import { refuse, type Outcome, type ProblemCode } from '../problems';
+import { readPurchase } from '../rules/money';
+import { readPhone } from '../rules/phones';
+import { byRule } from './issues';
+
+type TextField = z.ZodType<string, string>;
+
+/** Control characters other than tab and line feed, and halves of a surrogate pair. */
+const UNPRINTABLE = /[^\t\n\u0020-\u007e\u00a0-\ud7ff\ue000-\u{10ffff}]/u;
+const stringOrNumber = z.union([z.string(), z.number()]);
+
+function readText(text: string, limit: number): Outcome<string> {
+  const value = text.normalize('NFC').trim();
+  if (UNPRINTABLE.test(value)) return refuse('unprintable_text');
+  return [...value].length > limit ? refuse('too_long', { limit }) : { value };
+}
+
+/** One required line of text, with runs of white space closed up. */
+export function line(limit: number): TextField {
+  return z.string().transform(
+    byRule((typed: string) => {
+      const text = readText(typed.replace(/[\s\u200b]+/g, ' '), limit);
+      return text.value === '' ? refuse('required') : text;
+    }),
+  );
+}
+
+/** Text that may be empty or span several lines. */
+export function paragraph(limit: number): TextField {
+  return z
+    .string()
+    .transform(byRule((typed: string) => readText(typed.replace(/\r\n?/g, '\n'), limit)));
+}
+
+function matching(
+  pattern: RegExp,
+  code: ProblemCode,
+  tidy: (typed: string) => string = (typed) => typed.trim(),
+): TextField {
+  return z.string().transform(
+    byRule((typed: string) => {
+      const value = tidy(typed);
+      return pattern.test(value) ? { value } : refuse(code);
+    }),
+  );
+}
+
+const lowerCase = (typed: string): string => typed.trim().toLowerCase();
+
+export const id = matching(z.regexes.guid, 'invalid_id', lowerCase);
+export const email = paragraph(LIMITS.emailLength).pipe(
+  matching(z.regexes.email, 'invalid_email', lowerCase),
+);
+export const signInCode = matching(
+  new RegExp(`^\\d{${LIMITS.signInCodeDigits}}$`),
+  'incomplete_sign_in_code',
+  (typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''),
+);
+export const day = matching(new RegExp(`^(?=2)${z.regexes.date.source}`), 'invalid_day');
+export const month = matching(/^2\d{3}-(?:0[1-9]|1[0-2])$/, 'invalid_month');
+/** The shape of an IANA name. Only the server knows which zones exist. */
+export const timeZone = matching(/^[a-z][\w+/-]{1,63}$/i, 'invalid_time_zone');
+export const search = paragraph(LIMITS.searchLength);
+export const flag = z.union([z.boolean(), z.stringbool()]);
+
+/** The bill before the discount; the output is whole cents. */
+export const purchaseAmount = stringOrNumber.transform(byRule(readPurchase));
+
+export const discountPercent = stringOrNumber.transform(
+  byRule((typed: string | number) => {
+    const { minDiscountPercent: min, maxDiscountPercent: max } = LIMITS;
+    const value = Number(/^(\d{1,3})(?:[.,]0{0,2})?\s?%?$/.exec(String(typed).trim())?.[1]);
+    return value >= min && value <= max ? { value } : refuse('invalid_discount', { min, max });
+  }),
+);
+
+export function numberBetween(min: number, max: number): z.ZodNumber {
+  return z.number().refine((value) => value >= min && value <= max, {
+    params: refuse('out_of_range', { min, max }).problem,
+  });
+}
+
+/** An optional phone number; the output is E.164, or null when left blank. */
+export function phone(region?: string | null): z.ZodType<string | null, string | null> {
+  return z
+    .string()
+    .nullable()
+    .transform(
+      byRule<string | null, string | null>((typed) =>
+        typed?.trim() ? readPhone(typed, region) : { value: null },
+      ),
+    );
+}
+
+export const paging = {
+  cursor: z.string().optional(),
+  limit: z.coerce
+    .number<number>()
+    .pipe(numberBetween(1, LIMITS.maxPageSize).int())
+    .default(LIMITS.defaultPageSize),
+};

@@ -1,0 +1,20 @@
+/** Limits that both the app and the server need to know. */
+export const LIMITS = {
+  nameLength: 100,
+  cityLength: 100,
+  addressLength: 200,
+  descriptionLength: 1000,
+  invitationLength: 500,
+  searchLength: 100,
+  emailLength: 254,
+  minDiscountPercent: 1,
+  maxDiscountPercent: 50,
+  maxPurchaseCents: 1_000_000,
+  stayDays: 60,
+  correctionMinutes: 15,
+  signInCodeDigits: 6,
+  signInCodeMinutes: 10,
+  logoSidePixels: 512,
+  defaultPageSize: 20,
+  maxPageSize: 1000,
+} as const;

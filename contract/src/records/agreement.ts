@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { AGREEMENT_STATUSES, BUSINESS_ROLES } from '../vocabulary';
+import { businessSummary } from './business';
+import { currency, id, instant, money } from './values';
+
+export const agreement = z
+  .object({
+    id,
+    accommodationId: id,
+    merchantId: id,
+    status: z.enum(AGREEMENT_STATUSES),
+    message: z.string().nullable(),
+    emailSent: z.boolean(),
+    createdAt: instant,
+    respondedAt: instant.nullable(),
+    endedAt: instant.nullable(),
+    endedBy: z.enum(BUSINESS_ROLES).nullable(),
+    accommodation: businessSummary,
+    merchant: businessSummary,
+    vouchersRegistered: z.number().describe('Registered vouchers made under this agreement'),
+    saved: money.describe('The sum of their discounts'),
+    currency,
+  })
+  .meta({ id: 'Agreement' });
+export type Agreement = z.infer<typeof agreement>;
+
+export const agreementDetail = agreement
+  .extend({
+    partnerDescription: z.string().describe("From the other party's profile"),
+    commissionPerVoucher: money.nullable().describe("Today's rate; null for the accommodation"),
+  })
+  .meta({ id: 'AgreementDetail' });
+export type AgreementDetail = z.infer<typeof agreementDetail>;
+
+export const agreementCounts = z.record(z.enum(AGREEMENT_STATUSES), z.number());
+export type AgreementCounts = z.infer<typeof agreementCounts>;

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import { BUSINESS_ROLES, CATEGORIES } from '../vocabulary';
+import { refusal } from './refusal';
+import { id } from './values';
+
+export const business = z
+  .object({
+    id,
+    ownerId: id,
+    type: z.enum(BUSINESS_ROLES),
+    name: z.string(),
+    category: z.enum(CATEGORIES).nullable(),
+    address: z.string(),
+    city: z.string(),
+    lat: z.number().nullable(),
+    lng: z.number().nullable(),
+    description: z.string(),
+    logoUrl: z.string().nullable(),
+    discountPercent: z.number().nullable(),
+    timeZone: z.string(),
+    active: z.boolean().describe('False while the administrator has it suspended'),
+  })
+  .meta({ id: 'Business' });
+export type Business = z.infer<typeof business>;
+
+/** A business in the directory, with what the viewer can do there. */
+export const listing = business
+  .extend({
+    canActivate: z.boolean().describe('Whether the viewer is a customer who qualifies here'),
+    activationRefusal: refusal.nullable().describe('Why not, for a customer viewing a merchant'),
+    agreement: z
+      .object({ id, status: z.enum(['pending', 'active']) })
+      .nullable()
+      .describe("The open agreement with the viewer's own business"),
+  })
+  .meta({ id: 'Listing' });
+export type Listing = z.infer<typeof listing>;
+
+/** A business as another record names it. */
+export const businessLabel = business
+  .pick({ id: true, name: true, logoUrl: true })
+  .extend({ closed: z.boolean().describe('Deleted by its owner, and named "Closed business"') })
+  .meta({ id: 'BusinessLabel' });
+export type BusinessLabel = z.infer<typeof businessLabel>;
+
+export const businessSummary = businessLabel
+  .extend(business.pick({ category: true, address: true, city: true, discountPercent: true }).shape)
+  .meta({ id: 'BusinessSummary' });
+export type BusinessSummary = z.infer<typeof businessSummary>;

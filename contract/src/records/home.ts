@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { agreementCounts } from './agreement';
+import { business } from './business';
+import { stay } from './stay';
+import { user } from './user';
+import { currency, day, money, month } from './values';
+import { businessVoucher, ownVoucher } from './voucher';
+
+const customerHome = z.object({
+  role: z.literal('customer'),
+  user,
+  business: z.null(),
+  activeStays: z.array(stay).describe('Two on a changeover day, earliest departure first'),
+  nextStay: stay.nullable(),
+  activeVoucher: ownVoucher.nullable(),
+  vouchersRegistered: z.number(),
+  saved: money,
+  currency,
+});
+export type CustomerHome = z.infer<typeof customerHome>;
+
+const accommodationHome = z.object({
+  role: z.literal('accommodation'),
+  user,
+  business,
+  today: day,
+  guestsInHouse: z.number(),
+  arrivalsToday: z.number(),
+  agreements: agreementCounts,
+  unsentInvitations: z.number().describe('Pending agreements whose email failed'),
+});
+export type AccommodationHome = z.infer<typeof accommodationHome>;
+
+const merchantHome = z.object({
+  role: z.literal('merchant'),
+  user,
+  business,
+  month,
+  vouchersThisMonth: z.number(),
+  commissionOwed: money.describe('For this month'),
+  currency,
+  agreements: agreementCounts,
+  latestVouchers: z.array(businessVoucher).describe('The last five registered'),
+});
+export type MerchantHome = z.infer<typeof merchantHome>;
+
+export const home = z
+  .discriminatedUnion('role', [customerHome, accommodationHome, merchantHome])
+  .meta({ id: 'Home' });
+export type Home = z.infer<typeof home>;

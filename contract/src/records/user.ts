@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import { LANGUAGES, ROLES } from '../vocabulary';
+import { business } from './business';
+import { id, instant } from './values';
+
+/** Sent only to the user it describes. */
+export const user = z
+  .object({
+    id,
+    authProviderId: z.string().describe('Ospiva is its own sign-in service, so this equals `id`'),
+    role: z.enum(ROLES),
+    email: z.string(),
+    name: z.string(),
+    phone: z.string().nullable(),
+    customerCode: z.string().nullable(),
+    language: z.enum(LANGUAGES).describe('The language of the emails they get'),
+    createdAt: instant,
+    deleted: z.boolean(),
+  })
+  .meta({ id: 'User' });
+export type User = z.infer<typeof user>;
+
+export const profile = z.object({ user, business: business.nullable() }).meta({ id: 'Profile' });
+export type Profile = z.infer<typeof profile>;
+
+export const tokens = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type Tokens = z.infer<typeof tokens>;
+
+/** A customer as another record names them. */
+export const customerLabel = z
+  .object({ id, name: z.string(), deleted: z.boolean().describe('Named "Deleted user" if so') })
+  .meta({ id: 'CustomerLabel' });
+export type CustomerLabel = z.infer<typeof customerLabel>;

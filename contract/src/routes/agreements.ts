@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import * as field from '../inputs/fields';
+import { invitationForm } from '../inputs/forms';
+import { agreement, agreementCounts, agreementDetail } from '../records/agreement';
+import { pageOf } from '../records/values';
+import { AGREEMENT_STATUSES, BUSINESS_ROLES } from '../vocabulary';
+import { byId, type RouteGroup } from './route';
+
+export const agreementRoutes = {
+  listAgreements: {
+    summary: 'Agreements by state (pending, active, declined, ended), unsent emails then newest first',
+    method: 'get',
+    path: '/agreements',
+    access: BUSINESS_ROLES,
+    query: z.object({
+      status: z.enum(AGREEMENT_STATUSES).optional(),
+      q: field.search.optional().describe("Words to find in the other party's name or city"),
+      ...field.paging,
+    }),
+    reply: pageOf(agreement).extend({
+      counts: agreementCounts.describe('Of all that match `q`, whatever `status` is'),
+    }),
+  },
+  getAgreement: {
+    summary: 'One agreement',
+    method: 'get',
+    path: '/agreements/:id',
+    access: BUSINESS_ROLES,
+    params: byId,
+    reply: agreementDetail,
+  },
+  inviteMerchant: {
+    summary: 'Create a pending agreement and email the merchant',
+    method: 'post',
+    path: '/agreements',
+    access: ['accommodation'],
+    body: invitationForm,
+    reply: agreementDetail,
+    creates: true,
+  },
+  moveAgreement: {
+    summary: 'Accept, decline, withdraw or end an agreement',
+    method: 'patch',
+    path: '/agreements/:id',
+    access: BUSINESS_ROLES,
+    params: byId,
+    body: z.object({ status: z.enum(AGREEMENT_STATUSES).exclude(['pending']) }),
+    reply: agreementDetail,
+  },
+  resendInvitation: {
+    summary: "Send a pending agreement's email again",
+    method: 'post',
+    path: '/agreements/:id/resend',
+    access: ['accommodation'],
+    params: byId,
+    reply: agreementDetail,
+  },
+} as const satisfies RouteGroup;

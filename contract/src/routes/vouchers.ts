@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import * as field from '../inputs/fields';
+import { pageOf } from '../records/values';
+import { businessVoucher, ownVoucher } from '../records/voucher';
+import { byId, type RouteGroup } from './route';
+
+export const voucherRoutes = {
+  listVouchers: {
+    summary: "The customer's vouchers, newest first",
+    method: 'get',
+    path: '/vouchers',
+    access: ['customer'],
+    query: z.object(field.paging),
+    reply: pageOf(ownVoucher),
+  },
+  getVoucher: {
+    summary: "One of the customer's vouchers",
+    method: 'get',
+    path: '/vouchers/:id',
+    access: ['customer'],
+    params: byId,
+    reply: ownVoucher,
+  },
+  activateVoucher: {
+    summary: 'Activate a voucher, cancelling the named one in the same transaction',
+    method: 'post',
+    path: '/vouchers',
+    access: ['customer'],
+    body: z.object({ merchantId: field.id, replacesVoucherId: field.id.nullish() }),
+    reply: ownVoucher,
+    creates: true,
+  },
+  cancelVoucher: {
+    summary: 'Cancel an active voucher',
+    method: 'post',
+    path: '/vouchers/:id/cancel',
+    access: ['customer'],
+    params: byId,
+    reply: ownVoucher,
+  },
+  lookUpVoucher: {
+    summary: 'Find a voucher that can be registered, without using it',
+    method: 'post',
+    path: '/vouchers/lookup',
+    access: ['merchant'],
+    body: z.object({ code: z.string() }),
+    reply: businessVoucher,
+  },
+  registerVoucher: {
+    summary: 'Register a voucher against the bill before the discount',
+    method: 'post',
+    path: '/vouchers/:id/register',
+    access: ['merchant'],
+    params: byId,
+    body: z.object({ code: z.string(), purchaseAmount: field.purchaseAmount }),
+    reply: businessVoucher,
+  },
+  correctAmount: {
+    summary: "Correct a registered voucher's bill, within 15 minutes",
+    method: 'patch',
+    path: '/vouchers/:id',
+    access: ['merchant'],
+    params: byId,
+    body: z.object({ purchaseAmount: field.purchaseAmount }),
+    reply: businessVoucher,
+  },
+} as const satisfies RouteGroup;

@@ -1,0 +1,53 @@
+import { LIMITS } from '../limits';
+import { refuse, type Outcome } from '../problems';
+
+const CURRENCY = '(?:[€$£]|euros?|eur|usd|gbp|chf)';
+const CURRENCY_AT_AN_END = new RegExp(`^${CURRENCY}\\s*|\\s*${CURRENCY}$`, 'i');
+const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+/** Each form captures the whole part and the decimals. */
+const AMOUNT_FORMS = [
+  /^(\d*)(?:[.,](\d*))?$/,
+  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
+  /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/,
+  /^([1-9]\d{0,2}(?:[ '’]\d{3})+)(?:[.,](\d*))?$/,
+];
+const LONGEST_AMOUNT = 32;
+
+/** Reads an amount as people type it (`45,50`, `€ 45`, `1.234,56`) into whole cents. */
+export function readAmount(typed: string | number): Outcome<number> {
+  const trimmed = String(typed).normalize('NFKC').trim();
+  if (trimmed.length > LONGEST_AMOUNT) return refuse('invalid_amount');
+
+  const text = trimmed.replace(CURRENCY_AT_AN_END, '');
+  if (/^[-−]\s*\d/.test(text)) return refuse('negative_amount');
+  if (typeof typed === 'string' && THOUSANDS_OR_DECIMALS.test(text)) {
+    return refuse('ambiguous_amount', { typed: text, whole: text.replace(/\D/, '') });
+  }
+
+  const parts = AMOUNT_FORMS.find((form) => form.test(text))?.exec(text);
+  if (!parts || !/\d/.test(text)) return refuse('invalid_amount');
+  const [, whole = '', decimals = ''] = parts;
+  if (decimals.length > 2) return refuse('too_many_decimals');
+  return { value: Number(whole.replace(/\D/g, '') + decimals.padEnd(2, '0')) };
+}
+
+/** Reads the bill before the discount into whole cents, within the limits for a purchase. */
+export function readPurchase(typed: string | number): Outcome<number> {
+  const amount = readAmount(typed);
+  if (amount.problem) return amount;
+  if (amount.value === 0) return refuse('amount_not_positive');
+  if (amount.value > LIMITS.maxPurchaseCents) {
+    return refuse('amount_too_large', { limit: LIMITS.maxPurchaseCents / 100 });
+  }
+  return amount;
+}
+
+/** The discount on a bill, rounded half up. Integers only: floats misround thousands of bills. */
+export function discountCents(purchaseCents: number, discountPercent: number): number {
+  return Math.floor((purchaseCents * discountPercent + 50) / 100);
+}
+
+/** Cents as the API writes money: `450` is `"4.50"`. */
+export function formatCents(cents: number): string {
+  return `${Math.floor(cents / 100)}.${String(cents % 100).padStart(2, '0')}`;
+}
