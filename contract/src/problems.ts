@@ -119,7 +119,8 @@ export interface Problem {
 }
 
 /** What a rule returns when it either produces a value or refuses. */
-export type Outcome<T> = { value: T; problem?: undefined } | { value?: undefined; problem: Problem };
+export type Outcome<T> =
+  { value: T; problem?: undefined } | { value?: undefined; problem: Problem };
 
 export function refuse(code: ProblemCode, details?: ProblemDetails): { problem: Problem } {
   return { problem: { code, details } };

@@ -33,5 +33,13 @@ export const agreementDetail = agreement
   .meta({ id: 'AgreementDetail' });
 export type AgreementDetail = z.infer<typeof agreementDetail>;
 
-export const agreementCounts = z.record(z.enum(AGREEMENT_STATUSES), z.number());
+export const agreementCounts = z
+  .object({
+    pending: z.number(),
+    active: z.number(),
+    declined: z.number(),
+    ended: z.number(),
+    unsent: z.number().describe('How many of the pending ones have an email that failed'),
+  })
+  .meta({ id: 'AgreementCounts' });
 export type AgreementCounts = z.infer<typeof agreementCounts>;

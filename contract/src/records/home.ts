@@ -28,7 +28,6 @@ const accommodationHome = z.object({
   guestsInHouse: z.number(),
   arrivalsToday: z.number(),
   agreements: agreementCounts,
-  unsentInvitations: z.number().describe('Pending agreements whose email failed'),
 });
 export type AccommodationHome = z.infer<typeof accommodationHome>;
 
@@ -41,7 +40,7 @@ const merchantHome = z.object({
   commissionOwed: money.describe('For this month'),
   currency,
   agreements: agreementCounts,
-  latestVouchers: z.array(businessVoucher).describe('The last five registered'),
+  latestVouchers: z.array(businessVoucher).describe('The last three registered'),
 });
 export type MerchantHome = z.infer<typeof merchantHome>;
 

@@ -41,7 +41,8 @@ export const accountRoutes = {
     summary: 'Choose a role, once, and save the first profile',
     method: 'post',
     path: '/me',
-    access: ['new'],
+    // A user with a role is admitted so that a retry can be answered. Anything else is refused.
+    access: ['new', ...ROLES],
     body: firstProfile,
     reply: profile,
     creates: true,

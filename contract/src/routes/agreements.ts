@@ -9,7 +9,8 @@ import { byId, type RouteGroup } from './route';
 
 export const agreementRoutes = {
   listAgreements: {
-    summary: 'Agreements by state (pending, active, declined, ended), unsent emails then newest first',
+    summary:
+      'Agreements by state (pending, active, declined, ended), unsent emails then newest first',
     method: 'get',
     path: '/agreements',
     access: BUSINESS_ROLES,

@@ -1,0 +1,55 @@
+import { LIMITS, readAmount, sentenceOf } from '@ospiva/contract';
+import { InvalidArgumentError } from 'commander';
+import dayjs from 'dayjs';
+import 'dayjs/locale/it.js';
+import customParseFormat from 'dayjs/plugin/customParseFormat.js';
+import { validate as isId } from 'uuid';
+
+dayjs.extend(customParseFormat);
+
+const MONTH_FORMATS = ['MM', 'M', 'MMMM', 'MMM'].flatMap((month) => [
+  `YYYY ${month}`,
+  `${month} YYYY`,
+]);
+
+/** A commission rate in cents. Unlike a purchase, it may be zero. */
+export function commissionArgument(typed: string): number {
+  const { value, problem } = readAmount(typed);
+  if (problem) throw new InvalidArgumentError(sentenceOf(problem));
+  if (value > LIMITS.maxPurchaseCents) {
+    const details = { limit: LIMITS.maxPurchaseCents / 100 };
+    throw new InvalidArgumentError(sentenceOf({ code: 'amount_too_large', details }));
+  }
+  return value;
+}
+
+/** Reads `2027-01`, `1/2027`, `January 2027` or `gen 2027` into `YYYY-MM`. */
+export function monthArgument(typed: string): string {
+  const italian = typed
+    .toLowerCase()
+    .replace(/[\s./,–-]+/g, ' ')
+    .trim();
+  const english = italian.replace(/[a-z]/, (initial) => initial.toUpperCase());
+  const month = [
+    dayjs(english, MONTH_FORMATS, 'en', true),
+    dayjs(italian, MONTH_FORMATS, 'it', true),
+  ].find((reading) => reading.isValid());
+  if (!month) {
+    throw new InvalidArgumentError('Give a month and a four-digit year, such as 2027-01.');
+  }
+  return month.format('YYYY-MM');
+}
+
+export function currencyArgument(typed: string): string {
+  const currency = typed.trim().toUpperCase();
+  if (!Intl.supportedValuesOf('currency').includes(currency)) {
+    throw new InvalidArgumentError('Give an ISO 4217 currency code, such as EUR or CHF.');
+  }
+  return currency;
+}
+
+export function idArgument(typed: string): string {
+  const id = typed.trim().toLowerCase();
+  if (!isId(id)) throw new InvalidArgumentError('Give an id from "business list".');
+  return id;
+}

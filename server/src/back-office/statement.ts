@@ -1,0 +1,55 @@
+import { formatCents } from '@ospiva/contract';
+import { stringify } from 'csv-stringify/sync';
+
+import type { BackOfficeQueries, Debtor } from './queries';
+
+export interface StatementOptions {
+  month: string;
+  /** A line for each voucher, in place of one for each merchant. */
+  vouchers?: boolean;
+  /** Semicolons and decimal commas, as spreadsheets in Italian expect. */
+  semicolons?: boolean;
+}
+
+const DEBTOR_COLUMNS = ['month', 'merchant_id', 'merchant', 'address', 'email'];
+
+export async function statementCsv(
+  queries: BackOfficeQueries,
+  { month, vouchers, semicolons }: StatementOptions,
+): Promise<string> {
+  const { currency } = await queries.settings();
+  const money = (cents: number): string => formatCents(cents).replace('.', semicolons ? ',' : '.');
+  const header = (...columns: string[]): string[] => [...DEBTOR_COLUMNS, ...columns, 'currency'];
+  const row = (debtor: Debtor, ...cells: string[]): (string | null)[] => [
+    ...[month, debtor.merchantId, debtor.name, debtor.address, debtor.email],
+    ...cells,
+    currency,
+  ];
+
+  const rows = vouchers
+    ? [
+        header('voucher_id', 'registered', 'purchase', 'discount', 'commission'),
+        ...(await queries.voucherLines(month)).map((line) =>
+          row(
+            line,
+            line.voucherId,
+            line.registeredLocal.replace('T', ' '),
+            ...[line.purchaseCents, line.discountCents, line.commissionCents].map(money),
+          ),
+        ),
+      ]
+    : [
+        header('vouchers', 'total'),
+        ...(await queries.merchantLines(month)).map((line) =>
+          row(line, String(line.voucherCount), money(line.totalCents)),
+        ),
+      ];
+
+  return stringify(rows, {
+    // Without the byte order mark, Excel garbles accents.
+    bom: true,
+    delimiter: semicolons ? ';' : ',',
+    record_delimiter: 'windows',
+    escape_formulas: true,
+  });
+}

@@ -1,0 +1,27 @@
+import type { Handlers } from '../../http/handler';
+import { mapPage } from '../../paging';
+import { found } from '../../refusal';
+import { inviteMerchant, resendInvitation } from './invitations';
+import { presentAgreement, presentAgreementDetail } from './present';
+import { listAgreements, moveAgreement } from './service';
+
+export const agreementHandlers = {
+  async listAgreements(context, { query }) {
+    const [page, counts] = await listAgreements(context, query);
+    return { ...mapPage(page, (agreement) => presentAgreement(context, agreement)), counts };
+  },
+
+  async getAgreement(context, { params }) {
+    const agreement = await context.db.agreements.find(params.id, context.business.id);
+    return presentAgreementDetail(context, found(agreement));
+  },
+
+  inviteMerchant: async (context, { body }) =>
+    presentAgreementDetail(context, await inviteMerchant(context, body)),
+
+  moveAgreement: async (context, { params, body }) =>
+    presentAgreementDetail(context, await moveAgreement(context, params.id, body.status)),
+
+  resendInvitation: async (context, { params }) =>
+    presentAgreementDetail(context, await resendInvitation(context, params.id)),
+} satisfies Partial<Handlers>;

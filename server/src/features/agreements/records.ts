@@ -1,0 +1,35 @@
+import type { Agreement, AgreementStatus } from '@ospiva/contract';
+
+import type { BusinessRecord, SummaryRecord } from '../businesses/records';
+
+export type Party = Pick<BusinessRecord, 'id' | 'type'>;
+
+type SharedFields = 'id' | 'status' | 'message' | 'emailSent' | 'vouchersRegistered';
+type Timeline = 'createdAt' | 'respondedAt' | 'endedAt' | 'endedBy';
+
+export interface AgreementRecord extends Pick<Agreement, SharedFields | Timeline> {
+  accommodation: SummaryRecord;
+  merchant: SummaryRecord;
+  savedCents: number;
+  /** Lists run from the highest: unsent email, pending, active, declined, ended. */
+  urgency: number;
+}
+
+export interface AgreementDetailRecord extends AgreementRecord {
+  partnerDescription: string;
+}
+
+export interface NewAgreement {
+  id: string;
+  accommodationId: string;
+  merchantId: string;
+  message: string | null;
+  createdAt: Date;
+}
+
+export interface AgreementFilter {
+  status?: AgreementStatus;
+  words: string[];
+}
+
+export type AgreementKey = [urgency: number, id: string];

@@ -1,0 +1,50 @@
+import {
+  agreementMoveProblem,
+  searchWords,
+  type AgreementCounts,
+  type AgreementStatus,
+  type InputOf,
+  type Page,
+} from '@ospiva/contract';
+import { z } from 'zod';
+
+import type { BusinessContext } from '../../context';
+import { fetchPage, keyPart, type Ordering } from '../../paging';
+import { found, refuseIf } from '../../refusal';
+import { writeOnce } from '../idempotency/service';
+import type { AgreementDetailRecord, AgreementKey, AgreementRecord } from './records';
+
+const mostUrgentFirst: Ordering<AgreementRecord, AgreementKey> = {
+  key: z.tuple([keyPart.rank, keyPart.id]),
+  keyOf: ({ urgency, id }) => [urgency, id],
+};
+
+export function listAgreements(
+  { db, business }: BusinessContext,
+  query: InputOf<'listAgreements'>['query'],
+): Promise<[Page<AgreementRecord>, AgreementCounts]> {
+  const words = searchWords(query.q ?? '');
+  return Promise.all([
+    fetchPage(query, mostUrgentFirst, (slice) =>
+      db.agreements.list(business, { status: query.status, words }, slice),
+    ),
+    db.agreements.tally(business, words),
+  ]);
+}
+
+export function moveAgreement(
+  context: BusinessContext,
+  id: string,
+  to: AgreementStatus,
+): Promise<AgreementDetailRecord> {
+  const { business, now } = context;
+  return writeOnce(context, {
+    recordId: id,
+    read: ({ agreements }) => agreements.find(id, business.id),
+    async write({ agreements }) {
+      const from = found(await agreements.lock(id, business.id));
+      refuseIf(agreementMoveProblem(from, to, business.type));
+      await agreements.move(id, to, business.type, now);
+    },
+  });
+}

@@ -1,0 +1,57 @@
+import { LIMITS, type Language, type Tokens } from '@ospiva/contract';
+import dayjs from 'dayjs';
+import { v7 as newId } from 'uuid';
+
+import type { Context } from '../../context';
+import { compose } from '../../mail/letter';
+import { trySending } from '../../mail/mailer';
+import type { Charge } from '../../quotas';
+import { found, refused, refuseIf } from '../../refusal';
+import { digest, newSignInCode } from '../../secrets';
+import type { ProfileRecord } from '../profile/records';
+import { signInLetter } from './letter';
+import { openSession } from './sessions';
+
+const TRIES_PER_CODE = 5;
+
+export async function sendSignInCode(
+  context: Context,
+  { email, language = 'en' }: { email: string; language?: Language },
+  ipAddress: string,
+): Promise<void> {
+  const { db, quotas, now } = context;
+  const emailHash = digest(email);
+  const charges: Charge[] = [
+    ['codesPerNetwork', digest(ipAddress)],
+    ['codesPerAddress', emailHash],
+    ['codesPerAddressDaily', emailHash],
+  ];
+  refuseIf(await quotas.charge(charges));
+
+  const code = newSignInCode();
+  const expiresAt = dayjs(now).add(LIMITS.signInCodeMinutes, 'minute').toDate();
+  await db.auth.saveCode({ emailHash, codeHash: digest(email + code), expiresAt });
+  if (!(await trySending(context, compose(email, language, signInLetter[language](code))))) {
+    await quotas.refund(charges);
+    throw refused('sign_in_code_not_sent');
+  }
+}
+
+export async function signIn(
+  { db, now }: Context,
+  { email, code }: { email: string; code: string },
+): Promise<{ tokens: Tokens; profile: ProfileRecord }> {
+  const emailHash = digest(email);
+  // The try is spent before the code is compared, so guesses that arrive together all count.
+  const codeHash = await db.auth.spendTry(emailHash, TRIES_PER_CODE, now);
+  if (codeHash !== digest(email + code)) throw refused('wrong_sign_in_code');
+
+  return db.transaction(async (stores) => {
+    if (!(await stores.auth.consumeCode(emailHash, codeHash))) throw refused('wrong_sign_in_code');
+    const userId = await stores.users.findOrCreate({ id: newId(), email, createdAt: now });
+    return {
+      tokens: await openSession(stores, userId, now),
+      profile: found(await stores.users.findProfile(userId)),
+    };
+  });
+}

@@ -1,0 +1,32 @@
+import { CLOSED_BUSINESS_NAME, type Listing } from '@ospiva/contract';
+
+import type { Context, UserContext } from '../../context';
+import { presentRefusal } from '../../refusal';
+import type { DirectoryEntry } from './directory';
+import type { LabelRecord } from './records';
+
+export function presentLogoUrl({ publicUrl }: Context, logoId: string | null): string | null {
+  return logoId && `${publicUrl}/logos/${logoId}`;
+}
+
+/** Serves for a whole business, its summary and its label alike. */
+export function presentBusiness<Stored extends LabelRecord>(
+  context: Context,
+  business: Stored,
+): Stored & { logoUrl: string | null } {
+  return {
+    ...business,
+    name: business.closed ? CLOSED_BUSINESS_NAME : business.name,
+    logoUrl: presentLogoUrl(context, business.logoId),
+  };
+}
+
+export function presentListing(context: UserContext, entry: DirectoryEntry): Listing {
+  const { listing, activation } = entry;
+  return {
+    ...presentBusiness(context, listing),
+    canActivate: activation?.value !== undefined,
+    activationRefusal: activation?.problem ? presentRefusal(activation.problem) : null,
+    agreement: (context.business && listing.agreements[0]) ?? null,
+  };
+}

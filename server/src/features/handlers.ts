@@ -1,0 +1,30 @@
+import type { Handlers } from '../http/handler';
+import { agreementHandlers } from './agreements/handlers';
+import { authHandlers } from './auth/handlers';
+import { businessHandlers } from './businesses/handlers';
+import { commissionHandlers } from './commission/handlers';
+import { customerHandlers } from './customers/handlers';
+import { homeHandlers } from './home/handlers';
+import { logoHandlers } from './logos/handlers';
+import { privacyHandlers } from './privacy/handlers';
+import { profileHandlers } from './profile/handlers';
+import { stayHandlers } from './stays/handlers';
+import { tillHandlers } from './till/handlers';
+import { voucherHandlers } from './vouchers/handlers';
+
+/** Does not compile until every route in the table has a handler. */
+export const handlers: Handlers = {
+  checkHealth: ({ db }) => db.ping(),
+  ...agreementHandlers,
+  ...authHandlers,
+  ...businessHandlers,
+  ...commissionHandlers,
+  ...customerHandlers,
+  ...homeHandlers,
+  ...logoHandlers,
+  ...privacyHandlers,
+  ...profileHandlers,
+  ...stayHandlers,
+  ...tillHandlers,
+  ...voucherHandlers,
+};

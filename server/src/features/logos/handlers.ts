@@ -1,0 +1,26 @@
+import type { Handlers } from '../../http/handler';
+import { found, refused } from '../../refusal';
+import { presentBusiness } from '../businesses/present';
+import { requireOwner } from '../businesses/service';
+import { replaceLogo } from './service';
+
+export const logoHandlers = {
+  async uploadLogo(context, { params }, { file }) {
+    requireOwner(context, params.id);
+    if (!file) throw refused('logo_missing');
+    return presentBusiness(context, await replaceLogo(context, file.buffer));
+  },
+
+  async removeLogo(context, { params }) {
+    requireOwner(context, params.id);
+    return presentBusiness(context, await replaceLogo(context, null));
+  },
+
+  getLogo: async ({ db }, { params }) => ({
+    content: found(await db.logos.findImage(params.id)),
+    headers: {
+      'Cache-Control': 'public, max-age=31536000, immutable',
+      'Cross-Origin-Resource-Policy': 'cross-origin',
+    },
+  }),
+} satisfies Partial<Handlers>;

@@ -1,0 +1,34 @@
+import { LIMITS } from '@ospiva/contract';
+import sharp from 'sharp';
+
+import { refused } from '../../refusal';
+
+const MEGAPIXELS = 50;
+
+// No decoder but these three ever sees an upload.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
+});
+sharp.cache(false);
+
+function notAnImage(): never {
+  throw refused('logo_not_an_image');
+}
+
+/** Redraws an upload as a small upright WebP with no metadata. */
+export async function redrawLogo(upload: Buffer): Promise<Buffer> {
+  if (upload.length === 0) notAnImage();
+  const image = sharp(upload, { limitInputPixels: false });
+  const { width, height } = await image.metadata().catch(notAnImage);
+  if (width * height > MEGAPIXELS * 1e6) {
+    throw refused('logo_too_many_pixels', { limit: MEGAPIXELS });
+  }
+  const side = LIMITS.logoSidePixels;
+  return image
+    .autoOrient()
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    .webp({ quality: 88 })
+    .toBuffer()
+    .catch(notAnImage);
+}

@@ -1,0 +1,15 @@
+import { v7 as newId } from 'uuid';
+
+import type { BusinessContext } from '../../context';
+import type { BusinessRecord } from '../businesses/records';
+import { changeOwnBusiness } from '../businesses/service';
+import { redrawLogo } from './image';
+
+/** Sets or, given null, removes the caller's logo. */
+export async function replaceLogo(
+  context: BusinessContext,
+  upload: Buffer | null,
+): Promise<BusinessRecord> {
+  const logo = upload && { id: newId(), image: await redrawLogo(upload) };
+  return changeOwnBusiness(context, (stores, { id }) => stores.logos.replace(id, logo));
+}

@@ -1,0 +1,14 @@
+import { LANGUAGES, type Language } from '@ospiva/contract';
+
+import type { Handlers } from '../../http/handler';
+import { privacyPage } from './page';
+
+export const privacyHandlers = {
+  async getPrivacyPage(_context, { query }, request) {
+    const preferred = (request.acceptsLanguages(...LANGUAGES) || 'en') as Language;
+    return {
+      content: privacyPage(query.language ?? preferred),
+      headers: { 'Cache-Control': 'public, max-age=3600', Vary: 'Accept-Language' },
+    };
+  },
+} satisfies Partial<Handlers>;

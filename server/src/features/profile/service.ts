@@ -1,0 +1,60 @@
+import type { InputOf } from '@ospiva/contract';
+
+import type { UserContext } from '../../context';
+import type { Stores } from '../../db/database';
+import { refused } from '../../refusal';
+import { newCode } from '../../secrets';
+import { closeBusiness, openBusiness } from '../businesses/service';
+import { writeOnce } from '../idempotency/service';
+import type { ProfileRecord, UserRecord } from './records';
+
+/** Locks the caller, who may have been deleted since their request was authenticated. */
+export async function lockCaller(stores: Stores, { user }: UserContext): Promise<UserRecord> {
+  const locked = await stores.users.lock(user.id);
+  if (!locked) throw refused('not_signed_in');
+  return locked;
+}
+
+function writeProfile(
+  context: UserContext,
+  write: (stores: Stores, user: UserRecord) => Promise<void>,
+): Promise<ProfileRecord> {
+  return writeOnce(context, {
+    recordId: context.user.id,
+    write: async (stores) => write(stores, await lockCaller(stores, context)),
+    read: (stores, id) => stores.users.findProfile(id),
+  });
+}
+
+export function createProfile(
+  context: UserContext,
+  form: InputOf<'createProfile'>['body'],
+): Promise<ProfileRecord> {
+  return writeProfile(context, async (stores, user) => {
+    if (user.role) throw refused('profile_exists');
+    if (form.role === 'customer') {
+      await stores.users.update(user.id, { ...form, customerCode: newCode('customer') });
+    } else {
+      await stores.users.update(user.id, { role: form.role, language: form.language });
+      await openBusiness(stores, { ...form.business, ownerId: user.id, type: form.role });
+    }
+  });
+}
+
+export function updateProfile(
+  context: UserContext,
+  changes: InputOf<'updateProfile'>['body'],
+): Promise<ProfileRecord> {
+  return writeProfile(context, (stores, user) => stores.users.update(user.id, changes));
+}
+
+export function deleteAccount(context: UserContext): Promise<void> {
+  const { db, user, business, now } = context;
+  return db.transaction(async (stores) => {
+    await lockCaller(stores, context);
+    if (business) await closeBusiness(stores, business, now);
+    else await stores.vouchers.closeActive('customer', user.id, now);
+    await stores.auth.endSessionsOf(user.id);
+    await stores.users.anonymise(user.id);
+  });
+}

@@ -1,0 +1,13 @@
+import { stayStatus, type StayStatus } from '@ospiva/contract';
+
+import { dayIn } from '../../zones';
+import type { LodgingRecord, StayTiming } from './records';
+
+export type Lodging = LodgingRecord & { status: StayStatus };
+
+export function withStatus<Stay extends StayTiming>(
+  stay: Stay,
+  now: Date,
+): Stay & { status: StayStatus } {
+  return { ...stay, status: stayStatus(stay, dayIn(now, stay.timeZone)) };
+}

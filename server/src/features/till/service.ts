@@ -1,0 +1,65 @@
+import { correctionProblem, discountCents, LIMITS, readCode } from '@ospiva/contract';
+
+import type { BusinessContext } from '../../context';
+import { accepted, found, refused, refuseIf } from '../../refusal';
+import { wallClock } from '../../zones';
+import { earlierSuccess, writeOnce } from '../idempotency/service';
+import type { BusinessVoucherRecord } from '../vouchers/records';
+import { spentProblem } from '../vouchers/service';
+
+const PERCENTS = Array.from({ length: LIMITS.maxDiscountPercent }, (_, index) => index + 1);
+
+/** The voucher behind a code, if this merchant can register it now. */
+export async function lookUpVoucher(
+  { db, business, now }: BusinessContext,
+  scanned: string,
+  expectedId?: string,
+): Promise<BusinessVoucherRecord> {
+  const voucher = await db.till.findByCode(accepted(readCode(scanned, 'voucher')));
+  if (!voucher || (expectedId && voucher.id !== expectedId)) throw refused('unknown_voucher_code');
+  if (voucher.merchantId !== business.id) throw refused('voucher_of_another_merchant');
+  refuseIf(spentProblem(voucher, now));
+  return voucher;
+}
+
+/** Tries the write first, as the queue at a till deserves, and asks why only if it changed nothing. */
+export async function registerVoucher(
+  context: BusinessContext,
+  id: string,
+  sale: { code: string; purchaseAmount: number },
+): Promise<BusinessVoucherRecord> {
+  const { db, business, attempt, now } = context;
+  const registered = await db.till.register({
+    id,
+    code: accepted(readCode(sale.code, 'voucher')),
+    merchantId: business.id,
+    now,
+    local: wallClock(now, business.timeZone),
+    purchaseCents: sale.purchaseAmount,
+    discountsByPercent: PERCENTS.map((percent) => discountCents(sale.purchaseAmount, percent)),
+    attempt,
+  });
+  if (registered) return registered;
+
+  if (await earlierSuccess(db, attempt)) return found(await db.till.find(id, business.id));
+  await lookUpVoucher(context, sale.code, id);
+  // Good now and not a moment ago: its expiry was moved in between.
+  throw refused('voucher_expired');
+}
+
+export function correctAmount(
+  context: BusinessContext,
+  id: string,
+  purchaseCents: number,
+): Promise<BusinessVoucherRecord> {
+  const { business, now } = context;
+  return writeOnce(context, {
+    recordId: id,
+    read: ({ till }) => till.find(id, business.id),
+    async write({ till }) {
+      const { registeredAt, discountPercent } = found(await till.find(id, business.id));
+      refuseIf(correctionProblem(registeredAt ? new Date(registeredAt) : null, now));
+      await till.correct(id, purchaseCents, discountCents(purchaseCents, discountPercent));
+    },
+  });
+}

@@ -1,0 +1,60 @@
+import { promisify } from 'node:util';
+
+import { problemOfIssue, sentenceOf, type Problem, type Route } from '@ospiva/contract';
+import express, { type Request, type Response } from 'express';
+import multer, { MulterError } from 'multer';
+
+import { Refused, refused } from '../refusal';
+
+const JSON_KILOBYTES = 64;
+const LOGO_MEGABYTES = 10;
+const PARTS = ['params', 'query', 'body'] as const;
+
+export type Input = Partial<Record<(typeof PARTS)[number], unknown>>;
+
+function unreadable(error: Error & { type?: string }): Refused {
+  if (error instanceof MulterError) {
+    return error.code === 'LIMIT_FILE_SIZE'
+      ? refused('logo_too_large', { limit: LOGO_MEGABYTES })
+      : refused('logo_missing');
+  }
+  if (error.type === 'entity.too.large')
+    return refused('body_too_large', { limit: JSON_KILOBYTES });
+  const reason = error instanceof SyntaxError ? 'the body is not a JSON object' : error.message;
+  return refused('malformed_request', { reason });
+}
+
+function validate(route: Route, request: Request): Input {
+  const input: Input = {};
+  const problems: (Problem & { field: string })[] = [];
+  for (const part of PARTS) {
+    const result = route[part]?.safeParse(request[part] ?? {}, { reportInput: true });
+    input[part] = result?.data;
+    for (const issue of result?.error?.issues ?? []) {
+      problems.push({ ...problemOfIssue(issue), field: issue.path.join('.') || part });
+    }
+  }
+
+  const [first] = problems;
+  if (!first) return input;
+  const details = { field: first.field, reason: sentenceOf(first) };
+  throw new Refused({ code: 'invalid_input', details }, problems);
+}
+
+/** Makes the function that reads a route's body and validates all of its input. */
+export function inputReader(
+  route: Route,
+): (request: Request, response: Response) => Promise<Input> {
+  const limits = { fileSize: LOGO_MEGABYTES * 1024 * 1024, files: 1, fields: 10 };
+  const readBody = promisify<Request, Response>(
+    route.upload
+      ? multer({ limits }).single(route.upload)
+      : express.json({ limit: JSON_KILOBYTES * 1024 }),
+  );
+  return async (request, response) => {
+    if (route.method !== 'get') {
+      await readBody(request, response).catch((error: Error) => Promise.reject(unreadable(error)));
+    }
+    return validate(route, request);
+  };
+}

@@ -1,0 +1,43 @@
+import { once } from 'node:events';
+
+import { createHttpTerminator } from 'http-terminator';
+
+import { createApp } from './app';
+import { connectForRequests, withMigratedDatabase } from './db/connection';
+import { postgresDatabase } from './db/postgres';
+import { fail } from './fail';
+import { HousekeepingQueries } from './features/housekeeping/queries';
+import { keepHouse } from './features/housekeeping/service';
+import { createLog } from './log';
+import { smtpMailer } from './mail/smtp';
+import { readSettings, serverSettings } from './settings';
+
+async function serve(): Promise<void> {
+  const settings = readSettings(serverSettings);
+  const log = createLog();
+  await withMigratedDatabase(settings.DATABASE_URL);
+
+  const knex = connectForRequests(settings.DATABASE_URL);
+  const server = createApp({
+    database: postgresDatabase(knex),
+    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    clock: () => new Date(),
+    config: { publicUrl: settings.PUBLIC_URL, trustProxy: settings.TRUST_PROXY },
+    log,
+  }).listen(settings.PORT, settings.HOST);
+  const terminator = createHttpTerminator({ server, gracefulTerminationTimeout: 15_000 });
+  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await once(server, 'listening').catch((error: Error) => {
+    throw new Error(`Cannot listen on HOST and PORT: ${error.message}`);
+  });
+  log.info({ address: server.address() }, 'listening');
+  const stopHousekeeping = keepHouse(new HousekeepingQueries(knex), log);
+
+  await stopSignal;
+  await terminator.terminate();
+  await stopHousekeeping();
+  await knex.destroy();
+  log.info('stopped');
+}
+
+serve().catch(fail);

@@ -1,0 +1,59 @@
+import { addDays, type Day } from '@ospiva/contract';
+import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone.js';
+import utc from 'dayjs/plugin/utc.js';
+import { LRUCache } from 'lru-cache';
+
+dayjs.extend(utc);
+dayjs.extend(timezone);
+
+// Swedish writes dates and times in ISO order: "2027-08-14 20:45".
+const clocks = new LRUCache<string, Intl.DateTimeFormat>({
+  max: 600,
+  memoMethod: (timeZone) =>
+    new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' }),
+});
+
+/** What a clock in the zone shows at an instant, as `YYYY-MM-DDTHH:mm`. */
+export function wallClock(instant: Date | number, zone: string): string {
+  return clocks.memo(zone).format(instant).replace(' ', 'T');
+}
+
+export function dayIn(instant: Date | number, zone: string): Day {
+  return wallClock(instant, zone).slice(0, 10);
+}
+
+export function monthIn(instant: Date, zone: string): string {
+  return wallClock(instant, zone).slice(0, 7);
+}
+
+/** The day in the last zone to reach each midnight: any earlier day is over everywhere. */
+export function earliestToday(now: Date): Day {
+  return dayIn(now, 'Etc/GMT+12');
+}
+
+const dayEnds = new LRUCache<string, number, { day: Day; zone: string }>({
+  max: 1000,
+  memoMethod: (_key, _stale, { context: { day, zone } }) => {
+    // Where clocks change at midnight, one of these two readings is skipped or happens twice.
+    const nextMidnight = dayjs.tz(addDays(day, 1), zone).valueOf();
+    const isBoundary = dayIn(nextMidnight - 1, zone) === day && dayIn(nextMidnight, zone) > day;
+    return isBoundary ? nextMidnight - 1 : dayjs.tz(`${day} 23:59`, zone).valueOf() + 59_999;
+  },
+});
+
+/** The last millisecond of the minute 23:59 on a day in the zone. */
+export function endOfDay(day: Day, zone: string): Date {
+  return new Date(dayEnds.memo(`${day} ${zone}`, { context: { day, zone } }));
+}
+
+/** The zone's name in its proper letter case, or undefined when there is no such zone. */
+export function knownZone(typed: string): string | undefined {
+  try {
+    const { timeZone } = clocks.memo(typed).resolvedOptions();
+    // Intl turns some current names into older ones, such as Europe/Kyiv into Europe/Kiev.
+    return timeZone.toLowerCase() === typed.toLowerCase() ? timeZone : typed;
+  } catch {
+    return undefined;
+  }
+}
