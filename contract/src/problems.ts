@@ -47,7 +47,7 @@ export const PROBLEMS = {
   sign_in_code_not_sent: [503, 'The email with your code could not be sent. Try again.'],
   not_signed_in: [401, 'Sign in to continue'],
   profile_required: [403, 'Choose a role and set up your profile first'],
-  profile_exists: [409, 'This account already has a role, and it cannot change'],
+  profile_exists: [403, 'This account already has a role, and it cannot change'],
   wrong_role: [403, 'Your role cannot do this'],
   business_suspended: [403, 'Your business is suspended. Contact the Ospiva administrator.'],
 

@@ -1,0 +1,50 @@
+import { config as loadEnvFile } from 'dotenv';
+import { Client, escapeIdentifier } from 'pg';
+
+const DEFAULT_URL = 'postgres://postgres:postgres@localhost:5432/ospiva_dev';
+const NO_SUCH_DATABASE = '3D000';
+
+/** The development database or, given a name, another one on the same server. */
+export function databaseUrl(name?: string): string {
+  loadEnvFile({ quiet: true });
+  const url = new URL(process.env.DATABASE_URL || DEFAULT_URL);
+  if (name) url.pathname = name;
+  return url.href;
+}
+
+export async function runSql<Row>(url: string, sql: string, values?: unknown[]): Promise<Row[]> {
+  const client = new Client({ connectionString: url, connectionTimeoutMillis: 5000 });
+  await client.connect();
+  try {
+    return (await client.query(sql, values)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+async function createDatabase(name: string): Promise<void> {
+  const sql = `create database ${escapeIdentifier(name)} encoding 'UTF8' template template0`;
+  await runSql(databaseUrl('postgres'), sql);
+}
+
+export async function createDatabaseIfMissing(url: string): Promise<void> {
+  await runSql(url, 'select').catch((error: { code?: string }) => {
+    if (error.code !== NO_SUCH_DATABASE) throw error;
+    return createDatabase(decodeURIComponent(new URL(url).pathname.slice(1)));
+  });
+}
+
+export interface ScratchDatabase {
+  url: string;
+  drop(): Promise<unknown>;
+}
+
+/** An empty database beside the development one, for a test or the benchmark. */
+export async function createScratchDatabase(): Promise<ScratchDatabase> {
+  const name = `ospiva_scratch_${crypto.randomUUID().slice(0, 8)}`;
+  await createDatabase(name);
+  return {
+    url: databaseUrl(name),
+    drop: () => runSql(databaseUrl('postgres'), `drop database if exists ${name} with (force)`),
+  };
+}

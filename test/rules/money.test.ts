@@ -1,0 +1,83 @@
+import { discountCents, formatCents, readAmount, readPurchase, sentenceOf } from '@ospiva/contract';
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+const bills = fc.integer({ min: 1, max: 1_000_000 });
+
+test.each([
+  ['45', 4500],
+  ['45.5', 4550],
+  ['45,50', 4550],
+  ['€ 45', 4500],
+  [' 45,50€ ', 4550],
+  ['45 euro', 4500],
+  ['1.234,56', 123456],
+  ['1,234.56', 123456],
+  ['1\u202f234,56', 123456],
+  ["1'234.56", 123456],
+  [',5', 50],
+  ['45.', 4500],
+  ['４５', 4500],
+  ['10000', 1_000_000],
+  [40.15, 4015],
+])('%j is %i cents', (typed, cents) => {
+  expect(readPurchase(typed)).toEqual({ value: cents });
+});
+
+test.each([
+  ['1.234', 'ambiguous_amount'],
+  ['1,234', 'ambiguous_amount'],
+  [1.234, 'too_many_decimals'],
+  ['0.125', 'too_many_decimals'],
+  ['0', 'amount_not_positive'],
+  ['-5', 'negative_amount'],
+  ['10000.01', 'amount_too_large'],
+  ...['', '.', '€', '4 5', '1e3', '1,2,3', '12.34,56', 'abc', '0x10'].map((typed) => [
+    typed,
+    'invalid_amount',
+  ]),
+])('%j is refused as %s', (typed, code) => {
+  expect(readPurchase(typed).problem.code).toBe(code);
+});
+
+test('refusals name their cause', () => {
+  expect(sentenceOf(readPurchase('1.234').problem)).toMatch(/^1\.234 is ambiguous\. Write 1234/);
+  expect(sentenceOf(readPurchase('20000').problem)).toBe('The amount can be at most 10,000');
+});
+
+test('40.15 at 10% is 4.02 off, leaving 36.13', () => {
+  expect(formatCents(discountCents(4015, 10))).toBe('4.02');
+  expect(formatCents(4015 - discountCents(4015, 10))).toBe('36.13');
+});
+
+test('a discount is within half a cent of the exact share, and halves go up', () => {
+  fc.assert(
+    fc.property(bills, fc.integer({ min: 1, max: 50 }), (cents, percent) => {
+      const hundredthsOver = discountCents(cents, percent) * 100 - cents * percent;
+      expect(hundredthsOver).toBeGreaterThan(-50);
+      expect(hundredthsOver).toBeLessThanOrEqual(50);
+    }),
+  );
+});
+
+test('an amount reads back from the way that any of several countries writes it', () => {
+  const locales = fc.constantFrom('en-GB', 'it-IT', 'de-DE', 'fr-FR', 'de-CH', 'nl-NL');
+  fc.assert(
+    fc.property(bills, locales, (cents, locale) => {
+      const written = (cents / 100).toLocaleString(locale, { style: 'currency', currency: 'EUR' });
+      expect(readPurchase(written)).toEqual({ value: cents });
+      expect(readPurchase(formatCents(cents))).toEqual({ value: cents });
+      expect(readPurchase(cents / 100)).toEqual({ value: cents });
+    }),
+  );
+});
+
+test('any text gives whole cents or a problem', () => {
+  const keys = fc.string({ unit: fc.constantFrom(...'0123456789.,- €'), maxLength: 12 });
+  fc.assert(
+    fc.property(keys, (typed) => {
+      const { value, problem } = readAmount(typed);
+      expect(problem !== undefined || (Number.isInteger(value) && value >= 0)).toBe(true);
+    }),
+  );
+});

@@ -1,0 +1,33 @@
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+
+import type { Database } from '../../server/src/db/database';
+import { accountStores } from './account-stores';
+import { businessStores } from './business-stores';
+import { reportStores } from './report-stores';
+import type { Tables } from './tables';
+import { voucherStores } from './voucher-stores';
+
+/** The server's queries over arrays. The HTTP suite runs on these and on PostgreSQL alike. */
+export function memoryDatabase(tables: Tables): Database {
+  const stores = {
+    ...accountStores(tables),
+    ...businessStores(tables),
+    ...voucherStores(tables),
+    ...reportStores(tables),
+  };
+  return {
+    ...stores,
+    // No store waits on I/O, so a transaction ends before another request gets a turn.
+    async transaction(work) {
+      const before = structuredClone(tables);
+      try {
+        return await work(stores);
+      } catch (error) {
+        Object.assign(tables, before);
+        throw error;
+      }
+    },
+    rateLimiter: (options) => new RateLimiterMemory(options),
+    ping: async () => undefined,
+  };
+}
