@@ -13,6 +13,7 @@ const customerHome = z.object({
   business: z.null(),
   activeStays: z.array(stay).describe('Two on a changeover day, earliest departure first'),
   nextStay: stay.nullable(),
+  latestCheckIn: stay.nullable().describe('Of the active and upcoming stays, the last recorded'),
   activeVoucher: ownVoucher.nullable(),
   vouchersRegistered: z.number(),
   saved: money,

@@ -46,7 +46,13 @@ export const agreementRoutes = {
     path: '/agreements/:id',
     access: BUSINESS_ROLES,
     params: byId,
-    body: z.object({ status: z.enum(AGREEMENT_STATUSES).exclude(['pending']) }),
+    body: z.object({
+      status: z.enum(AGREEMENT_STATUSES).exclude(['pending']),
+      from: z
+        .enum(AGREEMENT_STATUSES)
+        .optional()
+        .describe('The state that the caller saw; the move is refused if it has changed since'),
+    }),
     reply: agreementDetail,
   },
   resendInvitation: {

@@ -20,7 +20,7 @@ export const agreementHandlers = {
     presentAgreementDetail(context, await inviteMerchant(context, body)),
 
   moveAgreement: async (context, { params, body }) =>
-    presentAgreementDetail(context, await moveAgreement(context, params.id, body.status)),
+    presentAgreementDetail(context, await moveAgreement(context, params.id, body)),
 
   resendInvitation: async (context, { params }) =>
     presentAgreementDetail(context, await resendInvitation(context, params.id)),

@@ -2,7 +2,6 @@ import {
   agreementMoveProblem,
   searchWords,
   type AgreementCounts,
-  type AgreementStatus,
   type InputOf,
   type Page,
 } from '@ospiva/contract';
@@ -10,7 +9,7 @@ import { z } from 'zod';
 
 import type { BusinessContext } from '../../context';
 import { fetchPage, keyPart, type Ordering } from '../../paging';
-import { found, refuseIf } from '../../refusal';
+import { found, refused, refuseIf } from '../../refusal';
 import { writeOnce } from '../idempotency/service';
 import type { AgreementDetailRecord, AgreementKey, AgreementRecord } from './records';
 
@@ -35,7 +34,7 @@ export function listAgreements(
 export function moveAgreement(
   context: BusinessContext,
   id: string,
-  to: AgreementStatus,
+  { status: to, from: seen }: InputOf<'moveAgreement'>['body'],
 ): Promise<AgreementDetailRecord> {
   const { business, now } = context;
   return writeOnce(context, {
@@ -43,6 +42,7 @@ export function moveAgreement(
     read: ({ agreements }) => agreements.find(id, business.id),
     async write({ agreements }) {
       const from = found(await agreements.lock(id, business.id));
+      if (seen && seen !== from) throw refused('agreement_changed', { status: from });
       refuseIf(agreementMoveProblem(from, to, business.type));
       await agreements.move(id, to, business.type, now);
     },

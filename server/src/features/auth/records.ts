@@ -1,3 +1,5 @@
+import type { Tokens } from '@ospiva/contract';
+
 import type { ProfileRecord } from '../profile/records';
 
 /** Who is calling, and the platform's settings: all that authenticating a request reads. */
@@ -5,6 +7,11 @@ export interface Actor extends ProfileRecord {
   sessionId: string;
   commissionCents: number;
   currency: string;
+}
+
+export interface Admission {
+  tokens: Tokens;
+  profile: ProfileRecord;
 }
 
 export interface SignInCode {

@@ -1,15 +1,16 @@
-import { LIMITS, type Language, type Tokens } from '@ospiva/contract';
+import { LIMITS, type Language } from '@ospiva/contract';
 import dayjs from 'dayjs';
 import { v7 as newId } from 'uuid';
 
 import type { Context } from '../../context';
+import type { Stores } from '../../db/database';
 import { compose } from '../../mail/letter';
 import { trySending } from '../../mail/mailer';
 import type { Charge } from '../../quotas';
 import { found, refused, refuseIf } from '../../refusal';
 import { digest, newSignInCode } from '../../secrets';
-import type { ProfileRecord } from '../profile/records';
 import { signInLetter } from './letter';
+import type { Admission } from './records';
 import { openSession } from './sessions';
 
 const TRIES_PER_CODE = 5;
@@ -40,7 +41,7 @@ export async function sendSignInCode(
 export async function signIn(
   { db, now }: Context,
   { email, code }: { email: string; code: string },
-): Promise<{ tokens: Tokens; profile: ProfileRecord }> {
+): Promise<Admission> {
   const emailHash = digest(email);
   // The try is spent before the code is compared, so guesses that arrive together all count.
   const codeHash = await db.auth.spendTry(emailHash, TRIES_PER_CODE, now);
@@ -48,10 +49,15 @@ export async function signIn(
 
   return db.transaction(async (stores) => {
     if (!(await stores.auth.consumeCode(emailHash, codeHash))) throw refused('wrong_sign_in_code');
-    const userId = await stores.users.findOrCreate({ id: newId(), email, createdAt: now });
-    return {
-      tokens: await openSession(stores, userId, now),
-      profile: found(await stores.users.findProfile(userId)),
-    };
+    return admitAddress(stores, email, now);
   });
+}
+
+/** Opens a session for an address that has been proved, and an account if it has none. */
+export async function admitAddress(stores: Stores, email: string, now: Date): Promise<Admission> {
+  const userId = await stores.users.findOrCreate({ id: newId(), email, createdAt: now });
+  return {
+    tokens: await openSession(stores, userId, now),
+    profile: found(await stores.users.findProfile(userId)),
+  };
 }

@@ -1,5 +1,6 @@
 import {
   formatCents,
+  isOpenStay,
   type AccommodationHome,
   type CustomerHome,
   type MerchantHome,
@@ -19,6 +20,9 @@ export async function customerHome(context: UserContext): Promise<CustomerHome> 
   const [nextStay = null] = stays
     .filter((stay) => stay.status === 'upcoming')
     .sort((a, b) => a.arrival.localeCompare(b.arrival));
+  const [latestCheckIn = null] = stays
+    .filter((stay) => isOpenStay(stay.status))
+    .sort((a, b) => b.id.localeCompare(a.id));
   const held = home.held && presentOwnVoucher(context, home.held);
   return {
     role: 'customer',
@@ -26,6 +30,7 @@ export async function customerHome(context: UserContext): Promise<CustomerHome> 
     business: null,
     activeStays: stays.filter((stay) => stay.status === 'active'),
     nextStay,
+    latestCheckIn,
     activeVoucher: held?.status === 'active' ? held : null,
     vouchersRegistered: home.savings.voucherCount,
     saved: formatCents(home.savings.savedCents),

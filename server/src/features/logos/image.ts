@@ -4,12 +4,9 @@ import sharp from 'sharp';
 import { refused } from '../../refusal';
 
 const MEGAPIXELS = 50;
+/** The first bytes of a JPEG, a PNG and a WebP. No other decoder of sharp's ever sees an upload. */
+const SIGNATURE = /^(?:ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
-// No decoder but these three ever sees an upload.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({
-  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
-});
 sharp.cache(false);
 
 function notAnImage(): never {
@@ -18,7 +15,7 @@ function notAnImage(): never {
 
 /** Redraws an upload as a small upright WebP with no metadata. */
 export async function redrawLogo(upload: Buffer): Promise<Buffer> {
-  if (upload.length === 0) notAnImage();
+  if (!SIGNATURE.test(upload.toString('hex', 0, 12))) notAnImage();
   const image = sharp(upload, { limitInputPixels: false });
   const { width, height } = await image.metadata().catch(notAnImage);
   if (width * height > MEGAPIXELS * 1e6) {

@@ -1,0 +1,68 @@
+import {
+  discountCents,
+  formatCents,
+  readPurchase,
+  ROUTES,
+  type BusinessVoucher,
+} from '@ospiva/contract';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { FormField, Text } from '@/components/ui';
+import { typography } from '@/constants/theme';
+import { useSchemaForm, type SchemaForm } from '@/hooks/use-schema-form';
+
+import { AmountDue } from './amount-due';
+
+type AmountForm = SchemaForm<{ purchaseAmount: string | number }, { purchaseAmount: number }>;
+
+export function useAmountForm(save: (purchaseAmount: string) => Promise<unknown>): AmountForm {
+  return useSchemaForm(ROUTES.correctAmount.body, { purchaseAmount: '' }, ({ purchaseAmount }) =>
+    save(formatCents(purchaseAmount)),
+  );
+}
+
+interface Props {
+  amount: AmountForm;
+  voucher: BusinessVoucher;
+  locked?: boolean;
+}
+
+/** The bill's field, with the discount and what to pay worked out as it is typed. */
+export function AmountEntry({ amount: { form, submit }, voucher, locked }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { value: bill = 0 } = readPurchase(
+    useWatch({ control: form.control, name: 'purchaseAmount' }),
+  );
+  const discount = discountCents(bill, voucher.discountPercent);
+  const shown = (cents: number): string | null => (bill > 0 ? formatCents(cents) : null);
+  return (
+    <>
+      <FormField
+        form={form}
+        name="purchaseAmount"
+        label={t('till.amount')}
+        placeholder={t('till.amountHint')}
+        autoFocus
+        readOnly={locked}
+        inputMode="decimal"
+        onSubmitEditing={submit}
+        style={styles.amount}
+        trailing={<Text ink="neutral">{voucher.currency}</Text>}
+      />
+      <AmountDue
+        voucher={{
+          ...voucher,
+          discountAmount: shown(discount),
+          amountToPay: shown(bill - discount),
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { fontSize: typography.heading.fontSize },
+});

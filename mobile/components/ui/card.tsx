@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { colors, radii, space, tones, type Tone } from '@/constants/theme';
+
+import { Touchable } from './touchable';
+
+interface CardProps {
+  children: ReactNode;
+  onPress?(): void;
+  /** Colours a strip along the leading edge. */
+  tone?: Tone;
+  style?: ViewProps['style'];
+}
+
+export function Card({ children, onPress, tone, style }: CardProps): ReactNode {
+  const content = (
+    <>
+      {tone && <View style={[styles.strip, { backgroundColor: tones[tone].ink }]} />}
+      {children}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={[styles.card, style]}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={[styles.card, style]}>{content}</View>
+  );
+}
+
+/** The pale lower part of a card, out to its edges. It must be the card's last child. */
+export function CardFoot({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.foot}>{children}</View>;
+}
+
+/** The blue card for the one thing that matters most on a screen. */
+export function HeroCard({
+  children,
+  onPress,
+}: Pick<CardProps, 'children' | 'onPress'>): ReactNode {
+  return (
+    <Card onPress={onPress} style={styles.hero}>
+      <View style={styles.backdrop}>
+        <View style={[styles.circle, styles.largeCircle]} />
+        <View style={[styles.circle, styles.smallCircle]} />
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+    overflow: 'hidden',
+  },
+  strip: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4, zIndex: 1 },
+  foot: {
+    gap: space.sm,
+    margin: -space.lg,
+    marginTop: 0,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    backgroundColor: colors.surface,
+  },
+  hero: { padding: 20, borderRadius: radii.hero, borderWidth: 0, backgroundColor: colors.primary },
+  backdrop: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  circle: { position: 'absolute', borderRadius: radii.round, backgroundColor: colors.primaryShade },
+  largeCircle: { width: 190, height: 190, top: -80, right: -50 },
+  smallCircle: { width: 110, height: 110, bottom: -55, left: -25 },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { HeroCard } from './card';
+import { Icon } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+interface Props {
+  label: string;
+  figure: string;
+  note: string;
+  onPress?(): void;
+}
+
+export function HeroFigure({ label, figure, note, onPress }: Props): ReactNode {
+  return (
+    <HeroCard onPress={onPress}>
+      <Row>
+        <Column fill accessible={!onPress}>
+          <Text variant="label" ink="inverse">
+            {label}
+          </Text>
+          <Text variant="figure" ink="inverse">
+            {figure}
+          </Text>
+          <Text variant="detail" ink="inverse">
+            {note}
+          </Text>
+        </Column>
+        {onPress && <Icon name="forward" ink="inverse" />}
+      </Row>
+    </HeroCard>
+  );
+}

@@ -1,0 +1,94 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { colors, space } from '@/constants/theme';
+import { useBottomClearance } from '@/hooks/use-bottom-clearance';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+
+import { Button } from './button';
+import { Awaiting, StaleNotice, type Source } from './load-states';
+import { Message, type MessageProps } from './message';
+
+export interface ListSource extends Source {
+  hasNextPage?: boolean;
+  isFetching: boolean;
+  fetchNextPage?(): Promise<unknown>;
+}
+
+interface ListProps<Item> {
+  source: ListSource;
+  /** Undefined until the first page has come. */
+  items: Item[] | undefined;
+  renderItem(item: Item, previous: Item | undefined): ReactElement;
+  empty: MessageProps;
+  /** A search or filter is on, so no rows means no match, and not `empty`. */
+  filtered?: boolean;
+  header?: ReactNode;
+}
+
+/** Every list in the app: recycled rows, paging, pull to refresh and all the states without rows. */
+export function List<Item extends { id: string }>({
+  source,
+  items,
+  renderItem,
+  empty,
+  filtered,
+  header,
+}: ListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const { error, hasNextPage, isFetching } = source;
+  const loadMore = (): void => {
+    if (hasNextPage && !isFetching) void source.fetchNextPage?.();
+  };
+  const noMatch: MessageProps = {
+    icon: 'noResults',
+    title: t('common.noMatch'),
+    detail: t('common.noMatchHint'),
+  };
+  const stale = items && error;
+  const more = isFetching ? (
+    <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+  ) : (
+    <Button variant="text" label={t('common.showMore')} onPress={loadMore} />
+  );
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <View style={styles.block}>{renderItem(item, items?.[index - 1])}</View>
+      )}
+      ListHeaderComponent={
+        header || stale ? (
+          <View style={styles.block}>
+            {stale && <StaleNotice source={source} />}
+            {header}
+          </View>
+        ) : null
+      }
+      ListEmptyComponent={
+        items ? <Message {...(filtered ? noMatch : empty)} /> : <Awaiting source={source} />
+      }
+      ListFooterComponent={hasNextPage ? more : null}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      // Otherwise a new first row arrives out of sight, above the old one.
+      maintainVisibleContentPosition={{ disabled: true }}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        padding: space.lg,
+        paddingTop: space.md,
+        paddingBottom: useBottomClearance(),
+      }}
+      {...usePullToRefresh(source.refetch)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: space.md, paddingBottom: space.md },
+});

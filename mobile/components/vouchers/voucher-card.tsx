@@ -1,0 +1,56 @@
+import type { BusinessVoucher, OwnVoucher, VoucherStatus } from '@ospiva/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Badge, Card, CardFoot, Column, Row, Text } from '@/components/ui';
+import type { Tone } from '@/constants/theme';
+import { useFormat } from '@/i18n/format';
+
+import { BillFacts } from './bill-facts';
+
+const TONES: Record<VoucherStatus, Tone> = {
+  active: 'primary',
+  registered: 'success',
+  cancelled: 'neutral',
+  expired: 'warning',
+};
+
+interface Props {
+  voucher: OwnVoucher | BusinessVoucher;
+  /** Whom the card is headed by: the party that the reader does not know already. */
+  party: BusinessVoucher['customer' | 'merchant'];
+  onPress?(): void;
+  children?: ReactNode;
+}
+
+/** A voucher in any list. */
+export function VoucherCard({ voucher, party, onPress, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { status, registeredLocal, createdAt } = voucher;
+  const name = format.name(party);
+  return (
+    <Card tone={TONES[status]} onPress={onPress}>
+      <Row>
+        <Avatar name={name} logoUrl={'logoUrl' in party ? party.logoUrl : undefined} />
+        <Column fill gap="xs">
+          <Text variant="strong" numberOfLines={2}>
+            {name}
+          </Text>
+          <Row gap="sm" wrap>
+            <Badge tone={TONES[status]} label={t(`voucher.status.${status}`)} />
+            <Text variant="caption" ink="neutral">
+              {registeredLocal ? format.clock(registeredLocal) : format.shortDay(createdAt)}
+            </Text>
+          </Row>
+        </Column>
+      </Row>
+      {status === 'registered' && (
+        <CardFoot>
+          <BillFacts voucher={voucher} />
+          {children}
+        </CardFoot>
+      )}
+    </Card>
+  );
+}

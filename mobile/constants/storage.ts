@@ -1,0 +1,6 @@
+/** What the app keeps on the phone. To change a stored shape, raise its version and migrate. */
+export const STORAGE_KEYS = {
+  user: 'ospiva.v1.user',
+  cache: 'ospiva.v1.cache',
+  language: 'ospiva.v1.language',
+} as const;

@@ -1,0 +1,16 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, space } from '@/constants/theme';
+
+/** How far above the bottom edge anything fixed there must stay, to clear the home bar. */
+export function useBottomInset(): number {
+  return Math.max(useSafeAreaInsets().bottom + space.xs, space.lg);
+}
+
+/** The room that scrolling content leaves at its end, for the floating tab bar too. */
+export function useBottomClearance(): number {
+  const underTabBar = use(BottomTabBarHeightContext) !== undefined;
+  return useBottomInset() + (underTabBar ? sizes.tabBar + space.lg : 0);
+}

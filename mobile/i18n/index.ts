@@ -1,0 +1,57 @@
+import { LANGUAGES, PROBLEMS, type Language } from '@ospiva/contract';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next, useTranslation } from 'react-i18next';
+
+import { STORAGE_KEYS } from '@/constants/storage';
+import type { CacheStorage } from '@/services/device/types';
+
+import en from './en.json';
+import it from './it.json';
+import italianProblems from './it.problems.json';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en; problems: Record<string, string> };
+  }
+}
+
+const englishProblems = Object.fromEntries(
+  Object.entries(PROBLEMS).map(([code, [, sentence]]) => [code, sentence]),
+);
+
+function firstSupported(codes: (string | null)[]): Language {
+  return codes.find((code): code is Language => LANGUAGES.includes(code as Language)) ?? 'en';
+}
+
+function phoneLanguages(): (string | null)[] {
+  return getLocales().map(({ languageCode }) => languageCode);
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: {
+    en: { translation: en, problems: englishProblems },
+    it: { translation: it, problems: italianProblems },
+  },
+  lng: firstSupported(phoneLanguages()),
+  fallbackLng: 'en',
+  // React draws every string as text.
+  interpolation: { escapeValue: false },
+});
+
+/** Follows the phone until the user chooses for themselves. */
+export async function restoreLanguage(storage: CacheStorage): Promise<void> {
+  const chosen = await storage.getItem(STORAGE_KEYS.language);
+  await i18n.changeLanguage(firstSupported([chosen, ...phoneLanguages()]));
+}
+
+export async function chooseLanguage(storage: CacheStorage, language: Language): Promise<void> {
+  await i18n.changeLanguage(language);
+  await storage.setItem(STORAGE_KEYS.language, language);
+}
+
+export function useLanguage(): Language {
+  return useTranslation().i18n.language as Language;
+}

@@ -1,0 +1,43 @@
+import type { BusinessRole } from '@ospiva/contract';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AgreementsScreen } from '@/screens/shared/agreements-screen';
+import { CustomersScreen } from '@/screens/shared/customers-screen';
+import { useKnownHome } from '@/store/home';
+
+import { FloatingTabs, type MainAction } from './floating-tabs';
+import type { BusinessTabs } from './routes';
+
+const Tabs = createBottomTabNavigator<BusinessTabs>();
+
+interface Props {
+  of: BusinessRole;
+  Home: ComponentType;
+  action: MainAction;
+}
+
+export function BusinessTabNavigator({ of, Home, action }: Props): ReactNode {
+  const { t } = useTranslation();
+  const counts = useKnownHome<BusinessRole>()?.agreements;
+  const needingAction = of === 'merchant' ? counts?.pending : counts?.unsent;
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <FloatingTabs {...props} action={action} />}
+    >
+      <Tabs.Screen name="Home" component={Home} options={{ title: t('home.title') }} />
+      <Tabs.Screen
+        name="Customers"
+        component={CustomersScreen}
+        options={{ title: t(`customers.${of}.title`) }}
+      />
+      <Tabs.Screen
+        name="Agreements"
+        component={AgreementsScreen}
+        options={{ title: t('agreements.title'), tabBarBadge: needingAction || undefined }}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,59 @@
+import { refusal, ROUTES, type RouteName } from '@ospiva/contract';
+import { onlineManager } from '@tanstack/react-query';
+import { create, isAxiosError, type AxiosError } from 'axios';
+
+import { ApiFailure, localFailure } from './failure';
+
+const TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 60_000;
+
+export interface CallOptions {
+  idempotencyKey?: string;
+  upload?: { form: FormData; onProgress(fraction: number): void };
+}
+
+interface Call extends CallOptions {
+  params?: { id: string };
+  query?: object;
+  body?: object;
+}
+
+export type Transport = (name: RouteName, call: Call, accessToken?: string) => Promise<unknown>;
+
+function failureOf({ response, code }: AxiosError): ApiFailure {
+  if (!response) return localFailure(code === 'ETIMEDOUT' ? 'timeout' : 'offline', 'unknown');
+  // Anything else in the body comes from a proxy or a captive portal.
+  const { data } = refusal.safeParse(response.data);
+  if (!data) return localFailure('service_unavailable', 'unknown');
+  return new ApiFailure(data, response.status < 500 ? 'refused' : 'unknown');
+}
+
+/** Sends one request for a route of the table. It never retries or queues. */
+export function createTransport(apiUrl: string): Transport {
+  const http = create({ baseURL: apiUrl, transitional: { clarifyTimeoutError: true } });
+
+  return async (name, { params, query, body, idempotencyKey, upload }, accessToken) => {
+    if (!onlineManager.isOnline()) throw localFailure('offline', 'unsent');
+    const { method, path } = ROUTES[name];
+    try {
+      const response = await http.request({
+        method,
+        url: path.replace(':id', params?.id ?? ''),
+        params: query,
+        data: upload?.form ?? body,
+        timeout: upload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+        onUploadProgress: upload && (({ progress = 0 }) => upload.onProgress(progress)),
+        headers: {
+          Authorization: accessToken && `Bearer ${accessToken}`,
+          'Idempotency-Key': idempotencyKey,
+        },
+      });
+      if ('reply' in ROUTES[name] && typeof response.data !== 'object') {
+        throw localFailure('service_unavailable', 'unknown');
+      }
+      return response.data;
+    } catch (error) {
+      throw isAxiosError(error) ? failureOf(error) : error;
+    }
+  };
+}

@@ -1,0 +1,60 @@
+import type { ReplyOf, RequestOf, RouteName } from '@ospiva/contract';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useRuntime } from './runtime';
+
+/** How often a screen that shows a QR asks whether it has been scanned. */
+export const SCAN_POLL_MS = 2000;
+
+export type ReadOptions<Data> = Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>;
+
+/** Reads a route while the screen is in front, and again each time it comes back. */
+export function useRead<Name extends RouteName>(
+  name: Name,
+  request: RequestOf<Name>,
+  options?: ReadOptions<ReplyOf<Name>>,
+): UseQueryResult<ReplyOf<Name>> {
+  const { api } = useRuntime();
+  return useQuery<ReplyOf<Name>>({
+    queryKey: [name, request],
+    queryFn: () => api.call(name, request),
+    subscribed: useIsFocused(),
+    ...options,
+  });
+}
+
+type Cursored = { nextCursor: string | null };
+type PagedRoute = { [Name in RouteName]: ReplyOf<Name> extends Cursored ? Name : never }[RouteName];
+export type Pages<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
+
+/** The same for a paged route. The old rows stay while a changed search loads. */
+export function usePages<Name extends PagedRoute>(
+  name: Name,
+  request: RequestOf<Name> & { query: object },
+  options?: { enabled: boolean },
+): Pages<ReplyOf<Name>> {
+  const { api } = useRuntime();
+  return useInfiniteQuery({
+    queryKey: [name, request, 'pages'],
+    queryFn: ({ pageParam: cursor }) =>
+      api.call(name, { ...request, query: { ...request.query, cursor } }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => (page as Cursored).nextCursor,
+    placeholderData: keepPreviousData,
+    subscribed: useIsFocused(),
+    ...options,
+  });
+}
+
+export function itemsOf<Item>({ data }: Pages<{ items: Item[] }>): Item[] | undefined {
+  return data?.pages.flatMap((page) => page.items);
+}
