@@ -12,9 +12,18 @@ export function databaseUrl(name?: string): string {
   return url.href;
 }
 
+function unreachable(url: string, { message, code }: NodeJS.ErrnoException): string {
+  const tried = Object.assign(new URL(url), { password: '' }).href;
+  return `Cannot use PostgreSQL at ${tried} (${message || code}).
+Start it, or set DATABASE_URL to another address, in the environment or in .env:
+  DATABASE_URL=postgres://user:password@localhost:5432/ospiva_dev`;
+}
+
 export async function runSql<Row>(url: string, sql: string, values?: unknown[]): Promise<Row[]> {
   const client = new Client({ connectionString: url, connectionTimeoutMillis: 5000 });
-  await client.connect();
+  await client.connect().catch((cause: NodeJS.ErrnoException) => {
+    throw Object.assign(new Error(unreachable(url, cause)), { code: cause.code });
+  });
   try {
     return (await client.query(sql, values)).rows;
   } finally {

@@ -1,0 +1,23 @@
+import { Router } from 'express';
+
+import type { Database } from '../../server/src/db/database';
+import { admitAddress } from '../../server/src/features/auth/service';
+import { presentSignIn } from '../../server/src/features/auth/present';
+import { LOGINS } from '../town/logins';
+import type { Inbox } from './inbox';
+
+/** What the workbench calls: the inbox, and a session for each demo login with no code. */
+export function devRoutes(database: Database, inbox: Inbox): Router {
+  const router = Router();
+  router.get('/inbox', (_request, response) => response.json(inbox));
+  router.post('/inbox/:state', (request, response) => {
+    inbox.down = request.params.state === 'down';
+    response.end();
+  });
+  for (const [role, { email }] of Object.entries(LOGINS)) {
+    router.post(`/logins/${role}`, async (_request, response) => {
+      response.json(presentSignIn(await admitAddress(database, email, new Date())));
+    });
+  }
+  return router;
+}

@@ -1,0 +1,19 @@
+import type { Knex } from 'knex';
+
+import { postgresDatabase } from '../../server/src/db/postgres';
+import { createLog } from '../../server/src/log';
+import { Quotas } from '../../server/src/quotas';
+import { Inbox } from '../server/inbox';
+import { playSeason } from './season';
+import { Town } from './town';
+
+/** Loads the demo town into a database that has no users, whole or not at all. */
+export async function seedIfEmpty(knex: Knex): Promise<void> {
+  if (await knex('users').first('id')) return;
+  console.log('Loading the demo town…');
+  await knex.transaction(async (transaction) => {
+    const db = postgresDatabase(transaction);
+    const parts = { db, quotas: new Quotas(db), mailer: new Inbox(), log: createLog() };
+    await playSeason(new Town({ ...parts, publicUrl: '', now: new Date() }));
+  });
+}

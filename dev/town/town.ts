@@ -1,0 +1,90 @@
+import { addDays, foldText, type OwnVoucher, type RequestOf } from '@ospiva/contract';
+
+import type { Context } from '../../server/src/context';
+import { dayIn } from '../../server/src/zones';
+import type { Place, Shop } from './businesses';
+import { LOGINS } from './logins';
+import { drawLogo } from './logos';
+import { Resident } from './resident';
+
+const ZONE = 'Europe/Rome';
+const CENTRE = { lat: 42.7185, lng: 12.1107 };
+
+function emailOf(name: string): string {
+  const login = Object.values(LOGINS).find((each) => each.name === name);
+  return login?.email ?? `${foldText(name).replace(/\W+/g, '.')}@example.com`;
+}
+
+/** The things that happen in the demo town. */
+export class Town {
+  private readonly realNow = new Date();
+  private businesses = 0;
+
+  constructor(private readonly world: Context) {}
+
+  /** Sets the clock to a UTC hour of an earlier day, and never ahead of the real one. */
+  goTo(daysAgo: number, hour = 10): void {
+    const midnight = Date.parse(addDays(dayIn(this.realNow, ZONE), -daysAgo));
+    this.world.now = new Date(Math.min(midnight + hour * 3_600_000, this.realNow.getTime()));
+  }
+
+  async open(place: Place | Shop): Promise<Resident> {
+    const index = this.businesses++;
+    const reach = place.city ? 0.03 : 0.001 + index * 0.0004;
+    const site = {
+      city: 'Orvieto',
+      timeZone: ZONE,
+      lat: CENTRE.lat + reach * Math.sin(index * 2),
+      lng: CENTRE.lng + reach * Math.cos(index * 2),
+    };
+    const owner = await Resident.join(
+      this.world,
+      emailOf(place.name),
+      'category' in place
+        ? { role: 'merchant', business: { ...site, ...place } }
+        : { role: 'accommodation', business: { ...site, ...place } },
+    );
+    await owner.call('uploadLogo', { params: { id: owner.businessId } }, await drawLogo(index));
+    return owner;
+  }
+
+  async invite(inn: Resident, shop: Resident): Promise<string> {
+    const message =
+      'Good morning! Our guests often ask where to go, and we would love to send them to you.';
+    return (await inn.call('inviteMerchant', { body: { merchantId: shop.businessId, message } }))
+      .id;
+  }
+
+  async answer(
+    party: Resident,
+    id: string,
+    status: RequestOf<'moveAgreement'>['body']['status'],
+  ): Promise<void> {
+    await party.call('moveAgreement', { params: { id }, body: { status } });
+  }
+
+  async welcome(
+    inn: Resident,
+    guest: { name: string; phone?: string },
+    nights: number,
+  ): Promise<Resident> {
+    const resident = await Resident.join(this.world, emailOf(guest.name), {
+      role: 'customer',
+      ...guest,
+    });
+    const arrival = dayIn(this.world.now, ZONE);
+    await inn.call('checkIn', {
+      body: { customerCode: resident.customerCode, arrival, departure: addDays(arrival, nights) },
+    });
+    return resident;
+  }
+
+  activate(guest: Resident, shop: Resident): Promise<OwnVoucher> {
+    return guest.call('activateVoucher', { body: { merchantId: shop.businessId } });
+  }
+
+  async buy(guest: Resident, shop: Resident, purchaseAmount: number): Promise<void> {
+    const { id, code } = await this.activate(guest, shop);
+    await shop.call('registerVoucher', { params: { id }, body: { code, purchaseAmount } });
+  }
+}

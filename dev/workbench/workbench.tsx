@@ -1,0 +1,49 @@
+import './workbench.css';
+
+import type { ReplyOf } from '@ospiva/contract';
+import { useState, type ReactNode } from 'react';
+import { flushSync } from 'react-dom';
+
+import { STORAGE_KEYS } from '@/constants/storage';
+
+import { browserDevice } from '../browser/device';
+import { LOGINS } from '../town/logins';
+import { InboxPanel } from './inbox-panel';
+
+/** The app in a phone-sized frame, with the demo logins and the inbox beside it. */
+export function Workbench({ apiUrl }: { apiUrl: string }): ReactNode {
+  const [launch, setLaunch] = useState(0);
+
+  const signInAs = async (role?: string): Promise<void> => {
+    const response = role && (await fetch(`${apiUrl}/dev/logins/${role}`, { method: 'POST' }));
+    const session = response && ((await response.json()) as ReplyOf<'signIn'>);
+    sessionStorage.clear();
+    if (session) {
+      const { user, ...tokens } = session;
+      await browserDevice.tokenStore.write(tokens);
+      await browserDevice.cacheStorage.setItem(STORAGE_KEYS.user, JSON.stringify(user));
+    }
+    flushSync(() => setLaunch((count) => count + 1));
+  };
+
+  return (
+    <div className="workbench">
+      <iframe key={launch} title="Ospiva" src="/" allow="camera; geolocation" />
+      <aside>
+        <h2>Demo logins</h2>
+        <p>Each browser tab keeps its own login, so open one tab for each role.</p>
+        {Object.entries(LOGINS).map(([role, { title, name, email }]) => (
+          <button key={role} onClick={() => void signInAs(role)}>
+            <strong>{title}</strong> · {name}
+            <small>{email}</small>
+          </button>
+        ))}
+        <button onClick={() => void signInAs()}>
+          <strong>New install</strong>
+          <small>Sign in with any address, and read the code below</small>
+        </button>
+        <InboxPanel apiUrl={apiUrl} />
+      </aside>
+    </div>
+  );
+}
