@@ -5,7 +5,7 @@ import { startApi } from '../support/api';
 import { outcome, withKey } from '../support/client';
 import { sampleCalls, sendCall } from '../support/sample-calls';
 
-const { api, town } = startApi();
+const { api, town } = await startApi();
 
 const SUCCESS = expect.stringMatching(/^20\d$/);
 const NOT_THEIRS = '404 not_found';

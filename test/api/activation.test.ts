@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { startApi } from '../support/api';
 import { ok, outcome } from '../support/client';
 
-const { api, town } = startApi();
+const { api, town } = await startApi();
 
 const statuses = async (guest) => (await guest.read('/vouchers')).items.map(({ status }) => status);
 

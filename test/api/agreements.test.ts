@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { startApi } from '../support/api';
 import { ok, outcome } from '../support/client';
 
-const { api, town } = startApi();
+const { api, town } = await startApi();
 
 const pair = (hostFields?, shopFields?) =>
   Promise.all([town.host(hostFields), town.merchant(shopFields)]);

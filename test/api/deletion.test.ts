@@ -4,7 +4,7 @@ import { startApi } from '../support/api';
 import { ok, outcome, withKey } from '../support/client';
 import { logoForm, picture } from '../support/sample-calls';
 
-const { api, town } = startApi();
+const { api, town } = await startApi();
 
 function expectNowhere(...traces) {
   const stored = api.everythingStored().toLowerCase();

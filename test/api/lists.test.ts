@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { startApi } from '../support/api';
 import { ok } from '../support/client';
 
-const { api, town } = startApi();
+const { api, town } = await startApi();
 
 const names = async (person, path, query) =>
   (await person.readAll(`${path}?limit=2&${new URLSearchParams(query)}`)).map(({ name }) => name);

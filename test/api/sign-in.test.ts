@@ -4,7 +4,7 @@ import { startApi } from '../support/api';
 import { client, ok, outcome } from '../support/client';
 import { ownNetwork } from '../support/town';
 
-const { api, town } = startApi();
+const { api, town } = await startApi();
 const DAY = 24 * 60;
 
 const tryCode = (email, code) => api.anyone.post('/auth/session', { email, code });

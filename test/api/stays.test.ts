@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { startApi } from '../support/api';
 import { ok, outcome } from '../support/client';
 
-const { api, town } = startApi();
+const { api, town } = await startApi();
 
 const tryCheckIn = (host, customerCode, arrival = town.day(), departure = town.day(2)) =>
   host.post('/stays', { customerCode, arrival, departure });

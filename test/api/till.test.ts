@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { startApi } from '../support/api';
 import { ok, outcome, withKey } from '../support/client';
 
-const { api, town } = startApi();
+const { api, town } = await startApi();
 
 const lookUp = (shop, { code }) => shop.post('/vouchers/lookup', { code });
 const tryRegister = (shop, { id, code }, purchaseAmount = '45.00', key?) =>

@@ -13,6 +13,11 @@ export interface StatementOptions {
 
 const DEBTOR_COLUMNS = ['month', 'merchant_id', 'merchant', 'address', 'email'];
 
+/** A spreadsheet that splits on the other separator would start a new cell inside this text. */
+function inert(text: string): string {
+  return text.replace(/([;,][\s"]*)([=+@-])/g, "$1'$2");
+}
+
 export async function statementCsv(
   queries: BackOfficeQueries,
   { month, vouchers, semicolons }: StatementOptions,
@@ -21,7 +26,7 @@ export async function statementCsv(
   const money = (cents: number): string => formatCents(cents).replace('.', semicolons ? ',' : '.');
   const header = (...columns: string[]): string[] => [...DEBTOR_COLUMNS, ...columns, 'currency'];
   const row = (debtor: Debtor, ...cells: string[]): (string | null)[] => [
-    ...[month, debtor.merchantId, debtor.name, debtor.address, debtor.email],
+    ...[month, debtor.merchantId, inert(debtor.name), inert(debtor.address), debtor.email],
     ...cells,
     currency,
   ];
@@ -51,5 +56,6 @@ export async function statementCsv(
     delimiter: semicolons ? ';' : ',',
     record_delimiter: 'windows',
     escape_formulas: true,
+    quoted_match: /[;,]\D/,
   });
 }

@@ -52,6 +52,9 @@ export function inputReader(
       : express.json({ limit: JSON_KILOBYTES * 1024 }),
   );
   return async (request, response) => {
+    if (route.body && request.is('json') === false) {
+      throw refused('malformed_request', { reason: 'Content-Type must be application/json' });
+    }
     if (route.method !== 'get') {
       await readBody(request, response).catch((error: Error) => Promise.reject(unreadable(error)));
     }

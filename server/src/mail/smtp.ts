@@ -9,8 +9,13 @@ import type { Mailer } from './mailer';
 const DEADLINE_MS = 8000;
 const LOOPBACK = /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/i;
 
+export function tlsFor(url: string): { ignoreTLS: boolean; requireTLS: boolean } {
+  const local = LOOPBACK.test(new URL(url).hostname);
+  return { ignoreTLS: local, requireTLS: !local };
+}
+
 export function smtpMailer(url: string, from: string): Mailer {
-  const tls = LOOPBACK.test(new URL(url).hostname) ? { ignoreTLS: true } : { requireTLS: true };
+  const tls = tlsFor(url);
   return {
     async send(mail) {
       const socket = new Socket();

@@ -1,0 +1,94 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+
+import express from 'express';
+import { pino } from 'pino';
+
+import { createScratchDatabase } from '../../dev/server/database';
+import { createApp } from '../../server/src/app';
+import { BackOfficeQueries } from '../../server/src/back-office/queries';
+import { connectForRequests, withMigratedDatabase } from '../../server/src/db/connection';
+import { postgresDatabase } from '../../server/src/db/postgres';
+import { memoryDatabase } from '../stand-in/database';
+import { emptyTables, find } from '../stand-in/tables';
+import { client } from './client';
+import { townOn } from './town';
+
+const BACKENDS = {
+  async postgres() {
+    const { url, drop } = await createScratchDatabase();
+    await withMigratedDatabase(url);
+    const knex = connectForRequests(url);
+    const office = new BackOfficeQueries(knex);
+    return {
+      database: postgresDatabase(knex),
+      databaseUrl: url,
+      knex,
+      setCommission: (cents) => office.setCommission(cents),
+      setActive: (id, active) => office.setActive(id, active),
+      everythingStored: () => execFileSync('pg_dump', ['--data-only', url], { encoding: 'utf8' }),
+      close: () => knex.destroy().then(drop),
+    };
+  },
+
+  async 'stand-in'() {
+    const tables = emptyTables();
+    return {
+      database: memoryDatabase(tables),
+      setCommission: (cents) => (tables.settings.commissionCents = cents),
+      setActive: (id, active) => (find(tables.businesses, { id }).active = active),
+      everythingStored: () => JSON.stringify(tables),
+    };
+  },
+};
+
+/** Runs the app in this process, with a clock and a mailer that the test controls. */
+export async function runApp(backend, { files = undefined } = {}) {
+  const outer = express();
+  const listener = outer.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const url = `http://127.0.0.1:${listener.address().port}`;
+
+  let time;
+  const app = {
+    ...(await BACKENDS[backend]()),
+    url,
+    anyone: client(url),
+    mails: [],
+    now: () => time,
+    mailTo: (email) => app.mails.filter((mail) => mail.to === email),
+    /** Moves the clock, and keeps these people signed in. */
+    async travel(instant, ...people) {
+      time = new Date(instant);
+      await app.town.refresh(...people);
+    },
+    wait: (minutes, ...people) => app.travel(time.getTime() + minutes * 60_000, ...people),
+    async reset() {
+      time = new Date('2027-08-12T10:00:00Z');
+      app.mailWorks = true;
+      await app.setCommission(100);
+    },
+    async stop() {
+      listener.close().closeAllConnections();
+      await app.close?.();
+    },
+  };
+  app.town = townOn(app);
+  await app.reset();
+
+  const send = async (mail) => {
+    if (!app.mailWorks) throw new Error('The mail server is down');
+    app.mails.push(mail);
+  };
+  if (files) outer.use(express.static(files));
+  outer.use(
+    createApp({
+      database: app.database,
+      mailer: { send },
+      clock: app.now,
+      config: { publicUrl: url, trustProxy: 1 },
+      log: pino({ level: 'error' }),
+    }),
+  );
+  return app;
+}
