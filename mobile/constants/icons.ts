@@ -19,7 +19,7 @@ import { DangerCircleIcon } from '@solar-icons/react-native/bold/danger-circle';
 import { GalleryAddIcon } from '@solar-icons/react-native/bold/gallery-add';
 import { GlobalIcon } from '@solar-icons/react-native/bold/global';
 import { GpsIcon } from '@solar-icons/react-native/bold/gps';
-import { HandShakeIcon } from '@solar-icons/react-native/bold/hand-shake';
+import { ClipboardCheckIcon } from '@solar-icons/react-native/bold/clipboard-check';
 import { Home2Icon } from '@solar-icons/react-native/bold/home-2';
 import { InfoCircleIcon } from '@solar-icons/react-native/bold/info-circle';
 import { KeyboardIcon } from '@solar-icons/react-native/bold/keyboard';
@@ -32,7 +32,7 @@ import { Pen2Icon } from '@solar-icons/react-native/bold/pen-2';
 import { PhoneRoundedIcon } from '@solar-icons/react-native/bold/phone-rounded';
 import { QrCodeIcon } from '@solar-icons/react-native/bold/qr-code';
 import { RestartIcon } from '@solar-icons/react-native/bold/restart';
-import { ScannerIcon } from '@solar-icons/react-native/bold/scanner';
+import { ScannerIcon } from '@solar-icons/react-native/linear/scanner';
 import { SettingsIcon } from '@solar-icons/react-native/bold/settings';
 import { ShareIcon } from '@solar-icons/react-native/bold/share';
 import { ShieldCheckIcon } from '@solar-icons/react-native/bold/shield-check';
@@ -50,7 +50,7 @@ import { AltArrowRightIcon } from '@solar-icons/react-native/linear/alt-arrow-ri
 import { MagnifierIcon } from '@solar-icons/react-native/linear/magnifier';
 import { CloudCrossIcon as CloudCrossDuotone } from '@solar-icons/react-native/bold-duotone/cloud-cross';
 import { DangerTriangleIcon as DangerTriangleDuotone } from '@solar-icons/react-native/bold-duotone/danger-triangle';
-import { HandShakeIcon as HandShakeDuotone } from '@solar-icons/react-native/bold-duotone/hand-shake';
+import { ClipboardCheckIcon as ClipboardCheckDuotone } from '@solar-icons/react-native/bold-duotone/clipboard-check';
 import { MagnifierIcon as MagnifierDuotone } from '@solar-icons/react-native/bold-duotone/magnifier';
 import { TicketSaleIcon as TicketSaleDuotone } from '@solar-icons/react-native/bold-duotone/ticket-sale';
 import { UsersGroupRoundedIcon as UsersGroupRoundedDuotone } from '@solar-icons/react-native/bold-duotone/users-group-rounded';
@@ -58,7 +58,7 @@ import { UsersGroupRoundedIcon as UsersGroupRoundedDuotone } from '@solar-icons/
 export const icons = {
   activity: BicyclingIcon,
   add: AddCircleIcon,
-  agreement: HandShakeIcon,
+  agreement: ClipboardCheckIcon,
   alert: DangerCircleIcon,
   arrival: Login2Icon,
   back: AltArrowLeftIcon,
@@ -79,7 +79,7 @@ export const icons = {
   info: InfoCircleIcon,
   keyboard: KeyboardIcon,
   mail: LetterIcon,
-  noAgreements: HandShakeDuotone,
+  noAgreements: ClipboardCheckDuotone,
   noConnection: CloudCrossDuotone,
   noPeople: UsersGroupRoundedDuotone,
   noResults: MagnifierDuotone,

@@ -3,8 +3,8 @@ export const colors = {
   primaryDeep: '#0243B5',
   primaryPale: '#BFD7FF',
   onPrimary: '#FFFFFF',
-  /** Darker than the blue beneath it, so that white text keeps its contrast. */
-  primaryShade: 'rgba(2, 40, 120, 0.16)',
+  /** Darkens what is beneath it, so that white text keeps its contrast. */
+  shade: 'rgba(0, 10, 40, 0.1)',
   page: '#FFFFFF',
   surface: '#F9FAFB',
   field: '#F8FAFC',

@@ -43,5 +43,7 @@ export const sizes = { target: 44, control: 52, header: 56, tabBar: 62 } as cons
 
 export const shadows = {
   low: '0 2px 4px rgba(17, 24, 39, 0.08)',
+  /** With a white rim, for a blue piece that may float over a blue card. */
+  floating: '0 0 0 2px #FFFFFF, 0 8px 24px rgba(17, 24, 39, 0.2)',
   high: '0 8px 24px rgba(17, 24, 39, 0.16)',
 } as const;

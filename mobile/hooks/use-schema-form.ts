@@ -25,14 +25,14 @@ export interface SchemaForm<Typed extends FieldValues, Clean> {
 }
 
 /** A form that validates with one of the contract's schemas, and keeps its entries if saving fails. */
-export function useSchemaForm<Typed extends FieldValues, Clean extends FieldValues>(
+export function useSchemaForm<Typed extends FieldValues, Clean extends FieldValues, Result>(
   schema: z.ZodType<Clean, Typed>,
   defaultValues: NoInfer<DefaultValues<Typed>>,
-  save: (values: Clean) => Promise<unknown>,
-  onSaved?: () => void,
+  save: (values: Clean) => Promise<Result>,
+  onSaved?: (result: Result) => void,
 ): SchemaForm<Typed, Clean> {
   const [failure, setFailure] = useState<Error | null>(null);
-  const [saved, setSaved] = useState(false);
+  const [saved, setSaved] = useState<{ result: Result }>();
   const form = useForm<Typed, unknown, Clean>({
     defaultValues,
     resolver: zodResolver(schema, { error: (issue) => problemText(problemOfIssue(issue)) }),
@@ -41,9 +41,9 @@ export function useSchemaForm<Typed extends FieldValues, Clean extends FieldValu
   const { isSubmitting: saving, isDirty } = form.formState;
 
   // In an effect, so that a guard against leaving has been lifted by the time it navigates.
-  const finish = useEffectEvent(() => onSaved?.());
+  const finish = useEffectEvent((result: Result) => onSaved?.(result));
   useEffect(() => {
-    if (saved) finish();
+    if (saved) finish(saved.result);
   }, [saved]);
 
   const showFailure = (error: Error): void => {
@@ -60,8 +60,10 @@ export function useSchemaForm<Typed extends FieldValues, Clean extends FieldValu
   const submit = (): void => {
     if (saving) return;
     setFailure(null);
-    setSaved(false);
-    void form.handleSubmit((values) => save(values).then(() => setSaved(true), showFailure))();
+    setSaved(undefined);
+    void form.handleSubmit((values) =>
+      save(values).then((result) => setSaved({ result }), showFailure),
+    )();
   };
-  return { form, submit, failure, saving, saved, dirty: isDirty && !saved };
+  return { form, submit, failure, saving, saved: saved !== undefined, dirty: isDirty && !saved };
 }

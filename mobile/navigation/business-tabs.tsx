@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AgreementsScreen } from '@/screens/shared/agreements-screen';
 import { CustomersScreen } from '@/screens/shared/customers-screen';
-import { useKnownHome } from '@/store/home';
+import { useHome } from '@/store/home';
 
 import { FloatingTabs, type MainAction } from './floating-tabs';
 import type { BusinessTabs } from './routes';
@@ -20,7 +20,7 @@ interface Props {
 
 export function BusinessTabNavigator({ of, Home, action }: Props): ReactNode {
   const { t } = useTranslation();
-  const counts = useKnownHome<BusinessRole>()?.agreements;
+  const counts = useHome<BusinessRole>().data?.agreements;
   const needingAction = of === 'merchant' ? counts?.pending : counts?.unsent;
   return (
     <Tabs.Navigator

@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     height: sizes.tabBar,
     borderRadius: radii.round,
     backgroundColor: colors.primary,
-    boxShadow: shadows.high,
+    boxShadow: shadows.floating,
   },
   capsule: { flex: 1, maxWidth: 280, flexDirection: 'row', padding: 5 },
   tab: {

@@ -97,7 +97,7 @@ export function DirectoryList({ type }: { type: BusinessRole }): ReactNode {
             </Notice>
           )
         }
-        filtered={Boolean(search.q ?? category)}
+        filters={[search.q, category]}
         empty={{
           icon: 'noResults',
           title: t(`directory.${emptiness}.title`),

@@ -3,6 +3,7 @@ import {
   merchantForm,
   type Business,
   type BusinessRole,
+  type Profile,
 } from '@ospiva/contract';
 import { getCalendars } from 'expo-localization';
 import { useRef, type ReactNode } from 'react';
@@ -30,9 +31,9 @@ function entriesOf(business: Partial<Business> = {}): DefaultValues<BusinessEntr
 interface Props {
   type: BusinessRole;
   business?: Business;
-  /** Saves the fields, and returns the business that the logo then goes to. */
-  save(values: BusinessValues): Promise<Business>;
-  onDone(): void;
+  /** Saves the fields. The logo then goes to the business that comes back. */
+  save(values: BusinessValues): Promise<Profile>;
+  onDone(profile: Profile): void;
 }
 
 export function BusinessForm({ type, business, save, onDone }: Props): ReactNode {
@@ -42,8 +43,9 @@ export function BusinessForm({ type, business, save, onDone }: Props): ReactNode
     (type === 'merchant' ? merchantForm : accommodationForm) as typeof merchantForm,
     entriesOf(business),
     async (values) => {
-      const { id } = await save(values);
-      if (withLogo.current) await logo.save(id);
+      const profile = await save(values);
+      if (withLogo.current && profile.business) await logo.save(profile.business.id);
+      return profile;
     },
     onDone,
   );

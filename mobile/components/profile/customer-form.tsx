@@ -1,4 +1,4 @@
-import { customerForm, formatPhone, type User } from '@ospiva/contract';
+import { customerForm, formatPhone, type Profile, type User } from '@ospiva/contract';
 import { getLocales } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +11,8 @@ import { SaveBar } from './save-bar';
 
 interface Props {
   user?: User;
-  save(values: { name: string; phone?: string | null }): Promise<unknown>;
-  onDone(): void;
+  save(values: { name: string; phone?: string | null }): Promise<Profile>;
+  onDone(profile: Profile): void;
 }
 
 export function CustomerForm({ user, save, onDone }: Props): ReactNode {

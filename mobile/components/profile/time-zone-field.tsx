@@ -12,6 +12,10 @@ function readable(zone: string): string {
   return zone.replace(/_/g, ' ');
 }
 
+function hasWordStarting(zone: string, start: string): boolean {
+  return `/${foldText(zone).replace(/_/g, '/')}`.includes(`/${start.replace(/_/g, '/')}`);
+}
+
 interface Props {
   value: string;
   onChange(zone: string): void;
@@ -25,7 +29,7 @@ function TimeZoneSheet({ value, onChange, onClose }: Props & { onClose(): void }
   const matches =
     words.length === 0
       ? [value]
-      : zones.data?.items.filter((zone) => words.every((word) => foldText(zone).includes(word)));
+      : zones.data?.items.filter((zone) => words.every((word) => hasWordStarting(zone, word)));
 
   return (
     <Sheet title={t('timeZone.label')} onClose={onClose}>
@@ -35,7 +39,6 @@ function TimeZoneSheet({ value, onChange, onClose }: Props & { onClose(): void }
         hint={t('timeZone.searchHint')}
         onChangeText={(text) => setWords(searchWords(text))}
         autoCorrect={false}
-        autoFocus
       />
       {!matches && <Awaiting source={zones} />}
       {matches?.length === 0 && <Text ink="neutral">{t('common.noMatch')}</Text>}

@@ -17,7 +17,7 @@ export function QrPanel({ code, label }: { code: string; label: string }): React
   const { display } = useRuntime().device;
   const inFront = useInFront();
   const { width, height } = useWindowDimensions();
-  const size = Math.min(width - 2 * space.lg, height * 0.42);
+  const size = Math.min(width - 2 * space.lg, height * 0.48);
 
   useEffect(() => (inFront ? display.spotlight() : undefined), [display, inFront]);
 

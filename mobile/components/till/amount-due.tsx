@@ -12,6 +12,7 @@ export function AmountDue({ voucher }: { voucher: BusinessVoucher }): ReactNode 
     amount ? format.money(amount, voucher.currency) : '—';
   return (
     <HeroFigure
+      tone={voucher.status === 'registered' ? 'success' : 'primary'}
       label={t('bill.toPay')}
       figure={money(voucher.amountToPay)}
       note={`${t('bill.discount', { percent: voucher.discountPercent })}: ${money(voucher.discountAmount)}`}

@@ -7,7 +7,7 @@ import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { failedWith } from '@/services/api/failure';
 
-import { Awaiting, StaleNotice, type Source } from './load-states';
+import { Awaiting, StaleLine, StaleNotice, type Source } from './load-states';
 
 /** A screen's scrolling content. */
 export function Body({ centered, ...props }: ScrollViewProps & { centered?: boolean }): ReactNode {
@@ -49,6 +49,7 @@ export function LoadedBody<Data>({ query, children }: LoadedBodyProps<Data>): Re
         <>
           <StaleNotice source={query} />
           {children(query.data)}
+          {!query.error && <StaleLine source={query} />}
         </>
       )}
     </Body>

@@ -34,13 +34,14 @@ export function CardFoot({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.foot}>{children}</View>;
 }
 
-/** The blue card for the one thing that matters most on a screen. */
+/** The solid card for the one thing that matters most on a screen. */
 export function HeroCard({
   children,
   onPress,
-}: Pick<CardProps, 'children' | 'onPress'>): ReactNode {
+  tone = 'primary',
+}: Omit<CardProps, 'style'>): ReactNode {
   return (
-    <Card onPress={onPress} style={styles.hero}>
+    <Card onPress={onPress} style={[styles.hero, { backgroundColor: tones[tone].ink }]}>
       <View style={styles.backdrop}>
         <View style={[styles.circle, styles.largeCircle]} />
         <View style={[styles.circle, styles.smallCircle]} />
@@ -69,9 +70,9 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     backgroundColor: colors.surface,
   },
-  hero: { padding: 20, borderRadius: radii.hero, borderWidth: 0, backgroundColor: colors.primary },
+  hero: { padding: 20, borderRadius: radii.hero, borderWidth: 0 },
   backdrop: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  circle: { position: 'absolute', borderRadius: radii.round, backgroundColor: colors.primaryShade },
+  circle: { position: 'absolute', borderRadius: radii.round, backgroundColor: colors.shade },
   largeCircle: { width: 190, height: 190, top: -80, right: -50 },
   smallCircle: { width: 110, height: 110, bottom: -55, left: -25 },
 });

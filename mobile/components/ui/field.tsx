@@ -86,7 +86,8 @@ export function Input({
 }: InputProps): ReactNode {
   const [focused, setFocused] = useState(false);
   const { device } = useRuntime();
-  const Box: ComponentType<TextInputProps> = use(InSheet) ? device.SheetTextInput : TextInput;
+  const inSheet = use(InSheet);
+  const Box: ComponentType<TextInputProps> = inSheet ? device.SheetTextInput : TextInput;
   return (
     <Frame icon={icon} invalid={invalid} style={focused && styles.focused}>
       <Box
@@ -100,6 +101,8 @@ export function Input({
         }}
         style={[styles.input, props.multiline && styles.multiline, style]}
         {...props}
+        // A sheet is still off the screen when its content mounts.
+        autoFocus={props.autoFocus && !inSheet}
       />
       {trailing}
     </Frame>

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import type { Tone } from '@/constants/theme';
+
 import { HeroCard } from './card';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
@@ -9,12 +11,13 @@ interface Props {
   label: string;
   figure: string;
   note: string;
+  tone?: Tone;
   onPress?(): void;
 }
 
-export function HeroFigure({ label, figure, note, onPress }: Props): ReactNode {
+export function HeroFigure({ label, figure, note, tone, onPress }: Props): ReactNode {
   return (
-    <HeroCard onPress={onPress}>
+    <HeroCard tone={tone} onPress={onPress}>
       <Row>
         <Column fill accessible={!onPress}>
           <Text variant="label" ink="inverse">

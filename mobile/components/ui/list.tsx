@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -23,8 +23,8 @@ interface ListProps<Item> {
   items: Item[] | undefined;
   renderItem(item: Item, previous: Item | undefined): ReactElement;
   empty: MessageProps;
-  /** A search or filter is on, so no rows means no match, and not `empty`. */
-  filtered?: boolean;
+  /** The search and filters. While one is set, no rows means no match, and not `empty`. */
+  filters?: (string | undefined)[];
   header?: ReactNode;
 }
 
@@ -34,11 +34,15 @@ export function List<Item extends { id: string }>({
   items,
   renderItem,
   empty,
-  filtered,
+  filters = [],
   header,
 }: ListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const { error, hasNextPage, isFetching } = source;
+  const list = useRef<FlashListRef<Item>>(null);
+  const filter = filters.join('');
+  useEffect(() => list.current?.scrollToTop(), [filter]);
+
   const loadMore = (): void => {
     if (hasNextPage && !isFetching) void source.fetchNextPage?.();
   };
@@ -56,6 +60,7 @@ export function List<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
@@ -70,7 +75,7 @@ export function List<Item extends { id: string }>({
         ) : null
       }
       ListEmptyComponent={
-        items ? <Message {...(filtered ? noMatch : empty)} /> : <Awaiting source={source} />
+        items ? <Message {...(filter ? noMatch : empty)} /> : <Awaiting source={source} />
       }
       ListFooterComponent={hasNextPage ? more : null}
       onEndReached={loadMore}

@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useNow } from '@/hooks/use-now';
 import { useFormat } from '@/i18n/format';
 import { failureText } from '@/i18n/problems';
 import { failedWith } from '@/services/api/failure';
@@ -11,6 +12,8 @@ import { Message } from './message';
 import { FailureNotice } from './notice';
 import { Skeleton } from './skeleton';
 import { Text } from './text';
+
+const OLD_AFTER_MS = 5 * 60_000;
 
 export interface Source extends Pick<UseQueryResult, 'error' | 'dataUpdatedAt'> {
   refetch(): Promise<unknown>;
@@ -44,10 +47,11 @@ export function StaleNotice({ source }: { source: Source }): ReactNode {
   return <FailureNotice error={source.error} detail={useLastUpdated(source)} />;
 }
 
-/** The quiet form, for beside a QR, which works as well with no connection. */
+/** The quiet form: beside a QR, which needs no connection, or while a request has yet to fail. */
 export function StaleLine({ source }: { source: Source }): ReactNode {
   const lastUpdated = useLastUpdated(source);
-  if (!source.error || source.dataUpdatedAt === 0) return null;
+  const isOld = useNow(OLD_AFTER_MS).getTime() - source.dataUpdatedAt > OLD_AFTER_MS;
+  if (source.dataUpdatedAt === 0 || !(source.error ?? isOld)) return null;
   return (
     <Text variant="caption" ink="neutral" centered>
       {lastUpdated}

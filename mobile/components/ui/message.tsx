@@ -38,7 +38,7 @@ export function Message({
           {title}
         </Text>
         {detail && (
-          <Text ink="neutral" centered>
+          <Text {...(tone === 'success' ? { variant: 'heading' } : { ink: 'neutral' })} centered>
             {detail}
           </Text>
         )}

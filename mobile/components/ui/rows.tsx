@@ -69,7 +69,7 @@ export function IconLine({
 }): ReactNode {
   return (
     <Row gap="sm" style={styles.line}>
-      <Icon name={icon} size={18} ink={ink} />
+      <Icon name={icon} ink={ink} />
       <Text variant="detail" ink={ink}>
         {children}
       </Text>
@@ -89,6 +89,6 @@ const styles = StyleSheet.create({
   menu: { padding: space.md, borderRadius: 18 },
   fact: { justifyContent: 'space-between' },
   value: { textAlign: 'right' },
-  line: { maxWidth: '100%' },
+  line: { maxWidth: '100%', alignItems: 'flex-start' },
   section: { marginTop: space.sm },
 });

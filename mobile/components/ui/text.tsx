@@ -32,7 +32,7 @@ export function Text({
       maxFontSizeMultiplier={Math.min(2, LARGEST_SIZE / face.fontSize)}
       style={[
         face,
-        { color: inkColor(ink), flexShrink: 1 },
+        { color: inkColor(ink), flexShrink: 1, minWidth: 0 },
         centered && { textAlign: 'center' },
         style,
       ]}

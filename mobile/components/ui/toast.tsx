@@ -9,7 +9,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { shadows, sizes, space, tones } from '@/constants/theme';
+import { shadows, space, tones } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { haptic } from '@/services/haptics';
 
@@ -47,14 +47,16 @@ const config: ToastConfig = {
 };
 
 export function Toasts(): ReactNode {
-  // Below the header, so that the way back stays in reach.
-  const topOffset = useSafeAreaInsets().top + sizes.header + space.sm;
-  return <Toast config={config} visibilityTime={VISIBLE_MS} topOffset={topOffset} />;
+  const topOffset = useSafeAreaInsets().top + space.xs;
+  return (
+    <Toast config={config} visibilityTime={VISIBLE_MS} topOffset={topOffset} swipeable={false} />
+  );
 }
 
 const styles = StyleSheet.create({
   toast: {
     width: '92%',
+    pointerEvents: 'none',
     padding: space.md,
     paddingLeft: space.lg,
     backgroundColor: tones.success.tint,

@@ -1,4 +1,4 @@
-import { invitationForm } from '@ospiva/contract';
+import { invitationForm, type Agreement } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,16 +25,21 @@ export function InvitationScreen({
 }: ScreenProps<AccommodationRoutes, 'Invitation'>): ReactNode {
   const { t } = useTranslation();
   const { merchant } = route.params;
-  // An invitation whose email failed heads the agreements list, which says so.
-  const invitation = useWrite(
-    'inviteMerchant',
-    ({ emailSent }) => emailSent && toast(t('invite.sent')),
-  );
+  const invitation = useWrite('inviteMerchant');
+  const showAgreement = ({ id, emailSent }: Agreement): void => {
+    if (emailSent) toast(t('invite.sent'));
+    navigation.reset({
+      routes: [
+        { name: 'Tabs', params: { screen: 'Agreements' } },
+        { name: 'Agreement', params: { id } },
+      ],
+    });
+  };
   const { form, submit, failure, saving, dirty } = useSchemaForm(
     invitationForm,
     { merchantId: merchant.id, message: '' },
     (body) => invitation.mutateAsync({ body }),
-    () => navigation.popTo('Tabs', { screen: 'Agreements' }),
+    showAgreement,
   );
   useLeaveGuard(dirty);
 

@@ -50,6 +50,7 @@ export function InviteMerchantScreen(): ReactNode {
         source={merchants}
         items={itemsOf(merchants)}
         renderItem={(merchant) => <MerchantRow merchant={merchant} />}
+        filters={[search.q]}
         empty={{
           icon: 'noResults',
           title: t('invite.noMerchant'),

@@ -1,4 +1,4 @@
-import type { Business } from '@ospiva/contract';
+import type { Profile } from '@ospiva/contract';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,7 +26,7 @@ export function ProfileSetUpScreen({ route }: ScreenProps<SetUpRoutes, 'ProfileS
     if (failedWith(creation.error, 'profile_exists')) recoverProfile();
   }, [creation.error, recoverProfile]);
 
-  const enter = (): void => void (created && session.update(created.user));
+  const enter = ({ user }: Profile): void => void session.update(user);
   return (
     <Screen title={t(`roles.${role}.setUp`)}>
       {role === 'customer' ? (
@@ -38,13 +38,11 @@ export function ProfileSetUpScreen({ route }: ScreenProps<SetUpRoutes, 'ProfileS
         <BusinessForm
           type={role}
           save={async (values) => {
-            // The business exists already when it is only its logo that failed last time.
-            if (created?.business)
-              return update.mutateAsync({ params: { id: created.business.id }, body: values });
-            const profile = await creation.mutateAsync({
-              body: { role, business: values, language },
-            });
-            return profile.business as Business;
+            if (!created?.business)
+              return creation.mutateAsync({ body: { role, business: values, language } });
+            // The business exists already: it was its logo that failed last time.
+            const params = { id: created.business.id };
+            return { ...created, business: await update.mutateAsync({ params, body: values }) };
           }}
           onDone={enter}
         />

@@ -27,7 +27,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<SignInRoutes, 'Welcome
           onPress={openPrivacy}
         />
       </TabHeader>
-      <Body>
+      <Body centered>
         <View style={styles.picture}>
           <View style={StyleSheet.absoluteFill}>
             <StreetPicture />
@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   picture: {
     flexGrow: 1,
     minHeight: 140,
+    maxHeight: 300,
     marginBottom: space.sm,
     overflow: 'hidden',
     borderRadius: radii.hero,

@@ -51,7 +51,7 @@ export function AgreementsScreen(): ReactNode {
             <AgreementCard agreement={agreement} />
           </>
         )}
-        filtered={search.q !== undefined}
+        filters={[search.q]}
         empty={{
           icon: 'noAgreements',
           title: t(`agreements.${role}.empty`),

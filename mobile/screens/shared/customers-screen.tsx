@@ -87,7 +87,7 @@ export function CustomersScreen({
         items={itemsOf(customers)}
         renderItem={(customer) => <CustomerRow customer={customer} seenBy={role} />}
         header={role === 'accommodation' && filters}
-        filtered={Boolean(search.q ?? presence)}
+        filters={[search.q, presence]}
         empty={{
           icon: 'noPeople',
           title: t(`customers.${role}.empty`),

@@ -27,7 +27,10 @@ function ProfileForm({ home: { user, business } }: { home: Home }): ReactNode {
     <BusinessForm
       type={business.type}
       business={business}
-      save={(body) => businessUpdate.mutateAsync({ params: { id: business.id }, body })}
+      save={async (body) => ({
+        user,
+        business: await businessUpdate.mutateAsync({ params: { id: business.id }, body }),
+      })}
       onDone={goHome}
     />
   );

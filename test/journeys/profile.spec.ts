@@ -1,0 +1,143 @@
+import sharp from 'sharp';
+
+import { picture } from '../support/sample-calls';
+import { expect, test } from './support/fixtures';
+
+async function chooseLogo(phone) {
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.tap('Choose logo');
+  const buffer = await picture(1600, 900).jpeg().toBuffer();
+  await (await chooser).setFiles({ name: 'sign.jpg', mimeType: 'image/jpeg', buffer });
+  await phone.see('Replace logo');
+}
+
+async function openEditor(phone) {
+  await phone.tap('Profile');
+  await phone.tap('Edit profile');
+}
+
+test('a profile edit survives a failed logo, which is then retried and later removed', async ({
+  town,
+  phoneOf,
+}) => {
+  const host = await town.host();
+  const geolocation = { latitude: 42.7185, longitude: 12.1107 };
+  const phone = await phoneOf(host, { geolocation, permissions: ['geolocation'] });
+  await openEditor(phone);
+  await phone.fill('Description (optional)', 'Six rooms and a garden');
+  await phone.tap('Use my current position');
+  await phone.see('Set to 42.7185, 12.1107');
+  await phone.tap('Time zone, Europe/Rome');
+  await phone.fill('Search time zones', 'lisb');
+  await phone.tap('Europe/Lisbon', 'radio');
+  await chooseLogo(phone);
+
+  await phone.page.route('**/logo', (route) => route.abort(), { times: 1 });
+  await phone.tap('Save');
+  await phone.see('Your details are saved, but the logo is not.', 'Replace logo');
+  await expect(phone.field('Description (optional)')).toHaveValue('Six rooms and a garden');
+  await phone.audit();
+  await phone.tap('Retry logo');
+  await phone.see('Profile saved', 'Guests in house');
+
+  const { business } = await host.read('/me');
+  expect(business).toMatchObject({
+    description: 'Six rooms and a garden',
+    lat: 42.7185,
+    timeZone: 'Europe/Lisbon',
+  });
+  const logo = await (await fetch(business.logoUrl)).arrayBuffer();
+  expect(await sharp(logo).metadata()).toMatchObject({ width: 512, height: 512 });
+
+  await openEditor(phone);
+  await phone.tap('Remove logo');
+  await phone.tap('Save');
+  await phone.see('Guests in house');
+  expect((await host.read('/me')).business.logoUrl).toBeNull();
+});
+
+test('a logo chosen during set-up is retried without making a second profile', async ({
+  town,
+  phoneOf,
+}) => {
+  const person = await town.signIn();
+  const phone = await phoneOf(person);
+  await phone.tap(/^Accommodation/);
+  await chooseLogo(phone);
+  for (const label of ['Business name', 'Address', 'City']) await phone.fill(label, 'Todi');
+  await phone.page.route('**/logo', (route) => route.abort(), { times: 1 });
+  await phone.tap('Save');
+  await phone.tap('Retry logo');
+
+  await phone.see('Guests in house');
+  expect((await person.read('/me')).business).toMatchObject({
+    logoUrl: expect.any(String),
+    timeZone: 'America/New_York',
+  });
+  expect(phone.sent('POST', '/me')).toHaveLength(1);
+});
+
+test('entries outlast a refused save, an offline save and a stray Back', async ({
+  town,
+  phoneOf,
+}) => {
+  const host = await town.host();
+  const phone = await phoneOf(host);
+  await openEditor(phone);
+  await phone.fill('Business name', 'Il Nido');
+  await phone.fill('City', ' ');
+  await phone.tap('Save');
+  await phone.see('This is required');
+  await expect(phone.field('City')).toBeFocused();
+
+  await phone.fill('City', 'Todi');
+  await phone.context.setOffline(true);
+  await phone.tap('Save');
+  await phone.see("You're offline");
+  await phone.tap('Back');
+  await phone.tap('Stay here');
+  await expect(phone.field('Business name')).toHaveValue('Il Nido');
+
+  await phone.tap('Back');
+  await phone.tap('Discard');
+  await phone.see('Your listing', 'Casa Lucia');
+});
+
+test('quitting set-up halfway leads back to the choice of role', async ({ town, phoneOf }) => {
+  const phone = await phoneOf(await town.signIn());
+  await phone.tap(/^Merchant/);
+  await phone.fill('Business name', 'Half done');
+  await phone.page.reload();
+  await phone.tap(/^Customer/);
+  await phone.fill('Name', 'Jo March');
+  await phone.fill('Phone (optional)', '(202) 555-0143');
+  await phone.tap('Save');
+  await phone.tap('Profile');
+  await phone.see('+1 202 555 0143');
+});
+
+test('Italian covers screens, refusals, dates, money, emails and the privacy page', async ({
+  town,
+  phoneOf,
+}) => {
+  const { guest, shop, voucher } = await town.sceneWithVoucher();
+  await town.register(shop, voucher);
+  await town.merchant({ name: 'Forno {{Aurora}} $t(common.back)' });
+  const phone = await phoneOf(guest);
+  await phone.tap('Profile');
+  await phone.tap(/Language/);
+  await phone.tap('Italiano', 'radio');
+  const opening = phone.context.waitForEvent('page');
+  await phone.tap('Privacy');
+  await expect((await opening).getByText('Come eliminarlo')).toBeVisible();
+  await expect.poll(async () => (await guest.read('/me')).user.language).toBe('it');
+
+  await phone.page.reload();
+  await phone.see('12 agosto – 15 agosto', /^4,50\s€ risparmiati finora/);
+  await phone.tap('Elenco', 'tab');
+  await phone.tap(/Forno/);
+  await phone.see(
+    'Forno {{Aurora}} $t(common.back)',
+    'Questo esercente non è convenzionato con Casa Lucia',
+  );
+});

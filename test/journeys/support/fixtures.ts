@@ -1,0 +1,34 @@
+import { join } from 'node:path';
+
+import { test as base, expect } from '@playwright/test';
+
+import { runApp } from '../../support/app';
+import { openPhone } from './phone';
+
+export { expect };
+
+export const test = base.extend({
+  /** The real server on a database of its own, at 12:00 on 12 August 2027 in Rome. */
+  server: async ({ browserName: _ }, provide) => {
+    const server = await runApp('postgres', { files: join(__dirname, '../../../dev/dist') });
+    await provide(server);
+    await server.stop();
+  },
+
+  town: ({ server }, provide) => provide(server.town),
+
+  /** Opens the app, signed in as the person given or freshly installed. */
+  phoneOf: async ({ browser, server }, provide, info) => {
+    const phones = [];
+    await provide(async (person, options) => {
+      phones.push(await openPhone(browser, server, person, options));
+      return phones.at(-1);
+    });
+    for (const [index, { page, context, mishaps }] of phones.entries()) {
+      if (info.status !== 'passed')
+        await page.screenshot({ path: info.outputPath(`${index}.png`) });
+      await context.close();
+      expect(mishaps).toEqual([]);
+    }
+  },
+});
