@@ -22,6 +22,7 @@ export default defineConfig({
       project('api on PostgreSQL', 'api', 'postgres'),
       project('api on the stand-in', 'api', 'stand-in'),
       project('postgres', 'postgres', 'postgres'),
+      project('release', 'release'),
     ],
   },
 });

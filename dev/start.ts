@@ -3,15 +3,15 @@ import { once } from 'node:events';
 import cors from 'cors';
 import express from 'express';
 
-import { createApp } from '../server/src/app';
-import { connectForRequests, withMigratedDatabase } from '../server/src/db/connection';
-import { postgresDatabase } from '../server/src/db/postgres';
-import { createLog } from '../server/src/log';
 import { createDatabaseIfMissing, databaseUrl } from './server/database';
 import { devRoutes } from './server/dev-routes';
 import { runExpo } from './server/expo';
 import { Inbox } from './server/inbox';
 import { seedIfEmpty } from './town/seed';
+import { createApp } from '../server/src/app';
+import { connectForRequests, withMigratedDatabase } from '../server/src/db/connection';
+import { postgresDatabase } from '../server/src/db/postgres';
+import { createLog } from '../server/src/log';
 
 async function start(): Promise<void> {
   const url = databaseUrl();

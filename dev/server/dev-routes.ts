@@ -1,10 +1,10 @@
 import { Router } from 'express';
 
-import type { Database } from '../../server/src/db/database';
-import { admitAddress } from '../../server/src/features/auth/service';
-import { presentSignIn } from '../../server/src/features/auth/present';
-import { LOGINS } from '../town/logins';
 import type { Inbox } from './inbox';
+import type { Database } from '../../server/src/db/database';
+import { presentSignIn } from '../../server/src/features/auth/present';
+import { admitAddress } from '../../server/src/features/auth/service';
+import { LOGINS } from '../town/logins';
 
 /** What the workbench calls: the inbox, and a session for each demo login with no code. */
 export function devRoutes(database: Database, inbox: Inbox): Router {

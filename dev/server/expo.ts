@@ -1,8 +1,10 @@
 import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
 import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 
 const DEV_FOLDER = join(__dirname, '..');
+export const EXPORT_FOLDER = join(DEV_FOLDER, 'dist');
 
 /** Runs Expo's command line on the browser entry. With no `apiUrl`, the app calls its own origin. */
 export function runExpo(args: string[], apiUrl = ''): ChildProcess {
@@ -22,4 +24,9 @@ export function runExpo(args: string[], apiUrl = ''): ChildProcess {
       EXPO_UNSTABLE_HEADLESS: '1',
     },
   });
+}
+
+export async function exportApp(): Promise<void> {
+  const [code] = await once(runExpo(['export', '--platform', 'web']), 'exit');
+  if (code !== 0) throw new Error('The browser build of the app failed');
 }

@@ -1,11 +1,11 @@
 import type { Knex } from 'knex';
 
+import { playSeason } from './season';
+import { Town } from './town';
 import { postgresDatabase } from '../../server/src/db/postgres';
 import { createLog } from '../../server/src/log';
 import { Quotas } from '../../server/src/quotas';
 import { Inbox } from '../server/inbox';
-import { playSeason } from './season';
-import { Town } from './town';
 
 /** Loads the demo town into a database that has no users, whole or not at all. */
 export async function seedIfEmpty(knex: Knex): Promise<void> {

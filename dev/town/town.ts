@@ -1,11 +1,11 @@
 import { addDays, foldText, type OwnVoucher, type RequestOf } from '@ospiva/contract';
 
-import type { Context } from '../../server/src/context';
-import { dayIn } from '../../server/src/zones';
 import type { Place, Shop } from './businesses';
 import { LOGINS } from './logins';
 import { drawLogo } from './logos';
 import { Resident } from './resident';
+import type { Context } from '../../server/src/context';
+import { dayIn } from '../../server/src/zones';
 
 const ZONE = 'Europe/Rome';
 const CENTRE = { lat: 42.7185, lng: 12.1107 };

@@ -6,9 +6,9 @@ import { flushSync } from 'react-dom';
 
 import { STORAGE_KEYS } from '@/constants/storage';
 
+import { InboxPanel } from './inbox-panel';
 import { browserDevice } from '../browser/device';
 import { LOGINS } from '../town/logins';
-import { InboxPanel } from './inbox-panel';
 
 /** The app in a phone-sized frame, with the demo logins and the inbox beside it. */
 export function Workbench({ apiUrl }: { apiUrl: string }): ReactNode {

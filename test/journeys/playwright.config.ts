@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { chromiumOptions } from './support/chromium';
+import { chromiumOptions } from '../../dev/server/chromium';
 
 // The server is in Auckland and the browser in New York, while every business is in Rome.
 process.env.TZ = 'Pacific/Auckland';

@@ -1,5 +1,5 @@
-import type { Stores } from '../../server/src/db/database';
 import { find, update, without, type Tables } from './tables';
+import type { Stores } from '../../server/src/db/database';
 
 export function accountStores(t: Tables): Pick<Stores, 'auth' | 'users' | 'idempotency'> {
   const profile = (id) => {

@@ -1,9 +1,9 @@
 import { foldText } from '@ospiva/contract';
 
-import type { Stores } from '../../server/src/db/database';
-import { sortName } from '../../server/src/features/businesses/sort-name';
 import { involving, joins, tally } from './joins';
 import { find, hasWords, ordered, sum, update, where, without, type Tables } from './tables';
+import type { Stores } from '../../server/src/db/database';
+import { sortName } from '../../server/src/features/businesses/sort-name';
 
 const searchText = ({ name, city }) => `${name} ${city}`;
 

@@ -1,11 +1,11 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
-import type { Database } from '../../server/src/db/database';
 import { accountStores } from './account-stores';
 import { businessStores } from './business-stores';
 import { reportStores } from './report-stores';
 import type { Tables } from './tables';
 import { voucherStores } from './voucher-stores';
+import type { Database } from '../../server/src/db/database';
 
 /** The server's queries over arrays. The HTTP suite runs on these and on PostgreSQL alike. */
 export function memoryDatabase(tables: Tables): Database {

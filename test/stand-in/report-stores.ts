@@ -1,6 +1,6 @@
-import type { Stores } from '../../server/src/db/database';
 import { involving, joins, tally } from './joins';
 import { find, hasWords, ordered, sum, where, type Tables } from './tables';
+import type { Stores } from '../../server/src/db/database';
 
 const owed = (rows) => ({ voucherCount: rows.length, totalCents: sum(rows, 'commissionCents') });
 const distinct = (values) => ordered([...new Set(values)], (value) => value, 1);

@@ -1,6 +1,6 @@
-import type { Stores } from '../../server/src/db/database';
 import { joins } from './joins';
 import { find, ordered, update, where, type Tables } from './tables';
+import type { Stores } from '../../server/src/db/database';
 
 const UNREGISTERED = {
   registeredAt: null,

@@ -4,6 +4,8 @@ import { once } from 'node:events';
 import express from 'express';
 import { pino } from 'pino';
 
+import { client } from './client';
+import { townOn } from './town';
 import { createScratchDatabase } from '../../dev/server/database';
 import { createApp } from '../../server/src/app';
 import { BackOfficeQueries } from '../../server/src/back-office/queries';
@@ -11,8 +13,6 @@ import { connectForRequests, withMigratedDatabase } from '../../server/src/db/co
 import { postgresDatabase } from '../../server/src/db/postgres';
 import { memoryDatabase } from '../stand-in/database';
 import { emptyTables, find } from '../stand-in/tables';
-import { client } from './client';
-import { townOn } from './town';
 
 const BACKENDS = {
   async postgres() {

@@ -6,9 +6,9 @@ import { createInterface } from 'node:readline';
 
 import { afterAll } from 'vitest';
 
-import { createScratchDatabase, runSql } from '../../dev/server/database';
 import { startSmtp } from './smtp';
 import { townOn } from './town';
+import { createScratchDatabase, runSql } from '../../dev/server/database';
 
 // Run elsewhere, so that no `.env` of the developer's is read.
 const optionsWith = (settings) => ({ cwd: tmpdir(), env: { TZ: process.env.TZ, ...settings } });

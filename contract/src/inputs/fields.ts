@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { LIMITS } from '../limits';
 import { refuse, type Outcome, type ProblemCode } from '../problems';
+import { byRule } from './issues';
 import { readPurchase } from '../rules/money';
 import { readPhone } from '../rules/phones';
-import { byRule } from './issues';
 
 type TextField = z.ZodType<string, string>;
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { byId, type RouteGroup } from './route';
 import * as field from '../inputs/fields';
 import { stay } from '../records/stay';
-import { byId, type RouteGroup } from './route';
 
 export const stayRoutes = {
   checkIn: {

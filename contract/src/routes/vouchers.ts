@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { byId, type RouteGroup } from './route';
 import * as field from '../inputs/fields';
 import { pageOf } from '../records/values';
 import { businessVoucher, ownVoucher } from '../records/voucher';
-import { byId, type RouteGroup } from './route';
 
 export const voucherRoutes = {
   listVouchers: {

@@ -12,7 +12,7 @@ test('the production entry drops tokens left by an earlier install, and signs in
   keychain.set('ospiva.tokens', JSON.stringify({ accessToken, refreshToken }));
   process.env.EXPO_PUBLIC_API_URL = standIn.url;
 
-  require('@/index');
+  jest.requireActual('@/index');
   const [[App]] = registerRootComponent.mock.calls;
   render(<App />);
   await tap('Sign in');

@@ -19,7 +19,7 @@ export function deviceOf(person?) {
     cacheStorage: {
       getItem: async (key) => device.stored[key] ?? null,
       setItem: async (key, value) => void (device.stored[key] = value),
-      removeItem: async (key) => void delete device.stored[key],
+      removeItem: async (key) => void Reflect.deleteProperty(device.stored, key),
     },
     connectivity: { subscribe: () => () => undefined },
     display: {

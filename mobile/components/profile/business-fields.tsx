@@ -68,7 +68,7 @@ export function BusinessFields({ type, form, logo }: Props): ReactNode {
         name="address"
         next="city"
         label={t('business.address')}
-        autoComplete="address-line1"
+        autoComplete="street-address"
         autoCapitalize="words"
         autoCorrect={false}
       />

@@ -1,10 +1,10 @@
 export { Avatar } from './avatar';
 export { Badge } from './badge';
 export { AwaitingBody, Body, LoadedBody } from './body';
-export { Button, Chip, IconButton } from './button';
+export { Button, Chip } from './button';
 export { Card, CardFoot, HeroCard } from './card';
 export { useConfirm } from './confirm';
-export { Field, Input, Labelled, PickerFace } from './field';
+export { Field, Labelled, PickerFace } from './field';
 export { FormField } from './form-field';
 export { HeroFigure } from './hero-figure';
 export { Icon, IconPlate } from './icon';

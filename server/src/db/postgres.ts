@@ -1,6 +1,7 @@
 import type { Knex } from 'knex';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
+import type { Database, Stores } from './database';
 import { AgreementQueries } from '../features/agreements/queries';
 import { AuthQueries } from '../features/auth/queries';
 import { BusinessQueries } from '../features/businesses/queries';
@@ -13,7 +14,6 @@ import { UserQueries } from '../features/profile/queries';
 import { StayQueries } from '../features/stays/queries';
 import { TillQueries } from '../features/till/queries';
 import { VoucherQueries } from '../features/vouchers/queries';
-import type { Database, Stores } from './database';
 
 function storesOn(knex: Knex): Stores {
   return {

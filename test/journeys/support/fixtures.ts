@@ -1,16 +1,15 @@
-import { join } from 'node:path';
-
 import { test as base, expect } from '@playwright/test';
 
-import { runApp } from '../../support/app';
 import { openPhone } from './phone';
+import { EXPORT_FOLDER } from '../../../dev/server/expo';
+import { runApp } from '../../support/app';
 
 export { expect };
 
 export const test = base.extend({
   /** The real server on a database of its own, at 12:00 on 12 August 2027 in Rome. */
   server: async ({ browserName: _ }, provide) => {
-    const server = await runApp('postgres', { files: join(__dirname, '../../../dev/dist') });
+    const server = await runApp('postgres', { files: EXPORT_FOLDER });
     await provide(server);
     await server.stop();
   },

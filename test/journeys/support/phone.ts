@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { STORAGE_KEYS } from '../../../mobile/constants/storage';
 import { faultsOn } from './audit';
 import { installCamera } from './camera';
+import { STORAGE_KEYS } from '../../../mobile/constants/storage';
 
 /** Runs in the page: signs the person in on the first launch only. */
 function preinstall([userKey, { accessToken, refreshToken, user }]) {

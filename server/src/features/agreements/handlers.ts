@@ -1,9 +1,9 @@
-import type { Handlers } from '../../http/handler';
-import { mapPage } from '../../paging';
-import { found } from '../../refusal';
 import { inviteMerchant, resendInvitation } from './invitations';
 import { presentAgreement, presentAgreementDetail } from './present';
 import { listAgreements, moveAgreement } from './service';
+import type { Handlers } from '../../http/handler';
+import { mapPage } from '../../paging';
+import { found } from '../../refusal';
 
 export const agreementHandlers = {
   async listAgreements(context, { query }) {

@@ -1,6 +1,8 @@
 import type { InputOf, Problem } from '@ospiva/contract';
 import { v7 as newId } from 'uuid';
 
+import { invitationLetter } from './letter';
+import type { AgreementDetailRecord, AgreementRecord } from './records';
 import type { BusinessContext } from '../../context';
 import type { Stores } from '../../db/database';
 import { compose } from '../../mail/letter';
@@ -10,8 +12,6 @@ import { found, refused, refuseIf } from '../../refusal';
 import { holdActiveBusiness } from '../businesses/service';
 import { writeOnce } from '../idempotency/service';
 import type { UserRecord } from '../profile/records';
-import { invitationLetter } from './letter';
-import type { AgreementDetailRecord, AgreementRecord } from './records';
 
 function chargesFor({ business }: BusinessContext, merchantId: string): Charge[] {
   return [

@@ -1,7 +1,7 @@
 import type { Language } from '@ospiva/contract';
 
-import type { Block, Letter } from '../../mail/letter';
 import type { AgreementRecord } from './records';
+import type { Block, Letter } from '../../mail/letter';
 
 function quoted(message: string | null): Block[] {
   return message ? [['quote', message]] : [];

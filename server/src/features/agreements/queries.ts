@@ -1,9 +1,6 @@
 import type { AgreementCounts, AgreementStatus, BusinessRole } from '@ospiva/contract';
 import type { Knex } from 'knex';
 
-import { containingWords, jsonOf, Queries } from '../../db/queries';
-import type { Slice } from '../../paging';
-import { summaryNamedBy } from '../businesses/queries';
 import type {
   AgreementDetailRecord,
   AgreementFilter,
@@ -12,6 +9,9 @@ import type {
   NewAgreement,
   Party,
 } from './records';
+import { containingWords, jsonOf, Queries } from '../../db/queries';
+import type { Slice } from '../../paging';
+import { summaryNamedBy } from '../businesses/queries';
 
 const UNSENT = "g.status = 'pending' and not g.email_sent";
 const URGENCY = `case when ${UNSENT} then 5

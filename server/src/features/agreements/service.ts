@@ -7,11 +7,11 @@ import {
 } from '@ospiva/contract';
 import { z } from 'zod';
 
+import type { AgreementDetailRecord, AgreementKey, AgreementRecord } from './records';
 import type { BusinessContext } from '../../context';
 import { fetchPage, keyPart, type Ordering } from '../../paging';
 import { found, refused, refuseIf } from '../../refusal';
 import { writeOnce } from '../idempotency/service';
-import type { AgreementDetailRecord, AgreementKey, AgreementRecord } from './records';
 
 const mostUrgentFirst: Ordering<AgreementRecord, AgreementKey> = {
   key: z.tuple([keyPart.rank, keyPart.id]),

@@ -1,7 +1,7 @@
-import type { Handlers } from '../../http/handler';
 import { presentSignIn } from './present';
 import { sendSignInCode, signIn } from './service';
 import { refreshSession } from './sessions';
+import type { Handlers } from '../../http/handler';
 
 export const authHandlers = {
   requestSignInCode: (context, { body }, { ip = '' }) => sendSignInCode(context, body, ip),

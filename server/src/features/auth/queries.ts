@@ -1,6 +1,6 @@
+import type { Actor, RefreshState, SignInCode, TokenPair } from './records';
 import { jsonOf, Queries } from '../../db/queries';
 import { PROFILE_FIELDS } from '../profile/queries';
-import type { Actor, RefreshState, SignInCode, TokenPair } from './records';
 
 const FIND_ACTOR = `select ${jsonOf<Actor>({
   ...PROFILE_FIELDS,

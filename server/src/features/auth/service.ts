@@ -2,6 +2,9 @@ import { LIMITS, type Language } from '@ospiva/contract';
 import dayjs from 'dayjs';
 import { v7 as newId } from 'uuid';
 
+import { signInLetter } from './letter';
+import type { Admission } from './records';
+import { openSession } from './sessions';
 import type { Context } from '../../context';
 import type { Stores } from '../../db/database';
 import { compose } from '../../mail/letter';
@@ -9,9 +12,6 @@ import { trySending } from '../../mail/mailer';
 import type { Charge } from '../../quotas';
 import { found, refused, refuseIf } from '../../refusal';
 import { digest, newSignInCode } from '../../secrets';
-import { signInLetter } from './letter';
-import type { Admission } from './records';
-import { openSession } from './sessions';
 
 const TRIES_PER_CODE = 5;
 

@@ -2,11 +2,11 @@ import type { Tokens } from '@ospiva/contract';
 import dayjs from 'dayjs';
 import { v7 as newId } from 'uuid';
 
+import type { TokenPair } from './records';
 import type { Context } from '../../context';
 import type { Stores } from '../../db/database';
 import { refused } from '../../refusal';
 import { digest, newToken } from '../../secrets';
-import type { TokenPair } from './records';
 
 const ACCESS_MINUTES = 15;
 const REFRESH_HOURS = 90 * 24;

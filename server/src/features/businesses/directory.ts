@@ -1,14 +1,14 @@
 import { foldText, searchWords, type InputOf, type Outcome, type Page } from '@ospiva/contract';
 import { z } from 'zod';
 
+import type { DirectoryFilter, ListingRecord, NameKey } from './records';
+import { sortName } from './sort-name';
 import type { UserContext } from '../../context';
 import { fetchPage, keyPart, type Ordering, type Slice } from '../../paging';
 import { found } from '../../refusal';
 import { earliestToday } from '../../zones';
 import { withStatus, type Lodging } from '../stays/status';
 import { entitlementAt, type Entitlement } from '../vouchers/entitlement';
-import type { DirectoryFilter, ListingRecord, NameKey } from './records';
-import { sortName } from './sort-name';
 
 export interface DirectoryEntry {
   listing: ListingRecord;

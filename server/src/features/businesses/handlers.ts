@@ -1,8 +1,8 @@
-import type { Handlers } from '../../http/handler';
-import { mapPage } from '../../paging';
 import { findInDirectory, listDirectory } from './directory';
 import { presentBusiness, presentListing } from './present';
 import { requireOwner, updateBusiness } from './service';
+import type { Handlers } from '../../http/handler';
+import { mapPage } from '../../paging';
 
 export const businessHandlers = {
   listBusinesses: async (context, { query }) =>

@@ -1,13 +1,9 @@
 import { CLOSED_BUSINESS_NAME, type Listing } from '@ospiva/contract';
 
-import type { Context, UserContext } from '../../context';
-import { presentRefusal } from '../../refusal';
 import type { DirectoryEntry } from './directory';
 import type { LabelRecord } from './records';
-
-export function presentLogoUrl({ publicUrl }: Context, logoId: string | null): string | null {
-  return logoId && `${publicUrl}/logos/${logoId}`;
-}
+import type { Context, UserContext } from '../../context';
+import { presentRefusal } from '../../refusal';
 
 /** Serves for a whole business, its summary and its label alike. */
 export function presentBusiness<Stored extends LabelRecord>(
@@ -17,7 +13,7 @@ export function presentBusiness<Stored extends LabelRecord>(
   return {
     ...business,
     name: business.closed ? CLOSED_BUSINESS_NAME : business.name,
-    logoUrl: presentLogoUrl(context, business.logoId),
+    logoUrl: business.logoId && `${context.publicUrl}/logos/${business.logoId}`,
   };
 }
 

@@ -1,7 +1,5 @@
 import { foldText } from '@ospiva/contract';
 
-import { containingWords, jsonOf, Queries } from '../../db/queries';
-import type { Slice } from '../../paging';
 import type {
   BusinessDraft,
   BusinessRecord,
@@ -13,6 +11,8 @@ import type {
   SummaryRecord,
 } from './records';
 import { sortName } from './sort-name';
+import { containingWords, jsonOf, Queries } from '../../db/queries';
+import type { Slice } from '../../paging';
 
 const LABEL_FIELDS = { id: 'b.id', name: 'b.name', logoId: 'b.logo_id', closed: 'b.closed' };
 const SUMMARY_FIELDS = {

@@ -1,12 +1,12 @@
 import type { InputOf } from '@ospiva/contract';
 import { v7 as newId } from 'uuid';
 
+import type { BusinessDraft, BusinessRecord } from './records';
 import type { BusinessContext } from '../../context';
 import type { Stores } from '../../db/database';
 import { found, Refused, refused } from '../../refusal';
 import { endOfDay, knownZone } from '../../zones';
 import { writeOnce } from '../idempotency/service';
-import type { BusinessDraft, BusinessRecord } from './records';
 
 const BLANKS = { description: '', lat: null, lng: null, category: null, discountPercent: null };
 type NewBusiness = Omit<BusinessDraft, 'id' | keyof typeof BLANKS> & Partial<BusinessDraft>;

@@ -4,9 +4,9 @@ import { z } from 'zod';
 import type { Handlers } from '../../http/handler';
 import { fetchPage, keyPart, mapPage, type Ordering } from '../../paging';
 import { presentInstant } from '../present';
+import type { MonthRecord, RegistrationKey } from './records';
 import { presentBusinessVoucher } from '../vouchers/present';
 import type { BusinessVoucherRecord } from '../vouchers/records';
-import type { MonthRecord, RegistrationKey } from './records';
 
 const lastRegisteredFirst: Ordering<BusinessVoucherRecord, RegistrationKey> = {
   key: z.tuple([keyPart.instant, keyPart.id]),

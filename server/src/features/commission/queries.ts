@@ -1,8 +1,8 @@
+import type { MonthRecord, RegistrationKey } from './records';
 import { jsonOf, Queries } from '../../db/queries';
 import type { Slice } from '../../paging';
 import { BUSINESS_VOUCHER } from '../vouchers/queries';
 import type { BusinessVoucherRecord } from '../vouchers/records';
-import type { MonthRecord, RegistrationKey } from './records';
 
 /** What is owed for a group of rows of commission_totals. Statements use the same sums. */
 export const OWED = {

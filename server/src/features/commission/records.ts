@@ -1,13 +1,12 @@
-/** A merchant's registrations in one month at one rate. */
-export interface RateLine {
-  month: string;
-  rateCents: number;
+export interface Owed {
   voucherCount: number;
   totalCents: number;
 }
 
-export interface MonthRecord extends Omit<RateLine, 'rateCents'> {
-  lines: Omit<RateLine, 'month'>[];
+export interface MonthRecord extends Owed {
+  month: string;
+  /** One for each rate charged in the month, lowest first. */
+  lines: (Owed & { rateCents: number })[];
 }
 
 export type RegistrationKey = [registeredAt: string, id: string];

@@ -1,9 +1,9 @@
+import { listCustomers, readHistory } from './service';
 import type { Handlers } from '../../http/handler';
 import { mapPage } from '../../paging';
 import { presentCustomer } from '../profile/present';
 import { presentStay } from '../stays/present';
 import { presentBusinessVoucher } from '../vouchers/present';
-import { listCustomers, readHistory } from './service';
 
 export const customerHandlers = {
   listCustomers: async (context, { query }) =>

@@ -1,9 +1,9 @@
+import type { CustomerFilter, LinkKey, LinkRecord } from './records';
 import { containingWords, jsonOf, Queries } from '../../db/queries';
 import type { Slice } from '../../paging';
 import type { Party } from '../agreements/records';
 import { BUSINESS_VOUCHER } from '../vouchers/queries';
 import type { BusinessVoucherRecord } from '../vouchers/records';
-import type { CustomerFilter, LinkKey, LinkRecord } from './records';
 
 const LINK = jsonOf<LinkRecord>({
   id: 'u.id',

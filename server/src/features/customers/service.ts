@@ -1,6 +1,7 @@
 import { searchWords, type InputOf, type Page } from '@ospiva/contract';
 import { z } from 'zod';
 
+import type { LinkKey, LinkRecord } from './records';
 import type { BusinessContext } from '../../context';
 import { fetchPage, keyPart, type Ordering, type PageRequest } from '../../paging';
 import { found } from '../../refusal';
@@ -8,7 +9,6 @@ import { dayIn } from '../../zones';
 import type { StayRecord } from '../stays/records';
 import { newestFirst } from '../vouchers/ordering';
 import type { BusinessVoucherRecord } from '../vouchers/records';
-import type { LinkKey, LinkRecord } from './records';
 
 const latestFirst: Ordering<LinkRecord, LinkKey> = {
   key: z.tuple([keyPart.day, keyPart.id]),

@@ -1,6 +1,6 @@
+import { accommodationHome, customerHome, merchantHome } from './service';
 import type { BusinessContext } from '../../context';
 import type { Handlers } from '../../http/handler';
-import { accommodationHome, customerHome, merchantHome } from './service';
 
 export const homeHandlers = {
   getHome(context) {

@@ -1,12 +1,12 @@
 import type { Day } from '@ospiva/contract';
 
+import type { AccommodationHomeRecord, CustomerHomeRecord, MerchantHomeRecord } from './records';
 import { jsonOf, Queries } from '../../db/queries';
 import { TALLY } from '../agreements/queries';
 import { OWED } from '../commission/queries';
 import { STAYS_IN_HOUSE } from '../customers/queries';
 import { IS_CURRENT_STAY, STAY } from '../stays/queries';
 import { BUSINESS_VOUCHER, HELD_VOUCHER } from '../vouchers/queries';
-import type { AccommodationHomeRecord, CustomerHomeRecord, MerchantHomeRecord } from './records';
 
 const SAVINGS = jsonOf<CustomerHomeRecord['savings']>({
   voucherCount: 'count(discount_cents)',

@@ -1,5 +1,6 @@
 import type { AgreementCounts } from '@ospiva/contract';
 
+import type { Owed } from '../commission/records';
 import type { StayRecord } from '../stays/records';
 import type { BusinessVoucherRecord, OwnVoucherRecord } from '../vouchers/records';
 
@@ -16,7 +17,7 @@ export interface AccommodationHomeRecord {
 }
 
 export interface MerchantHomeRecord {
-  owed: { voucherCount: number; totalCents: number };
+  owed: Owed;
   agreements: AgreementCounts;
   latest: BusinessVoucherRecord[];
 }

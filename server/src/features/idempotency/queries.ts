@@ -1,5 +1,5 @@
-import { jsonOf, Queries } from '../../db/queries';
 import type { Attempt, Success } from './records';
+import { jsonOf, Queries } from '../../db/queries';
 
 export const INSERT_KEY =
   'insert into idempotency_keys (user_id, key, fingerprint, expires_at, record_id)';

@@ -1,7 +1,7 @@
+import type { Attempt } from './records';
 import type { UserContext } from '../../context';
 import type { Stores } from '../../db/database';
 import { found, refused } from '../../refusal';
-import type { Attempt } from './records';
 
 /** The id of the record that this attempt has already written, if it has. */
 export async function earlierSuccess(

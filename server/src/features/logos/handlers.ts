@@ -1,8 +1,8 @@
+import { replaceLogo } from './service';
 import type { Handlers } from '../../http/handler';
 import { found, refused } from '../../refusal';
 import { presentBusiness } from '../businesses/present';
 import { requireOwner } from '../businesses/service';
-import { replaceLogo } from './service';
 
 export const logoHandlers = {
   async uploadLogo(context, { params }, { file }) {

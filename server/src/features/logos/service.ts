@@ -1,9 +1,9 @@
 import { v7 as newId } from 'uuid';
 
+import { redrawLogo } from './image';
 import type { BusinessContext } from '../../context';
 import type { BusinessRecord } from '../businesses/records';
 import { changeOwnBusiness } from '../businesses/service';
-import { redrawLogo } from './image';
 
 /** Sets or, given null, removes the caller's logo. */
 export async function replaceLogo(

@@ -1,7 +1,7 @@
 import { LANGUAGES, type Language } from '@ospiva/contract';
 
-import type { Handlers } from '../../http/handler';
 import { privacyPage } from './page';
+import type { Handlers } from '../../http/handler';
 
 export const privacyHandlers = {
   async getPrivacyPage(_context, { query }, request) {

@@ -1,6 +1,6 @@
-import type { Handlers } from '../../http/handler';
 import { presentDeletedProfile, presentProfile } from './present';
 import { createProfile, deleteAccount, updateProfile } from './service';
+import type { Handlers } from '../../http/handler';
 
 export const profileHandlers = {
   createProfile: async (context, { body }) =>

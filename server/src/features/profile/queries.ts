@@ -1,8 +1,8 @@
 import { foldText } from '@ospiva/contract';
 
+import type { CustomerName, ProfileRecord, UserChanges, UserRecord } from './records';
 import { jsonOf, Queries } from '../../db/queries';
 import { BUSINESS } from '../businesses/queries';
-import type { CustomerName, ProfileRecord, UserChanges, UserRecord } from './records';
 
 const USER = jsonOf<UserRecord>({
   id: 'u.id',

@@ -1,12 +1,12 @@
 import type { InputOf } from '@ospiva/contract';
 
+import type { ProfileRecord, UserRecord } from './records';
 import type { UserContext } from '../../context';
 import type { Stores } from '../../db/database';
 import { refused } from '../../refusal';
 import { newCode } from '../../secrets';
 import { closeBusiness, openBusiness } from '../businesses/service';
 import { writeOnce } from '../idempotency/service';
-import type { ProfileRecord, UserRecord } from './records';
 
 /** Locks the caller, who may have been deleted since their request was authenticated. */
 export async function lockCaller(stores: Stores, { user }: UserContext): Promise<UserRecord> {

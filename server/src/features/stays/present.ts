@@ -3,9 +3,9 @@ import type { Stay } from '@ospiva/contract';
 import type { Context } from '../../context';
 import { presentBusiness } from '../businesses/present';
 import { presentInstant } from '../present';
-import { presentCustomer } from '../profile/present';
 import type { StayRecord } from './records';
 import { withStatus } from './status';
+import { presentCustomer } from '../profile/present';
 
 export function presentStay(context: Context, stay: StayRecord): Stay {
   return {

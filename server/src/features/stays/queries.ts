@@ -1,9 +1,9 @@
 import type { Day } from '@ospiva/contract';
 
+import type { LodgingRecord, NewStay, Overlap, StayRecord, StaySpan } from './records';
 import { jsonOf, Queries } from '../../db/queries';
 import { labelNamedBy } from '../businesses/queries';
 import { customerNamedBy } from '../profile/queries';
-import type { LodgingRecord, NewStay, Overlap, StayRecord, StaySpan } from './records';
 
 const DATES = { arrival: 's.arrival', departure: 's.departure' };
 

@@ -9,13 +9,13 @@ import {
 } from '@ospiva/contract';
 import { v7 as newId } from 'uuid';
 
+import type { StayRecord, StaySpan } from './records';
+import { withStatus } from './status';
 import type { BusinessContext } from '../../context';
 import type { Stores } from '../../db/database';
 import { accepted, found, refused, refuseIf } from '../../refusal';
 import { dayIn, endOfDay } from '../../zones';
 import { writeOnce } from '../idempotency/service';
-import type { StayRecord, StaySpan } from './records';
-import { withStatus } from './status';
 
 async function refuseOverlap(stores: Stores, span: StaySpan): Promise<void> {
   const overlap = await stores.stays.findOverlap(span);

@@ -1,7 +1,7 @@
 import { stayStatus, type StayStatus } from '@ospiva/contract';
 
-import { dayIn } from '../../zones';
 import type { LodgingRecord, StayTiming } from './records';
+import { dayIn } from '../../zones';
 
 export type Lodging = LodgingRecord & { status: StayStatus };
 

@@ -1,7 +1,7 @@
 import type { Handlers } from '../../http/handler';
 import { limitGuessing } from '../scanning';
-import { presentBusinessVoucher } from '../vouchers/present';
 import { correctAmount, lookUpVoucher, registerVoucher } from './service';
+import { presentBusinessVoucher } from '../vouchers/present';
 
 export const tillHandlers = {
   async lookUpVoucher(context, { body }) {

@@ -1,8 +1,8 @@
+import type { Registration } from './records';
 import { Queries } from '../../db/queries';
 import { INSERT_KEY } from '../idempotency/queries';
 import { BUSINESS_VOUCHER } from '../vouchers/queries';
 import type { BusinessVoucherRecord } from '../vouchers/records';
-import type { Registration } from './records';
 
 const UNIQUE_VIOLATION = '23505';
 

@@ -1,10 +1,10 @@
-import type { Handlers } from '../../http/handler';
-import { fetchPage, mapPage } from '../../paging';
-import { found } from '../../refusal';
 import { newestFirst } from './ordering';
 import { presentOwnVoucher } from './present';
 import type { OwnVoucherRecord } from './records';
 import { activateVoucher, cancelVoucher } from './service';
+import type { Handlers } from '../../http/handler';
+import { fetchPage, mapPage } from '../../paging';
+import { found } from '../../refusal';
 
 export const voucherHandlers = {
   async listVouchers(context, { query }) {

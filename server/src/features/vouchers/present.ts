@@ -8,8 +8,8 @@ import {
 import type { BusinessContext, UserContext } from '../../context';
 import { presentBusiness } from '../businesses/present';
 import { presentInstant, presentOptionalCents } from '../present';
-import { presentCustomer } from '../profile/present';
 import type { BusinessVoucherRecord, OwnVoucherRecord, VoucherRecord } from './records';
+import { presentCustomer } from '../profile/present';
 
 function presentVoucher(
   { now, currency }: UserContext,

@@ -1,10 +1,5 @@
 import type { Day, Role } from '@ospiva/contract';
 
-import { jsonOf, Queries } from '../../db/queries';
-import type { Slice } from '../../paging';
-import { labelNamedBy, OPEN_AGREEMENT, summaryNamedBy } from '../businesses/queries';
-import { customerNamedBy } from '../profile/queries';
-import { IS_CURRENT_STAY, LODGINGS } from '../stays/queries';
 import type {
   ActivationFacts,
   BusinessVoucherRecord,
@@ -13,6 +8,11 @@ import type {
   VoucherExpiry,
   VoucherRecord,
 } from './records';
+import { jsonOf, Queries } from '../../db/queries';
+import type { Slice } from '../../paging';
+import { labelNamedBy, OPEN_AGREEMENT, summaryNamedBy } from '../businesses/queries';
+import { customerNamedBy } from '../profile/queries';
+import { IS_CURRENT_STAY, LODGINGS } from '../stays/queries';
 
 const FIELDS: Record<keyof VoucherRecord, string> = {
   id: 'v.id',

@@ -6,6 +6,8 @@ import {
 } from '@ospiva/contract';
 import { v7 as newId } from 'uuid';
 
+import { entitlementAt } from './entitlement';
+import type { OwnVoucherRecord, VoucherRecord } from './records';
 import type { UserContext } from '../../context';
 import type { Stores } from '../../db/database';
 import { accepted, found, refused, refuseIf } from '../../refusal';
@@ -15,8 +17,6 @@ import { writeOnce } from '../idempotency/service';
 import { presentInstant } from '../present';
 import { lockCaller } from '../profile/service';
 import { withStatus } from '../stays/status';
-import { entitlementAt } from './entitlement';
-import type { OwnVoucherRecord, VoucherRecord } from './records';
 
 /** Why a voucher can no longer be registered or cancelled, if it cannot. */
 export function spentProblem(voucher: VoucherRecord, now: Date): Problem | null {

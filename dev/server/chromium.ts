@@ -1,6 +1,6 @@
 import which from 'which';
 
-export function chromiumOptions() {
+export function chromiumOptions(): { executablePath: string; args: string[] } {
   const executablePath = [process.env.CHROMIUM, 'chromium', 'chromium-browser', 'google-chrome']
     .map((name) => name && which.sync(name, { nothrow: true }))
     .find(Boolean);
