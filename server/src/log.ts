@@ -1,11 +1,11 @@
-import { pino, type Logger } from 'pino';
+import { destination, pino, type Logger } from 'pino';
+
+const serializers = {
+  // The other properties of a database error can quote the row, personal data included.
+  err: ({ name, code, stack }: NodeJS.ErrnoException): object => ({ name, code, stack }),
+};
 
 /** JSON lines on standard output. */
 export function createLog(): Logger {
-  return pino({
-    serializers: {
-      // The other properties of a database error can quote the row, personal data included.
-      err: ({ name, code, stack }: NodeJS.ErrnoException) => ({ name, code, stack }),
-    },
-  });
+  return pino({ serializers }, destination({ sync: false }));
 }

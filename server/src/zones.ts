@@ -14,9 +14,17 @@ const clocks = new LRUCache<string, Intl.DateTimeFormat>({
     new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' }),
 });
 
+// Intl is slow, and nearly every request asks about the same minute.
+const readings = new LRUCache<string, string, { instant: Date | number; zone: string }>({
+  max: 1000,
+  memoMethod: (_key, _stale, { context: { instant, zone } }) =>
+    clocks.memo(zone).format(instant).replace(' ', 'T'),
+});
+
 /** What a clock in the zone shows at an instant, as `YYYY-MM-DDTHH:mm`. */
 export function wallClock(instant: Date | number, zone: string): string {
-  return clocks.memo(zone).format(instant).replace(' ', 'T');
+  const minute = Math.floor(Number(instant) / 60_000);
+  return readings.memo(`${minute} ${zone}`, { context: { instant, zone } });
 }
 
 export function dayIn(instant: Date | number, zone: string): Day {

@@ -59,12 +59,13 @@ export function accountStores(t: Tables): Pick<Stores, 'auth' | 'users' | 'idemp
       async endSessionsOf(userId) {
         t.sessions = without(t.sessions, { userId });
       },
-      async findActor(accessHash, now) {
-        const pair = find(t.tokens, { accessHash });
-        const session = find(t.sessions, { id: pair?.sessionId });
-        if (!session || pair.accessExpiresAt <= now) return undefined;
-        return { ...profile(session.userId), ...t.settings, sessionId: session.id };
-      },
+      findActors: async (accessHashes, now) =>
+        accessHashes.map((accessHash) => {
+          const pair = find(t.tokens, { accessHash });
+          const session = find(t.sessions, { id: pair?.sessionId });
+          if (!session || pair.accessExpiresAt <= now) return null;
+          return { ...profile(session.userId), ...t.settings, sessionId: session.id };
+        }),
     },
 
     idempotency: {

@@ -15,8 +15,9 @@ import { memoryDatabase } from '../stand-in/database';
 import { emptyTables, find } from '../stand-in/tables';
 
 const BACKENDS = {
-  async postgres() {
+  async postgres(dump) {
     const { url, drop } = await createScratchDatabase();
+    if (dump) execFileSync('psql', ['-v', 'ON_ERROR_STOP=1', url], { input: dump });
     await withMigratedDatabase(url);
     const knex = connectForRequests(url);
     const office = new BackOfficeQueries(knex);
@@ -43,7 +44,7 @@ const BACKENDS = {
 };
 
 /** Runs the app in this process, with a clock and a mailer that the test controls. */
-export async function runApp(backend, { files = undefined } = {}) {
+export async function runApp(backend, { files = undefined, dump = undefined } = {}) {
   const outer = express();
   const listener = outer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
@@ -51,7 +52,7 @@ export async function runApp(backend, { files = undefined } = {}) {
 
   let time;
   const app = {
-    ...(await BACKENDS[backend]()),
+    ...(await BACKENDS[backend](dump)),
     url,
     anyone: client(url),
     mails: [],

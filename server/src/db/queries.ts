@@ -1,37 +1,59 @@
 import { LIMITS } from '@ospiva/contract';
 import type { Knex } from 'knex';
+import type { Client } from 'pg';
 
-type Bindings = Record<string, Knex.RawBinding> | readonly Knex.RawBinding[];
+type Prepared = Statement & { keys: readonly unknown[] };
 
-const statementNames = new Map<string, string>();
+interface Statement {
+  text: string;
+  /** Each connection prepares a named statement once. */
+  name?: string;
+}
 
-function nameOf(sql: string): string {
-  if (!statementNames.has(sql)) statementNames.set(sql, `s${statementNames.size}`);
-  return statementNames.get(sql) as string;
+/** By their SQL. `keys` names the binding behind each of the statement's parameters. */
+const statements = new Map<string, Prepared>();
+
+function statementFor(sql: string, compile: () => Knex.SqlNative): Prepared {
+  let statement = statements.get(sql);
+  if (!statement) {
+    const { sql: text, bindings: keys } = compile();
+    statements.set(sql, (statement = { text, keys, name: `s${statements.size}` }));
+  }
+  return statement;
 }
 
 /** The base of each feature's queries. A statement selects one column: the record, as JSON. */
 export class Queries {
   constructor(protected readonly knex: Knex) {}
 
-  /** Runs a statement that each connection prepares once. */
-  protected all<T>(sql: string, bindings: Bindings): Promise<T[]> {
-    return this.run<T>(sql, bindings, nameOf(sql));
+  /** Runs SQL with `:named` bindings. Knex compiles it on first use only. */
+  protected all<T>(sql: string, bindings: Record<string, unknown>): Promise<T[]> {
+    const statement = statementFor(sql, () => {
+      const ownNames = Object.fromEntries(Object.keys(bindings).map((key) => [key, key]));
+      return this.knex.raw(sql, ownNames).toSQL().toNative();
+    });
+    return this.run<T>(
+      statement,
+      statement.keys.map((key) => bindings[key as string]),
+    );
   }
 
-  protected async first<T>(sql: string, bindings: Bindings): Promise<T | undefined> {
+  protected async first<T>(sql: string, bindings: Record<string, unknown>): Promise<T | undefined> {
     return (await this.all<T>(sql, bindings))[0];
   }
 
   /** For a statement that always yields a row. */
-  protected async one<T>(sql: string, bindings: Bindings): Promise<T> {
-    return (await this.all<T>(sql, bindings))[0] as T;
+  protected one<T>(sql: string, bindings: Record<string, unknown>): Promise<T> {
+    return this.first(sql, bindings) as Promise<T>;
   }
 
   /** Runs a query from the builder. A search is planned afresh: its best plan depends on its words. */
   protected built<T>(query: Knex.QueryBuilder): Promise<T[]> {
-    const { sql, bindings } = query.toSQL();
-    return this.run<T>(sql, bindings, sql.includes(' like ') ? undefined : nameOf(sql));
+    const { sql, bindings } = query.toSQL().toNative();
+    const statement = sql.includes(' like ')
+      ? { text: sql }
+      : statementFor(sql, () => ({ sql, bindings: [] }));
+    return this.run<T>(statement, [...bindings]);
   }
 
   /** The usual page size is written into the statement, which lets PostgreSQL keep one plan. */
@@ -39,11 +61,15 @@ export class Queries {
     return this.built<T>(query.limit(limit, { skipBinding: limit === LIMITS.defaultPageSize + 1 }));
   }
 
-  private async run<T>(sql: string, bindings: Bindings, name?: string): Promise<T[]> {
-    const result: { rows: [T][] } = await this.knex
-      .raw(sql, bindings as Knex.ValueDict)
-      .options({ name, rowMode: 'array' });
-    return result.rows.map(([record]) => record);
+  private async run<T>({ text, name }: Statement, values: unknown[]): Promise<T[]> {
+    // Inside a transaction, this is the transaction's own connection.
+    const connection: Client = await this.knex.client.acquireConnection();
+    try {
+      const { rows } = await connection.query<[T]>({ text, name, values, rowMode: 'array' });
+      return rows.map(([record]) => record);
+    } finally {
+      this.knex.client.releaseConnection(connection);
+    }
   }
 }
 

@@ -1,4 +1,5 @@
 import type { Caller } from '@ospiva/contract';
+import DataLoader from 'dataloader';
 import type { Request } from 'express';
 
 import type { Context } from '../context';
@@ -6,17 +7,26 @@ import type { Actor } from '../features/auth/records';
 import { refused } from '../refusal';
 import { digest } from '../secrets';
 
-/** Finds who holds the request's access token, and refuses anyone whom the route does not admit. */
-export async function admit(
-  { db, now }: Context,
-  request: Request,
-  admitted: readonly Caller[],
-): Promise<Actor> {
-  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  const actor = token && (await db.auth.findActor(digest(token), now));
-  if (!actor) throw refused('not_signed_in');
+/** Finds who holds a request's access token, and refuses anyone whom the route does not admit. */
+type Gate = (request: Request, admitted: readonly Caller[]) => Promise<Actor>;
 
-  const caller = actor.user.role ?? 'new';
-  if (admitted.includes(caller)) return actor;
-  throw refused(caller === 'new' ? 'profile_required' : 'wrong_role');
+export function createGate(newContext: () => Context): Gate {
+  // Requests that arrive together share one query. Nothing is cached, so a sign-out acts at once.
+  const actors = new DataLoader(
+    (tokens: readonly string[]) => {
+      const { db, now } = newContext();
+      return db.auth.findActors(tokens.map(digest), now);
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
+
+  return async (request, admitted) => {
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const actor = token && (await actors.load(token));
+    if (!actor) throw refused('not_signed_in');
+
+    const caller = actor.user.role ?? 'new';
+    if (admitted.includes(caller)) return actor;
+    throw refused(caller === 'new' ? 'profile_required' : 'wrong_role');
+  };
 }

@@ -2,7 +2,7 @@ import { ROUTES, type Route, type RouteName } from '@ospiva/contract';
 import type { Express, Request, Response } from 'express';
 
 import type { Context } from '../context';
-import { admit } from './access';
+import { createGate } from './access';
 import { readAttempt } from './attempt';
 import type { Handlers, Served } from './handler';
 import { inputReader, type Input } from './input';
@@ -23,13 +23,14 @@ function send(route: Route, response: Response, result: unknown): void {
 
 /** Serves the route table: authentication, role check, validation, handler, reply. */
 export function mountRoutes(app: Express, handlers: Handlers, newContext: () => Context): void {
+  const admit = createGate(newContext);
   for (const [routeName, route] of Object.entries<Route>(ROUTES)) {
     const handle = handlers[routeName as RouteName] as AnyHandler;
     const readInput = inputReader(route);
 
     app[route.method](route.path, async (request, response) => {
       response.setHeader('Cache-Control', 'no-store');
-      const actor = route.access !== 'anyone' && (await admit(newContext(), request, route.access));
+      const actor = route.access !== 'anyone' && (await admit(request, route.access));
       const input = await readInput(request, response);
 
       // The time is read again now that the body is in: a slow upload cannot stop the clock.

@@ -7,14 +7,19 @@ import type { AgreementDetailRecord, AgreementRecord } from './records';
 
 export function presentAgreement(context: BusinessContext, agreement: AgreementRecord): Agreement {
   return {
-    ...agreement,
+    id: agreement.id,
+    status: agreement.status,
+    message: agreement.message,
+    emailSent: agreement.emailSent,
     accommodationId: agreement.accommodation.id,
     merchantId: agreement.merchant.id,
     createdAt: presentInstant(agreement.createdAt),
     respondedAt: presentInstant(agreement.respondedAt),
     endedAt: presentInstant(agreement.endedAt),
+    endedBy: agreement.endedBy,
     accommodation: presentBusiness(context, agreement.accommodation),
     merchant: presentBusiness(context, agreement.merchant),
+    vouchersRegistered: agreement.vouchersRegistered,
     saved: formatCents(agreement.savedCents),
     currency: context.currency,
   };

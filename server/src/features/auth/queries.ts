@@ -2,14 +2,18 @@ import type { Actor, RefreshState, SignInCode, TokenPair } from './records';
 import { jsonOf, Queries } from '../../db/queries';
 import { PROFILE_FIELDS } from '../profile/queries';
 
-const FIND_ACTOR = `select ${jsonOf<Actor>({
+const ACTOR = jsonOf<Actor>({
   ...PROFILE_FIELDS,
   sessionId: 's.id',
   commissionCents: '(select commission_cents from settings)',
   currency: '(select currency from settings)',
-})}
-  from tokens t join sessions s on s.id = t.session_id join users u on u.id = s.user_id
-  where t.access_hash = :accessHash and t.access_expires_at > :now and not u.deleted`;
+});
+
+const FIND_ACTORS = `select (
+    select ${ACTOR} from tokens t
+    join sessions s on s.id = t.session_id join users u on u.id = s.user_id
+    where t.access_hash = hash and t.access_expires_at > :now and not u.deleted
+  ) from string_to_table(:accessHashes, ',') hash`;
 
 const LOCK_SESSION = `select ${jsonOf<RefreshState>({
   sessionId: 's.id',
@@ -70,8 +74,9 @@ export class AuthQueries extends Queries {
     await this.knex('sessions').where({ user_id: userId }).delete();
   }
 
-  findActor(accessHash: string, now: Date): Promise<Actor | undefined> {
-    return this.first(FIND_ACTOR, { accessHash, now });
+  /** The holder of each access token, in order. */
+  findActors(accessHashes: string[], now: Date): Promise<(Actor | null)[]> {
+    return this.all(FIND_ACTORS, { accessHashes: accessHashes.join(), now });
   }
 
   private async insertTokens(pair: TokenPair): Promise<void> {

@@ -1,7 +1,7 @@
 import type { Registration } from './records';
 import { Queries } from '../../db/queries';
 import { INSERT_KEY } from '../idempotency/queries';
-import { BUSINESS_VOUCHER } from '../vouchers/queries';
+import { BUSINESS_VOUCHER, IS_GOOD } from '../vouchers/queries';
 import type { BusinessVoucherRecord } from '../vouchers/records';
 
 const UNIQUE_VIOLATION = '23505';
@@ -15,8 +15,7 @@ const UPDATE = `update vouchers v set
     purchase_cents = :purchaseCents,
     discount_cents = (cast(:discounts as integer[]))[v.discount_percent],
     commission_cents = (select commission_cents from settings)
-  where v.id = :id and v.code = :code and v.merchant_id = :merchantId
-    and v.status = 'active' and v.expires_at >= :now`;
+  where v.id = :id and v.code = :code and v.merchant_id = :merchantId and ${IS_GOOD}`;
 
 const REGISTER = `${UPDATE} returning ${BUSINESS_VOUCHER}`;
 const REGISTER_WITH_KEY = `with v as (${UPDATE} returning v.*),

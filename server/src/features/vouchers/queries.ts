@@ -74,8 +74,15 @@ const INSERT = `insert into vouchers as v (id, code, customer_id, merchant_id, a
 
 const FIND = `select ${OWN_VOUCHER} from vouchers v where v.id = :id and v.customer_id = :customerId`;
 
+/**
+ * For a statement that finds its voucher by id. Written as `= 'active'`, it would let PostgreSQL
+ * scan the index of all active vouchers, which looks empty in statistics from the off-season.
+ */
+export const IS_GOOD =
+  "v.status not in ('registered', 'cancelled', 'expired') and v.expires_at >= :now";
+
 const CANCEL = `update vouchers v set status = 'cancelled'
-  where v.id = :id and v.customer_id = :customerId and v.status = 'active' and v.expires_at >= :now
+  where v.id = :id and v.customer_id = :customerId and ${IS_GOOD}
   returning ${OWN_VOUCHER}`;
 
 const EXPIRY = jsonOf<VoucherExpiry>({ id: 'id', stayId: 'stay_id', expiresOn: 'expires_on' });
