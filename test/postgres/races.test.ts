@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { afterEach, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { client, ok, outcome, withKey } from '../support/client';
 import { expectInvariants } from '../support/invariants';
@@ -22,6 +22,14 @@ async function tally(replies) {
   for (const result of await Promise.all((await replies).map(outcome)))
     counts[result] = (counts[result] ?? 0) + 1;
   return counts;
+}
+
+/** Slows a write between deciding and committing, so that another request falls in the gap. */
+async function dawdle(event) {
+  await site.sql(`create function dawdle() returns trigger language plpgsql as $$
+    begin perform pg_sleep(0.08); return new; end $$;
+    create trigger dawdle ${event} for each row execute function dawdle()`);
+  return () => site.sql('drop function dawdle cascade');
 }
 
 afterEach(async () => {
@@ -152,14 +160,29 @@ test('the sign-in rules hold across processes', async () => {
   expect(await outcome(phone.via(second.url).get('/me'))).toBe('401 not_signed_in');
 });
 
+test('no stay appears for a guest after their deletion', async () => {
+  onTestFinished(await dawdle('before insert on stays'));
+  for (const headStart of [0, 20, 40]) {
+    const [host, guest] = await Promise.all([town.host(), town.customer()]);
+    const checkIn = town.checkIn(host, guest).catch(() => 'refused');
+    await sleep(headStart);
+    await ok(guest.via(second.url).delete('/me'));
+    const atDeletion = await host.read('/customers');
+    await checkIn;
+    expect(await host.read('/customers')).toEqual(atDeletion);
+  }
+});
+
+test('behind the locks, the database itself refuses a second active voucher', async () => {
+  const { guest, shop, voucher } = await town.sceneWithVoucher();
+  await town.activate(guest, shop, voucher.id);
+  await expect(
+    site.sql("update vouchers set status = 'active' where id = $1", [voucher.id]),
+  ).rejects.toThrow('one_active_voucher_per_customer');
+});
+
 describe('an activation against', () => {
-  // The activation dawdles between deciding and writing, so that the other request falls in the gap.
-  beforeAll(() =>
-    site.sql(`create function dawdle() returns trigger language plpgsql as $$
-      begin perform pg_sleep(0.08); return new; end $$;
-      create trigger dawdle before insert on vouchers for each row execute function dawdle()`),
-  );
-  afterAll(() => site.sql('drop function dawdle cascade'));
+  beforeAll(() => dawdle('before insert on vouchers'));
 
   /** Yields, for each head start, the activation's reply and the vouchers stored when the rival returned. */
   async function* rounds(rival) {
@@ -167,7 +190,7 @@ describe('an activation against', () => {
       const scene = await town.scene();
       const vouchers = () =>
         site.sql(
-          'select status, discount_percent, expires_on::text from vouchers where stay_id = $1',
+          'select status, discount_percent, expires_at, expires_on::text from vouchers where stay_id = $1',
           [scene.stay.id],
         );
       const [activation, [answer, atAnswer]] = await Promise.all([
@@ -209,6 +232,13 @@ describe('an activation against', () => {
       host.patch(`/stays/${stay.id}`, { departure }),
     )) {
       expect(atEnd).toMatchObject([{ status: 'active', expires_on: departure }]);
+    }
+  });
+
+  test('a change of time zone: the voucher expires at the new 23:59', async () => {
+    const move = ({ host }) => host.patch(`/businesses/${host.id}`, { timeZone: 'Asia/Tokyo' });
+    for await (const { atEnd } of rounds(move)) {
+      expect(atEnd[0].expires_at.toISOString()).toContain('T14:59:59.999Z');
     }
   });
 
