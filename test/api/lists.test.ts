@@ -27,6 +27,7 @@ describe('the directory', () => {
     }
     for (const q of ['%', '_', '?']) expect(await search(q)).toEqual(['100% Bio_Shop?']);
     for (const q of ['\\', "'; --", ':id', '$1']) expect(await search(q)).toEqual([]);
+    expect(await search('forli', { type: '', category: '' })).toHaveLength(3);
     expect(await search('forli', { type: 'accommodation' })).toEqual(['Orso Bruno']);
     expect(await search('forli', { category: 'grocery' })).toEqual(['100% Bio_Shop?']);
   });

@@ -62,10 +62,11 @@ test('logs hold no token, code, email address, phone number or name', async () =
 test('spent codes, tokens, keys and abandoned sign-ups are cleared, and live ones kept', async () => {
   const { town } = await site.startServer();
   const lapsed = await town.signIn();
+  const { voucher } = await town.sceneWithVoucher();
   await site.sql(`insert into idempotency_keys
     select gen_random_uuid(), n, '', gen_random_uuid(), now() from generate_series(1, 2500) n`);
   const tables = ['sign_in_codes', 'tokens', 'sessions', 'idempotency_keys'];
-  for (const table of tables)
+  for (const table of [...tables, 'vouchers'])
     await site.sql(`update ${table} set expires_at = now() - interval '1 day'`);
   await site.sql('update rate_limits set expire = 1');
 
@@ -77,5 +78,8 @@ test('spent codes, tokens, keys and abandoned sign-ups are cleared, and live one
   for (const table of tables) expect(await site.sql(`select from ${table}`), table).toHaveLength(1);
   expect(await site.sql('select from rate_limits where expire = 1')).toEqual([]);
   expect(await site.sql('select from users where email = $1', [lapsed.email])).toEqual([]);
+  expect(await site.sql('select status from vouchers where id = $1', [voucher.id])).toEqual([
+    { status: 'expired' },
+  ]);
   expect(await outcome(live.get('/me'))).toBe('200');
 });

@@ -25,10 +25,15 @@ function unreadable(error: Error & { type?: string }): Refused {
 }
 
 function validate(route: Route, request: Request): Input {
+  // A filter that is left blank, as in `?q=&category=`, is no filter.
+  const query = Object.fromEntries(
+    Object.entries(route.query ? request.query : {}).filter(([, value]) => value !== ''),
+  );
+  const given = { params: request.params, query, body: request.body ?? {} };
   const input: Input = {};
   const problems: (Problem & { field: string })[] = [];
   for (const part of PARTS) {
-    const result = route[part]?.safeParse(request[part] ?? {}, { reportInput: true });
+    const result = route[part]?.safeParse(given[part], { reportInput: true });
     input[part] = result?.data;
     for (const issue of result?.error?.issues ?? []) {
       problems.push({ ...problemOfIssue(issue), field: issue.path.join('.') || part });

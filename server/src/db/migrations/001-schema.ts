@@ -138,7 +138,7 @@ create unique index one_open_agreement_per_pair on agreements (accommodation_id,
 create index agreements_by_accommodation on agreements (accommodation_id);
 create index agreements_by_merchant on agreements (merchant_id);
 
--- A lapsed voucher stays 'active' here until its customer activates another.
+-- A voucher may have lapsed and still be 'active' here: every read checks expires_at.
 create table vouchers (
   id uuid primary key,
   code text not null unique,

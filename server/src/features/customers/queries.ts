@@ -5,7 +5,7 @@ import type { Party } from '../agreements/records';
 import { BUSINESS_VOUCHER } from '../vouchers/queries';
 import type { BusinessVoucherRecord } from '../vouchers/records';
 
-const LINK = jsonOf<LinkRecord>({
+const LINK_FIELDS = jsonOf<LinkRecord>({
   id: 'u.id',
   name: 'u.name',
   phone: 'u.phone',
@@ -13,7 +13,10 @@ const LINK = jsonOf<LinkRecord>({
   voucherCount: 'l.voucher_count',
 });
 
-const FIND = `select ${LINK} from customer_links l join users u on u.id = l.customer_id
+// A subquery and not a join, so that a search reads the users of one page and not of every match.
+const LINK = `(select ${LINK_FIELDS} from users u where u.id = l.customer_id)`;
+
+const FIND = `select ${LINK} from customer_links l
   where l.business_id = :businessId and l.customer_id = :customerId`;
 
 export const STAYS_IN_HOUSE = `from stays where accommodation_id = :businessId and not voided
@@ -30,7 +33,6 @@ export class CustomerQueries extends Queries {
     { after, limit }: Slice<LinkKey>,
   ): Promise<LinkRecord[]> {
     const query = this.knex('customer_links as l')
-      .join('users as u', 'u.id', 'l.customer_id')
       .select(this.knex.raw(LINK))
       .where('l.business_id', businessId)
       .modify(containingWords, 'l.search_name', words)

@@ -12,16 +12,25 @@ const SPENT = {
   users: 'role is null and not exists (select from sessions where user_id = users.id)',
 };
 
+// An hour's margin leaves alone any request that found the voucher still good.
+const LAPSED = "status = 'active' and expires_at + interval '1 hour' < :now";
+
 export class HousekeepingQueries extends Queries {
-  /** Deletes in batches and passes over locked rows, so that it never holds up a request. */
   async clearSpent(now: Date): Promise<void> {
     for (const [table, isSpent] of Object.entries(SPENT)) {
-      const sql = `delete from ${table} where ctid = any(array(
-        select ctid from ${table} where ${isSpent} limit ${BATCH} for update skip locked
-      )) returning true`;
-      let deleted: unknown[];
-      do deleted = await this.all(sql, { now, nowMs: now.getTime() });
-      while (deleted.length === BATCH);
+      await this.inBatches(`delete from ${table}`, `${table} where ${isSpent}`, now);
     }
+    // No read depends on this. It keeps the index of active vouchers small.
+    await this.inBatches("update vouchers set status = 'expired'", `vouchers where ${LAPSED}`, now);
+  }
+
+  /** Passes over locked rows, so that it never waits for a request or holds one up for long. */
+  private async inBatches(change: string, rows: string, now: Date): Promise<void> {
+    const sql = `${change} where ctid = any(array(
+      select ctid from ${rows} limit ${BATCH} for update skip locked
+    )) returning true`;
+    let changed: unknown[];
+    do changed = await this.all(sql, { now, nowMs: now.getTime() });
+    while (changed.length === BATCH);
   }
 }

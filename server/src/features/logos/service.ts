@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { v7 as newId } from 'uuid';
 
 import { redrawLogo } from './image';
@@ -5,11 +6,14 @@ import type { BusinessContext } from '../../context';
 import type { BusinessRecord } from '../businesses/records';
 import { changeOwnBusiness } from '../businesses/service';
 
+// Decoding a large picture can take hundreds of megabytes.
+const oneAtATime = pLimit(1);
+
 /** Sets or, given null, removes the caller's logo. */
 export async function replaceLogo(
   context: BusinessContext,
   upload: Buffer | null,
 ): Promise<BusinessRecord> {
-  const logo = upload && { id: newId(), image: await redrawLogo(upload) };
+  const logo = upload && { id: newId(), image: await oneAtATime(redrawLogo, upload) };
   return changeOwnBusiness(context, (stores, { id }) => stores.logos.replace(id, logo));
 }
