@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 
 import { useLanguage } from '@/i18n';
 
@@ -15,14 +15,16 @@ export function useAccountSync(): void {
     if (user) void session.update(user);
   }, [session, user]);
 
-  useEffect(() => {
+  // Once for each launch or choice, so that two phones on one account do not keep undoing each other.
+  const sendLanguage = useEffectEvent(() => {
     if (!user || user.language === language) return;
     api
       .call('updateProfile', { body: { language } })
       .then((profile) => amendHome(queryClient, { user: profile.user }))
       // The two still differ at the next launch, which tries again.
       .catch(() => undefined);
-  }, [api, queryClient, user, language]);
+  });
+  useEffect(() => sendLanguage(), [user?.id, language]);
 }
 
 export function useAccountExits(): Record<'signOut' | 'deleteAccount', () => Promise<void>> {

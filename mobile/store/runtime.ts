@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { restoreLanguage } from '@/i18n';
 import { ApiClient } from '@/services/api/client';
+import { failedWith } from '@/services/api/failure';
 import { createTransport } from '@/services/api/transport';
 import type { Device } from '@/services/device/types';
 
@@ -28,11 +29,16 @@ interface Runtime extends Surroundings {
   follow(): () => void;
 }
 
+/** A read rides out a restart of the server. Any other failure is shown at once. */
+function retry(retries: number, error: Error): boolean {
+  return retries < 1 && failedWith(error, 'service_unavailable');
+}
+
 export function createRuntime({ apiUrl, device }: Surroundings): Runtime {
   const queryClient = new QueryClient({
     // In its default network mode, react-query would hold an offline action and send it later.
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, refetchOnReconnect: true },
+      queries: { networkMode: 'always', retry, refetchOnReconnect: true },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });

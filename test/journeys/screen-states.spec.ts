@@ -60,11 +60,14 @@ for (const [setUp, { words: t }] of Object.entries(SET_UPS)) {
     const phone = await tourist(phoneOf, 'states', setUp)((await town.scene()).host);
     await phone.see(t.home.guestsInHouse);
     const held = [];
-    await phone.page.route('**/agreements*', (route) => held.push(route), { times: 1 });
+    await phone.page.route('**/agreements*', (route) => held.push(route), { times: 2 });
     await phone.tap(t.agreements.title, 'tab');
     await expect(phone.control(t.common.loading, 'progressbar')).toBeVisible();
     await phone.snap('loading');
-    await held[0].fulfill({ status: 503, json: OUTAGE });
+    for (const attempt of [0, 1]) {
+      await expect.poll(() => held.length).toBe(attempt + 1);
+      await held[attempt].fulfill({ status: 503, json: OUTAGE });
+    }
     await phone.stop('failed', t.failure.notLoaded);
     await phone.tap(t.common.tryAgain);
     await phone.see('Trattoria del Ponte');

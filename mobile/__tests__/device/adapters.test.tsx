@@ -100,7 +100,7 @@ test("the date picker opens the platform's way and keeps the calendar day", asyn
   await see('Monday 20 August 2040');
 });
 
-test('the back key closes a sheet and leaves the screen', async () => {
+test('a sheet hides the screen from a screen reader, and Android’s back key closes it', async () => {
   const listening = jest.spyOn(BackHandler, 'addEventListener');
   launch(deviceOf(await standIn.town.customer()));
   await tap('Profile');
@@ -108,6 +108,7 @@ test('the back key closes a sheet and leaves the screen', async () => {
   await see('Italiano');
   expect(screen.queryByText('Edit profile')).toBeNull();
 
-  act(() => expect(listening.mock.lastCall[1]()).toBe(true));
+  if (Platform.OS === 'android') act(() => expect(listening.mock.lastCall[1]()).toBe(true));
+  else await tap('Close');
   await see('Edit profile');
 });

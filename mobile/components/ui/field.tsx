@@ -93,6 +93,8 @@ export function Input({
       <Box
         aria-label={label}
         maxFontSizeMultiplier={2}
+        // A long text grows its field, which lets iOS scroll the screen to keep the caret in view.
+        scrollEnabled={!props.multiline}
         placeholderTextColor={colors.textSoft}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {

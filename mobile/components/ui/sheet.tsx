@@ -7,7 +7,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
@@ -56,6 +56,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   }, []);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
     const backKey = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { colors, tones, typography, type Tone } from '@/constants/theme';
 
@@ -23,12 +23,15 @@ export function Text({
   variant = 'body',
   ink = 'plain',
   centered,
+  numberOfLines,
   style,
   ...props
 }: TextProps): ReactNode {
   const face = typography[variant];
   return (
     <NativeText
+      // Larger type gets more lines, so that no less of the text shows.
+      numberOfLines={numberOfLines && Math.ceil(numberOfLines * PixelRatio.getFontScale())}
       maxFontSizeMultiplier={Math.min(2, LARGEST_SIZE / face.fontSize)}
       style={[
         face,

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { DayField } from '@/components/stays/day-field';
 import { Steps } from '@/components/stays/steps';
 import { AwaitingBody, Body, Button, Chip, Footer, Labelled, Row, Screen } from '@/components/ui';
+import { StaleNotice, type Source } from '@/components/ui/load-states';
 import { problemText } from '@/i18n/problems';
 import { useStack, type AccommodationRoutes } from '@/navigation/routes';
 import { useHome } from '@/store/home';
 
 const QUICK_NIGHTS = [1, 2, 3, 4, 5, 7];
 
-function DatesForm({ today }: { today: Day }): ReactNode {
+function DatesForm({ today, source }: { today: Day; source: Source }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStack<AccommodationRoutes>();
   const [arrival = today, setArrival] = useState<Day>();
@@ -27,6 +28,7 @@ function DatesForm({ today }: { today: Day }): ReactNode {
     <>
       <Body>
         <Steps number={1} name={t('checkIn.datesStep')} />
+        <StaleNotice source={source} />
         <DayField
           label={t('stay.arrival')}
           value={arrival}
@@ -70,7 +72,11 @@ export function CheckInDatesScreen(): ReactNode {
   const home = useHome<'accommodation'>();
   return (
     <Screen title={t('checkIn.title')}>
-      {home.data ? <DatesForm today={home.data.today} /> : <AwaitingBody source={home} />}
+      {home.data ? (
+        <DatesForm today={home.data.today} source={home} />
+      ) : (
+        <AwaitingBody source={home} />
+      )}
     </Screen>
   );
 }
