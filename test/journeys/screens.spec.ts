@@ -1,5 +1,5 @@
 import { CASTS } from './support/casts';
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { SET_UPS, tourist } from './support/tour';
 
 async function tourAsGuest(phone, t) {
@@ -124,6 +124,7 @@ async function tourProfile(phone, t, role) {
   await phone.text(t.timeZone.hint).scrollIntoViewIfNeeded();
   await phone.stop(`${role}-edit-end`);
   await phone.tap(new RegExp(t.timeZone.label));
+  await expect(phone.field(t.timeZone.search)).toBeInViewport();
   await phone.fill(t.timeZone.search, 'europe l');
   await phone.stop(`${role}-time-zone`, 'Europe/Lisbon');
 }

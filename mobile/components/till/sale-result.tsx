@@ -22,7 +22,7 @@ export function SaleResult({ voucher, onCorrected }: Props): ReactNode {
     <>
       <Body>
         <Notice urgent tone="success" icon="done" title={t('till.registered')} />
-        <AmountDue voucher={voucher} />
+        <AmountDue voucher={voucher} confirmed />
         <Correction voucher={voucher} onCorrected={onCorrected} />
         <VoucherCard voucher={voucher} party={voucher.customer} />
       </Body>

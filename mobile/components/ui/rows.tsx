@@ -61,16 +61,18 @@ export function FactRow({
 export function IconLine({
   icon,
   ink = 'neutral',
+  numberOfLines,
   children,
 }: {
   icon: IconName;
   ink?: Ink;
+  numberOfLines?: number;
   children: string;
 }): ReactNode {
   return (
     <Row gap="sm" style={styles.line}>
       <Icon name={icon} ink={ink} />
-      <Text variant="detail" ink={ink}>
+      <Text variant="detail" ink={ink} numberOfLines={numberOfLines}>
         {children}
       </Text>
     </Row>

@@ -58,7 +58,10 @@ function Details({ agreement }: { agreement: AgreementDetail }): ReactNode {
         </BusinessHeading>
         {!partner.closed && (
           <CardFoot>
-            <IconLine icon="place">{`${partner.address}, ${partner.city}`}</IconLine>
+            <IconLine
+              icon="place"
+              numberOfLines={2}
+            >{`${partner.address}, ${partner.city}`}</IconLine>
             {partnerDescription !== '' && (
               <Text variant="detail" numberOfLines={3}>
                 {partnerDescription}
