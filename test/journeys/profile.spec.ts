@@ -103,6 +103,20 @@ test('entries outlast a refused save, an offline save and a stray Back', async (
   await phone.see('Your listing', 'Casa Lucia');
 });
 
+test('a field that only the server can refuse shows its error in place', async ({
+  server,
+  town,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(await town.host());
+  await openEditor(phone);
+  await phone.page.route(`${server.url}/businesses/*`, (route) =>
+    route.continue({ postData: { timeZone: 'Europe/Narnia' } }),
+  );
+  await phone.tap('Save');
+  await phone.see('Choose a time zone such as Europe/Rome', 'Some fields above need correcting.');
+});
+
 test('quitting set-up halfway leads back to the choice of role', async ({ town, phoneOf }) => {
   const phone = await phoneOf(await town.signIn());
   await phone.tap(/^Merchant/);
