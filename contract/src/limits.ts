@@ -9,7 +9,7 @@ export const LIMITS = {
   emailLength: 254,
   minDiscountPercent: 1,
   maxDiscountPercent: 50,
-  maxPurchaseCents: 1_000_000,
+  maxAmountCents: 1_000_000,
   stayDays: 60,
   correctionMinutes: 15,
   signInCodeDigits: 6,

@@ -1,9 +1,7 @@
 // Solar icons by 480 Design, CC BY 4.0. Imported singly: the package's index adds megabytes.
-import { AddCircleIcon } from '@solar-icons/react-native/bold/add-circle';
 import { Bag4Icon } from '@solar-icons/react-native/bold/bag-4';
 import { BedIcon } from '@solar-icons/react-native/bold/bed';
 import { BicyclingIcon } from '@solar-icons/react-native/bold/bicycling';
-import { BillListIcon } from '@solar-icons/react-native/bold/bill-list';
 import { BoltIcon } from '@solar-icons/react-native/bold/bolt';
 import { BusIcon } from '@solar-icons/react-native/bold/bus';
 import { CalendarIcon } from '@solar-icons/react-native/bold/calendar';
@@ -32,7 +30,6 @@ import { Pen2Icon } from '@solar-icons/react-native/bold/pen-2';
 import { PhoneRoundedIcon } from '@solar-icons/react-native/bold/phone-rounded';
 import { QrCodeIcon } from '@solar-icons/react-native/bold/qr-code';
 import { RestartIcon } from '@solar-icons/react-native/bold/restart';
-import { SettingsIcon } from '@solar-icons/react-native/bold/settings';
 import { ShareIcon } from '@solar-icons/react-native/bold/share';
 import { ShieldCheckIcon } from '@solar-icons/react-native/bold/shield-check';
 import { ShopIcon } from '@solar-icons/react-native/bold/shop';
@@ -57,14 +54,12 @@ import { ScannerIcon } from '@solar-icons/react-native/linear/scanner';
 
 export const icons = {
   activity: BicyclingIcon,
-  add: AddCircleIcon,
   agreement: ClipboardCheckIcon,
   alert: DangerCircleIcon,
   arrival: Login2Icon,
   back: AltArrowLeftIcon,
   bag: Bag4Icon,
   bed: BedIcon,
-  bill: BillListIcon,
   cafe: CupHotIcon,
   calendar: CalendarIcon,
   camera: CameraIcon,
@@ -99,7 +94,6 @@ export const icons = {
   retry: RestartIcon,
   scan: ScannerIcon,
   search: MagnifierIcon,
-  settings: SettingsIcon,
   share: ShareIcon,
   shop: ShopIcon,
   signOut: Logout2Icon,

@@ -1,4 +1,11 @@
-import type { BusinessLabel, CustomerLabel, Day, Language, StayDates } from '@ospiva/contract';
+import type {
+  Business,
+  BusinessLabel,
+  CustomerLabel,
+  Day,
+  Language,
+  StayDates,
+} from '@ospiva/contract';
 import dayjs from 'dayjs';
 import 'dayjs/locale/it';
 
@@ -62,6 +69,15 @@ class Format {
   name(party: CustomerLabel | BusinessLabel): string {
     if ('deleted' in party) return party.deleted ? i18n.t('common.deletedUser') : party.name;
     return party.closed ? i18n.t('common.closedBusiness') : party.name;
+  }
+
+  /** A merchant's category, or "Accommodation". */
+  kind({ category }: Pick<Business, 'category'>): string {
+    return category ? i18n.t(`categories.${category}`) : i18n.t('roles.accommodation.name');
+  }
+
+  address({ address, city }: Pick<Business, 'address' | 'city'>): string {
+    return `${address}, ${city}`;
   }
 
   private date(day: Day, pattern: string): string {

@@ -28,18 +28,17 @@ export function readAmount(typed: string | number): Outcome<number> {
   if (!parts || !/\d/.test(text)) return refuse('invalid_amount');
   const [, whole = '', decimals = ''] = parts;
   if (decimals.length > 2) return refuse('too_many_decimals');
-  return { value: Number(whole.replace(/\D/g, '') + decimals.padEnd(2, '0')) };
+  const value = Number(whole.replace(/\D/g, '') + decimals.padEnd(2, '0'));
+  if (value > LIMITS.maxAmountCents) {
+    return refuse('amount_too_large', { limit: LIMITS.maxAmountCents / 100 });
+  }
+  return { value };
 }
 
-/** Reads the bill before the discount into whole cents, within the limits for a purchase. */
+/** Reads the bill before the discount into whole cents. A bill cannot be zero. */
 export function readPurchase(typed: string | number): Outcome<number> {
   const amount = readAmount(typed);
-  if (amount.problem) return amount;
-  if (amount.value === 0) return refuse('amount_not_positive');
-  if (amount.value > LIMITS.maxPurchaseCents) {
-    return refuse('amount_too_large', { limit: LIMITS.maxPurchaseCents / 100 });
-  }
-  return amount;
+  return amount.value === 0 ? refuse('amount_not_positive') : amount;
 }
 
 /** The discount on a bill, rounded half up. Integers only: floats misround thousands of bills. */

@@ -14,9 +14,9 @@ interface Props {
 /** How a business appears on any card: logo, name, kind, city and discount. */
 export function BusinessHeading({ business, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const { category, city, logoUrl, discountPercent, closed = false } = business;
-  const name = useFormat().name({ ...business, closed });
-  const kind = category ? t(`categories.${category}`) : t('roles.accommodation.name');
+  const format = useFormat();
+  const { city, logoUrl, discountPercent, closed = false } = business;
+  const name = format.name({ ...business, closed });
   return (
     <Row>
       <Avatar name={name} logoUrl={logoUrl} size={56} />
@@ -27,7 +27,7 @@ export function BusinessHeading({ business, children }: Props): ReactNode {
           </Text>
           {!closed && (
             <Text variant="detail" ink="neutral" numberOfLines={1}>
-              {`${kind} · ${city}`}
+              {`${format.kind(business)} · ${city}`}
             </Text>
           )}
         </Column>

@@ -50,7 +50,7 @@ export function VoucherToShow({
         <IconLine icon="waiting">
           {t('voucher.validUntil', { day: format.day(expiresOn) })}
         </IconLine>
-        <IconLine icon="place">{`${merchant.address}, ${merchant.city}`}</IconLine>
+        <IconLine icon="place">{format.address(merchant)}</IconLine>
       </Card>
       <Button variant="text" tone="danger" label={t('voucher.cancel')} onPress={askToCancel} />
     </Body>

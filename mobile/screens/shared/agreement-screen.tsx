@@ -58,10 +58,9 @@ function Details({ agreement }: { agreement: AgreementDetail }): ReactNode {
         </BusinessHeading>
         {!partner.closed && (
           <CardFoot>
-            <IconLine
-              icon="place"
-              numberOfLines={2}
-            >{`${partner.address}, ${partner.city}`}</IconLine>
+            <IconLine icon="place" numberOfLines={2}>
+              {format.address(partner)}
+            </IconLine>
             {partnerDescription !== '' && (
               <Text variant="detail" numberOfLines={3}>
                 {partnerDescription}

@@ -1,4 +1,4 @@
-import { LIMITS, readAmount, sentenceOf } from '@ospiva/contract';
+import { readAmount, sentenceOf } from '@ospiva/contract';
 import { InvalidArgumentError } from 'commander';
 import dayjs from 'dayjs';
 import 'dayjs/locale/it.js';
@@ -16,10 +16,6 @@ const MONTH_FORMATS = ['MM', 'M', 'MMMM', 'MMM'].flatMap((month) => [
 export function commissionArgument(typed: string): number {
   const { value, problem } = readAmount(typed);
   if (problem) throw new InvalidArgumentError(sentenceOf(problem));
-  if (value > LIMITS.maxPurchaseCents) {
-    const details = { limit: LIMITS.maxPurchaseCents / 100 };
-    throw new InvalidArgumentError(sentenceOf({ code: 'amount_too_large', details }));
-  }
   return value;
 }
 

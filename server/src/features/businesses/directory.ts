@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { DirectoryFilter, ListingRecord, NameKey } from './records';
 import { sortName } from './sort-name';
 import type { UserContext } from '../../context';
-import { fetchPage, keyPart, type Ordering, type Slice } from '../../paging';
+import { fetchPage, keyPart, mapPage, type Ordering, type Slice } from '../../paging';
 import { found } from '../../refusal';
 import { earliestToday } from '../../zones';
 import { withStatus, type Lodging } from '../stays/status';
@@ -84,7 +84,7 @@ export async function listDirectory(
       ? db.businesses.list(filter, { after: after && [after[1], after[2]], limit })
       : listCityFirst(context, leadingCity, filter, { after, limit }),
   );
-  return { ...page, items: page.items.map((listing) => entryFor(context, stays, listing)) };
+  return mapPage(page, (listing) => entryFor(context, stays, listing));
 }
 
 export async function findInDirectory(context: UserContext, id: string): Promise<DirectoryEntry> {

@@ -28,11 +28,10 @@ export function openBusiness(stores: Stores, business: NewBusiness): Promise<voi
 export async function holdActiveBusiness(
   stores: Stores,
   { business }: BusinessContext,
-): Promise<BusinessRecord> {
+): Promise<void> {
   const held = await stores.businesses.hold(business.id);
   if (!held) throw refused('not_signed_in');
   if (!held.active) throw refused('business_suspended');
-  return held;
 }
 
 export function requireOwner({ business }: BusinessContext, id: string): void {
