@@ -3,8 +3,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { colors } from './constants/palette';
-import en from './i18n/en.json';
-import it from './i18n/it.json';
+import { en, it } from './i18n/catalogues';
 import { version } from './package.json';
 import { readApiUrl } from './services/api/address';
 

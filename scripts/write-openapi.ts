@@ -5,7 +5,7 @@ import {
   OpenAPIRegistry,
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
-import { refusal, ROUTES, type Route } from '@ospiva/contract';
+import { errorResponse, ROUTES, type Route } from '@ospiva/contract';
 import { z } from 'zod';
 
 import { version } from '../package.json';
@@ -32,7 +32,10 @@ function responsesOf({ reply, serves, creates }: Route): RouteConfig['responses'
     ...(reply || serves
       ? { [creates ? 201 : 200]: { description: 'Success', content } }
       : { 204: { description: 'Success' } }),
-    default: { description: 'A refusal', content: { 'application/json': { schema: refusal } } },
+    default: {
+      description: 'A refusal',
+      content: { 'application/json': { schema: errorResponse } },
+    },
   };
 }
 

@@ -1,5 +1,5 @@
 export * from './limits';
-export * from './problems';
+export * from './errors';
 export * from './vocabulary';
 
 export * from './rules/agreements';
@@ -12,14 +12,14 @@ export * from './rules/stays';
 export * from './rules/vouchers';
 
 export * from './inputs/forms';
-export { problemOfIssue } from './inputs/issues';
+export { errorFromIssue } from './inputs/issues';
 
 export type * from './records/agreement';
 export type * from './records/business';
 export type * from './records/commission';
 export type * from './records/customer';
 export type * from './records/home';
-export * from './records/refusal';
+export * from './records/error-response';
 export type * from './records/stay';
 export type * from './records/user';
 export type { Page } from './records/values';

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { problemOfIssue } from '@ospiva/contract';
+import { errorFromIssue } from '@ospiva/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import {
   useForm,
@@ -10,7 +10,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { problemText } from '@/i18n/problems';
+import { errorText } from '@/i18n/errors';
 import { ApiFailure } from '@/services/api/failure';
 
 export interface SchemaForm<Typed extends FieldValues, Clean> {
@@ -35,7 +35,7 @@ export function useSchemaForm<Typed extends FieldValues, Clean extends FieldValu
   const [saved, setSaved] = useState<{ result: Result }>();
   const form = useForm<Typed, unknown, Clean>({
     defaultValues,
-    resolver: zodResolver(schema, { error: (issue) => problemText(problemOfIssue(issue)) }),
+    resolver: zodResolver(schema, { error: (issue) => errorText(errorFromIssue(issue)) }),
   });
 
   const { isSubmitting: saving, isDirty } = form.formState;
@@ -52,7 +52,7 @@ export function useSchemaForm<Typed extends FieldValues, Clean extends FieldValu
       .map(([path, problem]) => ({ name: path.replace(/.*\./, '') as Path<Typed>, problem }))
       .filter(({ name }) => name in defaultValues);
     for (const { name, problem } of atFields) {
-      form.setError(name, { message: problemText(problem) }, { shouldFocus: true });
+      form.setError(name, { message: errorText(problem) }, { shouldFocus: true });
     }
     if (atFields.length === 0) setFailure(error);
   };

@@ -1,4 +1,4 @@
-import { LANGUAGES, PROBLEMS, type Language } from '@ospiva/contract';
+import { LANGUAGES, ERRORS, type Language } from '@ospiva/contract';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
@@ -6,18 +6,16 @@ import { initReactI18next, useTranslation } from 'react-i18next';
 import { STORAGE_KEYS } from '@/constants/storage';
 import type { CacheStorage } from '@/services/device/types';
 
-import en from './en.json';
-import it from './it.json';
-import italianProblems from './it.problems.json';
+import { en, it } from './catalogues';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en; problems: Record<string, string> };
+    resources: { translation: typeof en; errors: Record<string, string> };
   }
 }
 
-const englishProblems = Object.fromEntries(
-  Object.entries(PROBLEMS).map(([code, [, sentence]]) => [code, sentence]),
+const englishErrors = Object.fromEntries(
+  Object.entries(ERRORS).map(([code, [, sentence]]) => [code, sentence]),
 );
 
 function firstSupported(codes: (string | null)[]): Language {
@@ -32,8 +30,8 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources: {
-    en: { translation: en, problems: englishProblems },
-    it: { translation: it, problems: italianProblems },
+    en: { translation: en, errors: englishErrors },
+    it: { translation: it, errors: it.errors },
   },
   lng: firstSupported(phoneLanguages()),
   fallbackLng: 'en',

@@ -5,10 +5,9 @@ import { CheckInDatesScreen } from '@/screens/accommodation/check-in-dates-scree
 import { CheckInReviewScreen } from '@/screens/accommodation/check-in-review-screen';
 import { CheckInScanScreen } from '@/screens/accommodation/check-in-scan-screen';
 import { AccommodationHomeScreen } from '@/screens/accommodation/home-screen';
-import { InvitationScreen } from '@/screens/accommodation/invitation-screen';
-import { InviteMerchantScreen } from '@/screens/accommodation/invite-merchant-screen';
 
 import { BusinessTabNavigator } from './business-tabs';
+import { invitationScreens } from './groups/agreement-screens';
 import type { AccommodationRoutes } from './routes';
 import { businessScreens } from './shared-screens';
 import { useStackOptions } from './stack-options';
@@ -28,8 +27,7 @@ export function AccommodationNavigator(): ReactNode {
       <Stack.Screen name="CheckInDates" component={CheckInDatesScreen} />
       <Stack.Screen name="CheckInReview" component={CheckInReviewScreen} />
       <Stack.Screen name="CheckInScan" component={CheckInScanScreen} />
-      <Stack.Screen name="InviteMerchant" component={InviteMerchantScreen} />
-      <Stack.Screen name="Invitation" component={InvitationScreen} />
+      {invitationScreens}
       {businessScreens}
     </Stack.Navigator>
   );

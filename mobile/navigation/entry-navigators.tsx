@@ -1,3 +1,4 @@
+import type { Role } from '@ospiva/contract';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
@@ -7,8 +8,10 @@ import { ProfileSetUpScreen } from '@/screens/auth/profile-set-up-screen';
 import { RoleChoiceScreen } from '@/screens/auth/role-choice-screen';
 import { WelcomeScreen } from '@/screens/auth/welcome-screen';
 
-import type { SetUpRoutes, SignInRoutes } from './routes';
 import { useStackOptions } from './stack-options';
+
+export type SignInRoutes = { Welcome: undefined; Email: undefined; Code: { email: string } };
+export type SetUpRoutes = { RoleChoice: undefined; ProfileSetUp: { role: Role } };
 
 const SignIn = createNativeStackNavigator<SignInRoutes>();
 const SetUp = createNativeStackNavigator<SetUpRoutes>();

@@ -1,13 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import { CommissionMonthScreen } from '@/screens/merchant/commission-month-screen';
-import { CommissionScreen } from '@/screens/merchant/commission-screen';
 import { MerchantHomeScreen } from '@/screens/merchant/home-screen';
 import { SaleScreen } from '@/screens/merchant/sale-screen';
 import { ScanVoucherScreen } from '@/screens/merchant/scan-voucher-screen';
 
 import { BusinessTabNavigator } from './business-tabs';
+import { commissionScreens } from './groups/commission-screens';
 import type { MerchantRoutes } from './routes';
 import { businessScreens } from './shared-screens';
 import { useStackOptions } from './stack-options';
@@ -24,8 +23,7 @@ export function MerchantNavigator(): ReactNode {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ScanVoucher" component={ScanVoucherScreen} />
       <Stack.Screen name="Sale" component={SaleScreen} />
-      <Stack.Screen name="Commission" component={CommissionScreen} />
-      <Stack.Screen name="CommissionMonth" component={CommissionMonthScreen} />
+      {commissionScreens}
       {businessScreens}
     </Stack.Navigator>
   );

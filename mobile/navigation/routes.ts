@@ -1,11 +1,4 @@
-import type {
-  BusinessRole,
-  BusinessSummary,
-  BusinessVoucher,
-  RequestOf,
-  Role,
-  StayDates,
-} from '@ospiva/contract';
+import type { BusinessRole, BusinessVoucher, RequestOf, StayDates } from '@ospiva/contract';
 import {
   useNavigation,
   type NavigatorScreenParams,
@@ -13,16 +6,14 @@ import {
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
+import type { AccountRoutes } from './groups/account-screens';
+import type { AgreementRoutes } from './groups/agreement-screens';
+import type { CommissionRoutes } from './groups/commission-screens';
+import type { ListingRoutes } from './groups/listing-screens';
+
 export type { NativeStackScreenProps as ScreenProps } from '@react-navigation/native-stack';
 
-export type SignInRoutes = { Welcome: undefined; Email: undefined; Code: { email: string } };
-export type SetUpRoutes = { RoleChoice: undefined; ProfileSetUp: { role: Role } };
-
-export type EveryoneRoutes = {
-  Profile: undefined;
-  EditProfile: undefined;
-  Business: { id: string };
-};
+export type EveryoneRoutes = AccountRoutes & ListingRoutes;
 export type HomewardRoutes = { Tabs: { screen: 'Home' } };
 
 export type CustomerTabs = { Home: undefined; Directory: undefined; Vouchers: undefined };
@@ -39,26 +30,23 @@ export type BusinessTabs = {
   Customers: { presence: Presence } | undefined;
   Agreements: undefined;
 };
-export type BusinessRoutes = EveryoneRoutes & {
-  Tabs: NavigatorScreenParams<BusinessTabs>;
-  Customer: { id: string };
-  Agreement: { id: string };
-};
+export type BusinessRoutes = EveryoneRoutes &
+  AgreementRoutes & {
+    Tabs: NavigatorScreenParams<BusinessTabs>;
+    Customer: { id: string };
+  };
 
 export type AccommodationRoutes = BusinessRoutes & {
   CheckInDates: undefined;
   CheckInReview: StayDates;
   CheckInScan: StayDates;
-  InviteMerchant: undefined;
-  Invitation: { merchant: BusinessSummary };
 };
 
-export type MerchantRoutes = BusinessRoutes & {
-  ScanVoucher: undefined;
-  Sale: { voucher: BusinessVoucher; code: string };
-  Commission: undefined;
-  CommissionMonth: { month: string };
-};
+export type MerchantRoutes = BusinessRoutes &
+  CommissionRoutes & {
+    ScanVoucher: undefined;
+    Sale: { voucher: BusinessVoucher; code: string };
+  };
 
 export function useStack<Routes extends ParamListBase>(): NativeStackNavigationProp<Routes> {
   return useNavigation<NativeStackNavigationProp<Routes>>();

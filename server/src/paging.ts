@@ -1,7 +1,7 @@
 import type { Page } from '@ospiva/contract';
 import { z } from 'zod';
 
-import { refused } from './refusal';
+import { ApiError } from './errors';
 
 export interface PageRequest {
   cursor?: string;
@@ -33,7 +33,7 @@ function readCursor<Key>(cursor: string, key: z.ZodType<Key>): Key {
   try {
     return key.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw refused('invalid_cursor');
+    throw new ApiError('invalid_cursor');
   }
 }
 

@@ -1,4 +1,4 @@
-import type { Problem, ProblemCode } from '@ospiva/contract';
+import type { ErrorInfo, ErrorCode } from '@ospiva/contract';
 import type { RateLimiterAbstract } from 'rate-limiter-flexible';
 
 import type { Database } from './db/database';
@@ -13,13 +13,13 @@ const QUOTAS = {
   unknownCodes: { limit: 20, minutes: 10, code: 'too_many_unknown_codes' },
   invitationsPerHost: { limit: 100, minutes: DAY, code: 'too_many_invitations' },
   invitationsPerPair: { limit: 3, minutes: DAY, code: 'too_many_invitations_to_merchant' },
-} satisfies Record<string, { limit: number; minutes: number; code: ProblemCode }>;
+} satisfies Record<string, { limit: number; minutes: number; code: ErrorCode }>;
 
 type QuotaName = keyof typeof QUOTAS;
 /** One use of a quota, by whoever the key stands for. */
 export type Charge = [quota: QuotaName, key: string];
 
-function problemOf(quota: QuotaName): Problem {
+function limitError(quota: QuotaName): ErrorInfo {
   const { code, ...details } = QUOTAS[quota];
   return { code, details };
 }
@@ -38,12 +38,12 @@ export class Quotas {
   }
 
   /** Makes every charge, or none of them and says which limit is in the way. */
-  async charge(charges: Charge[]): Promise<Problem | null> {
+  async charge(charges: Charge[]): Promise<ErrorInfo | null> {
     for (const [index, [quota, key]] of charges.entries()) {
       const { consumedPoints } = await this.limiters[quota].penalty(key);
       if (consumedPoints > QUOTAS[quota].limit) {
         await this.refund(charges.slice(0, index + 1));
-        return problemOf(quota);
+        return limitError(quota);
       }
     }
     return null;
@@ -54,10 +54,10 @@ export class Quotas {
   }
 
   /** The limit that these charges would meet, without making them. */
-  async peek(charges: Charge[]): Promise<Problem | null> {
+  async peek(charges: Charge[]): Promise<ErrorInfo | null> {
     for (const [quota, key] of charges) {
       const state = await this.limiters[quota].get(key);
-      if (state?.remainingPoints === 0) return problemOf(quota);
+      if (state?.remainingPoints === 0) return limitError(quota);
     }
     return null;
   }

@@ -38,7 +38,7 @@ const STRANGERS = {
   uploadLogo: businesses(NOT_THEIRS),
   removeLogo: businesses(NOT_THEIRS),
   checkIn: { accommodation: SUCCESS },
-  changeDeparture: { accommodation: NOT_THEIRS },
+  changeStayDates: { accommodation: NOT_THEIRS },
   voidStay: { accommodation: NOT_THEIRS },
   listAgreements: businesses(SUCCESS),
   getAgreement: businesses(NOT_THEIRS),

@@ -34,7 +34,7 @@ const OPERATIONS = {
       ({ id }) => model.stays.push({ ...stay, id }),
     ];
   },
-  changeDeparture(model, { a, b }) {
+  changeStayDates(model, { a, b }) {
     const [stay, departure] = [pick(model.stays, a), town.day(b)];
     const open = stay && !stay.voided && stay.departure >= town.day();
     return (

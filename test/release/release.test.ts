@@ -4,7 +4,7 @@ import { basename, resolve } from 'node:path';
 
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import en from '../../mobile/i18n/en.json';
+import { en } from '../../mobile/i18n/catalogues';
 
 // Metro's cache would keep the address below for a later, real build, so this one has its own.
 const TMPDIR = resolve('mobile/.expo/release-test');

@@ -1,4 +1,4 @@
-import { addDays, daysBetween, newStayProblem, stayStatus } from '@ospiva/contract';
+import { addDays, daysBetween, validateNewStay, stayStatus } from '@ospiva/contract';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -59,7 +59,7 @@ test('a stay passes exactly when it starts no earlier than yesterday and lasts 0
   fc.assert(
     fc.property(days, starts, lengths, (today, start, length) => {
       const dates = { arrival: addDays(today, start), departure: addDays(today, start + length) };
-      expect(newStayProblem(dates, today) === null).toBe(
+      expect(validateNewStay(dates, today) === null).toBe(
         start >= -1 && length >= 0 && length <= 60,
       );
     }),

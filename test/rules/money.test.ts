@@ -1,4 +1,10 @@
-import { discountCents, formatCents, readAmount, readPurchase, sentenceOf } from '@ospiva/contract';
+import {
+  discountCents,
+  formatCents,
+  readAmount,
+  readPurchase,
+  errorMessage,
+} from '@ospiva/contract';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -37,12 +43,12 @@ test.each([
     'invalid_amount',
   ]),
 ])('%j is refused as %s', (typed, code) => {
-  expect(readPurchase(typed).problem.code).toBe(code);
+  expect(readPurchase(typed).error.code).toBe(code);
 });
 
 test('refusals name their cause', () => {
-  expect(sentenceOf(readPurchase('1.234').problem)).toMatch(/^1\.234 is ambiguous\. Write 1234/);
-  expect(sentenceOf(readPurchase('20000').problem)).toBe('The amount can be at most 10,000');
+  expect(errorMessage(readPurchase('1.234').error)).toMatch(/^1\.234 is ambiguous\. Write 1234/);
+  expect(errorMessage(readPurchase('20000').error)).toBe('The amount can be at most 10,000');
 });
 
 test('40.15 at 10% is 4.02 off, leaving 36.13', () => {
@@ -72,12 +78,12 @@ test('an amount reads back from the way that any of several countries writes it'
   );
 });
 
-test('any text gives whole cents or a problem', () => {
+test('any text gives whole cents or an error', () => {
   const keys = fc.string({ unit: fc.constantFrom(...'0123456789.,- €'), maxLength: 12 });
   fc.assert(
     fc.property(keys, (typed) => {
-      const { value, problem } = readAmount(typed);
-      expect(problem !== undefined || (Number.isInteger(value) && value >= 0)).toBe(true);
+      const { value, error } = readAmount(typed);
+      expect(error !== undefined || (Number.isInteger(value) && value >= 0)).toBe(true);
     }),
   );
 });

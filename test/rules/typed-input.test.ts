@@ -45,7 +45,7 @@ test.each([
   ['UUUUUUUUUU', 'customer', 'not_an_ospiva_code'],
   ['', 'customer', 'not_an_ospiva_code'],
 ])('%j where a %s code is due: %s', (text, kind, code) => {
-  expect(readCode(text, kind).problem.code).toBe(code);
+  expect(readCode(text, kind).error.code).toBe(code);
 });
 
 test.each([
@@ -61,9 +61,9 @@ test.each([
 });
 
 test('a phone number is not guessed at', () => {
-  expect(readPhone('333 1234567').problem.code).toBe('phone_needs_country');
-  expect(readPhone('12', 'IT').problem.code).toBe('invalid_phone');
-  expect(readPhone('call me', 'IT').problem.code).toBe('invalid_phone');
+  expect(readPhone('333 1234567').error.code).toBe('phone_needs_country');
+  expect(readPhone('12', 'IT').error.code).toBe('invalid_phone');
+  expect(readPhone('call me', 'IT').error.code).toBe('invalid_phone');
 });
 
 test.each([

@@ -55,7 +55,7 @@ export async function sampleCalls(town) {
       by: host,
       body: { customerCode: walkIn.code, arrival: town.day(), departure: town.day(1) },
     },
-    changeDeparture: { by: host, id: stay.id, body: { departure: town.day(5) } },
+    changeStayDates: { by: host, id: stay.id, body: { departure: town.day(5) } },
     voidStay: { by: host, id: unusedStay.id },
     listAgreements: { by: host },
     getAgreement: { by: host, id: agreement.id },

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { failure, type ErrorCode, type Result } from '../errors';
 import { LIMITS } from '../limits';
-import { refuse, type Outcome, type ProblemCode } from '../problems';
 import { byRule } from './issues';
 import { readPurchase } from '../rules/money';
 import { readPhone } from '../rules/phones';
@@ -12,10 +12,10 @@ type TextField = z.ZodType<string, string>;
 const UNPRINTABLE = /[^\t\n\u0020-\u007e\u00a0-\ud7ff\ue000-\u{10ffff}]/u;
 const stringOrNumber = z.union([z.string(), z.number()]);
 
-function readText(text: string, limit: number): Outcome<string> {
+function readText(text: string, limit: number): Result<string> {
   const value = text.normalize('NFC').trim();
-  if (UNPRINTABLE.test(value)) return refuse('unprintable_text');
-  return [...value].length > limit ? refuse('too_long', { limit }) : { value };
+  if (UNPRINTABLE.test(value)) return failure('unprintable_text');
+  return [...value].length > limit ? failure('too_long', { limit }) : { value };
 }
 
 /** One required line of text, with runs of white space closed up. */
@@ -23,7 +23,7 @@ export function line(limit: number): TextField {
   return z.string().transform(
     byRule((typed: string) => {
       const text = readText(typed.replace(/[\s\u200b]+/g, ' '), limit);
-      return text.value === '' ? refuse('required') : text;
+      return text.value === '' ? failure('required') : text;
     }),
   );
 }
@@ -37,13 +37,13 @@ export function paragraph(limit: number): TextField {
 
 function matching(
   pattern: RegExp,
-  code: ProblemCode,
+  code: ErrorCode,
   tidy: (typed: string) => string = (typed) => typed.trim(),
 ): TextField {
   return z.string().transform(
     byRule((typed: string) => {
       const value = tidy(typed);
-      return pattern.test(value) ? { value } : refuse(code);
+      return pattern.test(value) ? { value } : failure(code);
     }),
   );
 }
@@ -73,13 +73,13 @@ export const discountPercent = stringOrNumber.transform(
   byRule((typed: string | number) => {
     const { minDiscountPercent: min, maxDiscountPercent: max } = LIMITS;
     const value = Number(/^(\d{1,3})(?:[.,]0{0,2})?\s?%?$/.exec(String(typed).trim())?.[1]);
-    return value >= min && value <= max ? { value } : refuse('invalid_discount', { min, max });
+    return value >= min && value <= max ? { value } : failure('invalid_discount', { min, max });
   }),
 );
 
 export function numberBetween(min: number, max: number): z.ZodNumber {
   return z.number().refine((value) => value >= min && value <= max, {
-    params: refuse('out_of_range', { min, max }).problem,
+    params: failure('out_of_range', { min, max }).error,
   });
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { failure } from '../errors';
 import { LIMITS } from '../limits';
-import { refuse } from '../problems';
 import { CATEGORIES, LANGUAGES } from '../vocabulary';
 import * as field from './fields';
 
@@ -41,7 +41,7 @@ const merchantFields = {
 
 const wholePosition = z.refine<{ lat?: number | null; lng?: number | null }>(
   ({ lat, lng }) => typeof lat === typeof lng,
-  { path: ['lat'], params: refuse('incomplete_position').problem },
+  { path: ['lat'], params: failure('incomplete_position').error },
 );
 
 export const accommodationForm = z.object(businessFields).check(wholePosition);

@@ -1,22 +1,22 @@
 import { z } from 'zod';
 
-import type { Outcome, Problem } from '../problems';
+import type { Result, ErrorInfo } from '../errors';
 
-/** Turns a rule into a zod transform whose issue carries the rule's problem. */
+/** Turns a rule into a zod transform whose issue carries the rule's error. */
 export function byRule<In, Out>(
-  rule: (input: In) => Outcome<Out>,
+  rule: (input: In) => Result<Out>,
 ): (input: In, context: z.RefinementCtx) => Out {
   return (input, context) => {
-    const outcome = rule(input);
-    if (!outcome.problem) return outcome.value;
-    context.addIssue({ code: 'custom', params: outcome.problem });
+    const result = rule(input);
+    if (!result.error) return result.value;
+    context.addIssue({ code: 'custom', params: result.error });
     return z.NEVER;
   };
 }
 
-/** The problem behind a zod issue, so that forms and the server word it alike. */
-export function problemOfIssue(issue: z.core.$ZodRawIssue | z.core.$ZodIssue): Problem {
-  if (issue.code === 'custom') return issue.params as Problem;
+/** The error behind a zod issue, so that forms and the server word it alike. */
+export function errorFromIssue(issue: z.core.$ZodRawIssue | z.core.$ZodIssue): ErrorInfo {
+  if (issue.code === 'custom') return issue.params as ErrorInfo;
   if (issue.input === undefined || issue.input === null) return { code: 'required' };
   switch (issue.code) {
     case 'invalid_type':

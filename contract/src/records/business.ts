@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { BUSINESS_ROLES, CATEGORIES } from '../vocabulary';
-import { refusal } from './refusal';
+import { errorResponse } from './error-response';
 import { id } from './values';
 
 export const business = z
@@ -28,7 +28,9 @@ export type Business = z.infer<typeof business>;
 export const listing = business
   .extend({
     canActivate: z.boolean().describe('Whether the viewer is a customer who qualifies here'),
-    activationRefusal: refusal.nullable().describe('Why not, for a customer viewing a merchant'),
+    activationRefusal: errorResponse
+      .nullable()
+      .describe('Why not, for a customer viewing a merchant'),
     agreement: z
       .object({ id, status: z.enum(['pending', 'active']) })
       .nullable()

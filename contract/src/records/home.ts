@@ -8,6 +8,7 @@ import { currency, day, money, month } from './values';
 import { businessVoucher, ownVoucher } from './voucher';
 
 const customerHome = z.object({
+  view: z.literal('customer'),
   role: z.literal('customer'),
   user,
   business: z.null(),
@@ -22,6 +23,7 @@ const customerHome = z.object({
 export type CustomerHome = z.infer<typeof customerHome>;
 
 const accommodationHome = z.object({
+  view: z.literal('accommodation'),
   role: z.literal('accommodation'),
   user,
   business,
@@ -33,6 +35,7 @@ const accommodationHome = z.object({
 export type AccommodationHome = z.infer<typeof accommodationHome>;
 
 const merchantHome = z.object({
+  view: z.literal('merchant'),
   role: z.literal('merchant'),
   user,
   business,
@@ -46,6 +49,6 @@ const merchantHome = z.object({
 export type MerchantHome = z.infer<typeof merchantHome>;
 
 export const home = z
-  .discriminatedUnion('role', [customerHome, accommodationHome, merchantHome])
+  .discriminatedUnion('view', [customerHome, accommodationHome, merchantHome])
   .meta({ id: 'Home' });
 export type Home = z.infer<typeof home>;

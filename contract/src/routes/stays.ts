@@ -14,7 +14,7 @@ export const stayRoutes = {
     reply: stay,
     creates: true,
   },
-  changeDeparture: {
+  changeStayDates: {
     summary: "Change a stay's departure; its active voucher's expiry follows",
     method: 'patch',
     path: '/stays/:id',

@@ -1,4 +1,4 @@
-import type { Problem } from '../problems';
+import type { ErrorInfo } from '../errors';
 import type { AgreementStatus, BusinessRole } from '../vocabulary';
 
 /** For each state, the states it can move to and who may move it there. */
@@ -9,11 +9,11 @@ const MOVES: Record<AgreementStatus, Partial<Record<AgreementStatus, BusinessRol
   ended: {},
 };
 
-export function agreementMoveProblem(
+export function validateAgreementMove(
   from: AgreementStatus,
   to: AgreementStatus,
   by: BusinessRole,
-): Problem | null {
+): ErrorInfo | null {
   const movers = MOVES[from][to];
   if (!movers) return { code: 'agreement_changed', details: { status: from } };
   if (movers.includes(by)) return null;

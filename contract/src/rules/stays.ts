@@ -1,5 +1,5 @@
+import type { ErrorInfo } from '../errors';
 import { LIMITS } from '../limits';
-import type { Problem } from '../problems';
 import type { StayStatus } from '../vocabulary';
 import { addDays, daysBetween, type Day } from './days';
 
@@ -16,31 +16,31 @@ export function stayStatus(stay: StayDates & { voided: boolean }, today: Day): S
   return today <= stay.departure ? 'active' : 'ended';
 }
 
-export function newStayProblem(dates: StayDates, today: Day): Problem | null {
+export function validateNewStay(dates: StayDates, today: Day): ErrorInfo | null {
   if (dates.arrival < addDays(today, -1)) return { code: 'arrival_too_early', field: 'arrival' };
-  return lengthProblem(dates);
+  return validateLength(dates);
 }
 
 export function isOpenStay(status: StayStatus): boolean {
   return status === 'upcoming' || status === 'active';
 }
 
-export function departureChangeProblem(
+export function validateDepartureChange(
   stay: { arrival: Day; status: StayStatus },
   departure: Day,
   today: Day,
-): Problem | null {
+): ErrorInfo | null {
   if (!isOpenStay(stay.status)) return { code: 'stay_closed' };
   if (departure < today) return { code: 'departure_in_past', field: 'departure' };
-  return lengthProblem({ arrival: stay.arrival, departure });
+  return validateLength({ arrival: stay.arrival, departure });
 }
 
-export function voidProblem(stay: { status: StayStatus; hasVouchers: boolean }): Problem | null {
+export function validateVoid(stay: { status: StayStatus; hasVouchers: boolean }): ErrorInfo | null {
   if (stay.status === 'voided') return { code: 'stay_closed' };
   return stay.hasVouchers ? { code: 'stay_has_vouchers' } : null;
 }
 
-function lengthProblem({ arrival, departure }: StayDates): Problem | null {
+function validateLength({ arrival, departure }: StayDates): ErrorInfo | null {
   if (departure < arrival) return { code: 'departure_before_arrival', field: 'departure' };
   if (daysBetween(arrival, departure) > LIMITS.stayDays) {
     return { code: 'stay_too_long', field: 'departure', details: { limit: LIMITS.stayDays } };

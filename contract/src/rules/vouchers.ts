@@ -1,5 +1,5 @@
+import { failure, type ErrorCode, type ErrorInfo, type Result } from '../errors';
 import { LIMITS } from '../limits';
-import { refuse, type Outcome, type Problem, type ProblemCode } from '../problems';
 import type { StayStatus, VoucherStatus } from '../vocabulary';
 import type { StayDates } from './stays';
 
@@ -14,17 +14,17 @@ export function voucherStatus(
 }
 
 /** Why a voucher that is no longer active cannot be registered or cancelled. */
-export const SPENT_VOUCHER_PROBLEMS = {
+export const INACTIVE_VOUCHER_ERRORS = {
   registered: 'voucher_already_registered',
   cancelled: 'voucher_cancelled',
   expired: 'voucher_expired',
-} as const satisfies Record<Exclude<VoucherStatus, 'active'>, ProblemCode>;
+} as const satisfies Record<Exclude<VoucherStatus, 'active'>, ErrorCode>;
 
 export function correctionDeadline(registeredAt: Date): Date {
   return new Date(registeredAt.getTime() + LIMITS.correctionMinutes * 60_000);
 }
 
-export function correctionProblem(registeredAt: Date | null, now: Date): Problem | null {
+export function validateCorrection(registeredAt: Date | null, now: Date): ErrorInfo | null {
   if (!registeredAt) return { code: 'voucher_not_registered' };
   if (now > correctionDeadline(registeredAt)) {
     return { code: 'correction_too_late', details: { minutes: LIMITS.correctionMinutes } };
@@ -43,7 +43,7 @@ export interface CandidateStay extends StayDates {
 }
 
 /** The stay that a new voucher is made on: of those that qualify, the one that departs last. */
-export function stayForVoucher<S extends CandidateStay>(stays: readonly S[]): Outcome<S> {
+export function stayForVoucher<S extends CandidateStay>(stays: readonly S[]): Result<S> {
   const qualifies = (stay: S): boolean => stay.accommodationOpen && stay.partnered;
   const active = stays
     .filter((stay) => stay.status === 'active')
@@ -55,11 +55,11 @@ export function stayForVoucher<S extends CandidateStay>(stays: readonly S[]): Ou
     .filter((stay) => stay.status === 'upcoming')
     .sort((a, b) => a.arrival.localeCompare(b.arrival));
   const later = upcoming.find(qualifies);
-  if (later) return refuse('stay_not_started', { arrival: later.arrival });
+  if (later) return failure('stay_not_started', { arrival: later.arrival });
 
   const nearest = active[0] ?? upcoming[0];
-  if (!nearest) return refuse('no_active_stay');
-  return refuse(nearest.accommodationOpen ? 'no_partnership' : 'accommodation_unavailable', {
+  if (!nearest) return failure('no_active_stay');
+  return failure(nearest.accommodationOpen ? 'no_partnership' : 'accommodation_unavailable', {
     accommodation: nearest.accommodationName,
   });
 }

@@ -1,4 +1,4 @@
-import { agreementMoveProblem, type Agreement, type BusinessRole } from '@ospiva/contract';
+import { validateAgreementMove, type Agreement, type BusinessRole } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,7 +32,7 @@ export function AgreementActions({ agreement }: { agreement: Agreement }): React
       if (move !== 'accept' && !failedWith(error, 'agreement_changed')) throw error;
     }
   };
-  const may = (move: Move): boolean => agreementMoveProblem(status, MOVES[move], role) === null;
+  const may = (move: Move): boolean => validateAgreementMove(status, MOVES[move], role) === null;
   const parting = status === 'active' ? 'end' : (['decline', 'withdraw'] as const).find(may);
   const mayInviteAgain = role === 'accommodation' && !parting && !merchant.closed;
   const overtaken = failedWith(write.error, 'agreement_changed');

@@ -2,7 +2,7 @@ import type { Business } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 
 import { Column, Notice, Text } from '@/components/ui';
-import { problemText } from '@/i18n/problems';
+import { errorText } from '@/i18n/errors';
 
 export function BusinessGreeting({
   business,
@@ -22,7 +22,7 @@ export function BusinessGreeting({
         </Text>
       </Column>
       {!business.active && (
-        <Notice tone="warning" icon="alert" title={problemText({ code: 'business_suspended' })} />
+        <Notice tone="warning" icon="alert" title={errorText({ code: 'business_suspended' })} />
       )}
     </>
   );

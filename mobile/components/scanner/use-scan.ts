@@ -1,4 +1,4 @@
-import { readCode, sentenceOf, type CodeKind } from '@ospiva/contract';
+import { readCode, errorMessage, type CodeKind } from '@ospiva/contract';
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
@@ -31,8 +31,8 @@ export function useScan(kind: CodeKind, onCode: (code: string) => Promise<unknow
     error,
   } = useMutation({
     async mutationFn(text: string) {
-      const { value: code, problem } = readCode(text, kind);
-      if (problem) throw new ApiFailure({ ...problem, message: sentenceOf(problem) }, 'refused');
+      const { value: code, error } = readCode(text, kind);
+      if (error) throw new ApiFailure({ ...error, message: errorMessage(error) }, 'refused');
       await onCode(code);
     },
     onSettled(_result, failure) {

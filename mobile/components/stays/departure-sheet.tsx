@@ -1,5 +1,5 @@
 import {
-  departureChangeProblem,
+  validateDepartureChange,
   stayStatus,
   type Day,
   type Stay,
@@ -9,8 +9,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FailureNotice, Sheet, Text, toast } from '@/components/ui';
+import { errorText } from '@/i18n/errors';
 import { useFormat } from '@/i18n/format';
-import { problemText } from '@/i18n/problems';
 import { useKnownHome } from '@/store/home';
 import { useWrite } from '@/store/writes';
 
@@ -28,14 +28,14 @@ export function DepartureSheet({ stay, suggested, onClose, onChanged }: Props): 
   const format = useFormat();
   const today = useKnownHome<'accommodation'>()?.today ?? stay.arrival;
   const [departure, setDeparture] = useState(suggested ?? stay.departure);
-  const change = useWrite('changeDeparture', (changed) => {
+  const change = useWrite('changeStayDates', (changed) => {
     toast(t('stay.departureChanged', { day: format.day(changed.departure) }));
     onClose();
     onChanged?.(changed);
   });
 
   const status = stayStatus({ ...stay, voided: false }, today);
-  const problem = departureChangeProblem({ ...stay, status }, departure, today);
+  const problem = validateDepartureChange({ ...stay, status }, departure, today);
   return (
     <Sheet title={t('stay.changeDeparture')} onClose={onClose}>
       <Text variant="detail" ink="neutral">
@@ -45,7 +45,7 @@ export function DepartureSheet({ stay, suggested, onClose, onChanged }: Props): 
         label={t('stay.departure')}
         value={departure}
         onChange={setDeparture}
-        error={problem ? problemText(problem) : undefined}
+        error={problem ? errorText(problem) : undefined}
       />
       <FailureNotice error={change.error} />
       <Button

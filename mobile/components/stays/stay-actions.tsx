@@ -1,4 +1,4 @@
-import { isOpenStay, voidProblem, type Stay } from '@ospiva/contract';
+import { isOpenStay, validateVoid, type Stay } from '@ospiva/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +18,7 @@ export function StayActions({ stay, onVoided }: { stay: Stay; onVoided(): void }
   });
 
   const canChange = isOpenStay(stay.status);
-  const canVoid = voidProblem(stay) === null;
+  const canVoid = validateVoid(stay) === null;
   if (!canChange && !canVoid) return null;
 
   const askToVoid = (): void =>

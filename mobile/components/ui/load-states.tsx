@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@/hooks/use-now';
+import { failureText } from '@/i18n/errors';
 import { useFormat } from '@/i18n/format';
-import { failureText } from '@/i18n/problems';
 import { failedWith } from '@/services/api/failure';
 
 import { Message } from './message';

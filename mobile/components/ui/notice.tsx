@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { radii, space, tones, type Tone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { failureText } from '@/i18n/errors';
 import { useFormat } from '@/i18n/format';
-import { failureText } from '@/i18n/problems';
 import { failedWith } from '@/services/api/failure';
 
 import { Icon } from './icon';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FailureNotice, Notice, useConfirm } from '@/components/ui';
-import { problemText } from '@/i18n/problems';
+import { errorText } from '@/i18n/errors';
 import { useStack, type CustomerRoutes } from '@/navigation/routes';
 import { failedWith } from '@/services/api/failure';
 import { useKnownHome } from '@/store/home';
@@ -45,7 +45,7 @@ export function ActivationBar({ merchant }: { merchant: Listing }): ReactNode {
   return (
     <>
       {merchant.activationRefusal && (
-        <Notice tone="warning" icon="info" title={problemText(merchant.activationRefusal)} />
+        <Notice tone="warning" icon="info" title={errorText(merchant.activationRefusal)} />
       )}
       {merchant.canActivate && <FailureNotice error={activation.error} />}
       <Button

@@ -1,4 +1,4 @@
-import { addDays, daysBetween, newStayProblem, type Day, type StayDates } from '@ospiva/contract';
+import { addDays, daysBetween, validateNewStay, type Day, type StayDates } from '@ospiva/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +6,7 @@ import { DayField } from '@/components/stays/day-field';
 import { Steps } from '@/components/stays/steps';
 import { AwaitingBody, Body, Button, Chip, Footer, Labelled, Row, Screen } from '@/components/ui';
 import { StaleNotice, type Source } from '@/components/ui/load-states';
-import { problemText } from '@/i18n/problems';
+import { errorText } from '@/i18n/errors';
 import { useStack, type AccommodationRoutes } from '@/navigation/routes';
 import { useHome } from '@/store/home';
 
@@ -20,9 +20,9 @@ function DatesForm({ today, source }: { today: Day; source: Source }): ReactNode
   const [end, setEnd] = useState<number | Day>(1);
 
   const departure = typeof end === 'number' ? addDays(arrival, end) : end;
-  const problem = newStayProblem({ arrival, departure }, today);
+  const problem = validateNewStay({ arrival, departure }, today);
   const errorAt = (field: keyof StayDates): string | undefined =>
-    problem?.field === field ? problemText(problem) : undefined;
+    problem?.field === field ? errorText(problem) : undefined;
 
   return (
     <>

@@ -1,4 +1,4 @@
-import type { Day, ProblemDetails } from '@ospiva/contract';
+import type { Day, ErrorDetails } from '@ospiva/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +17,7 @@ function OverlapRemedy({
   details = {},
   departure,
 }: {
-  details?: ProblemDetails;
+  details?: ErrorDetails;
   departure: Day;
 }): ReactNode {
   const { t } = useTranslation();

@@ -6,7 +6,8 @@ import { Lead } from '@/components/sign-in/lead';
 import { Body, Button, FailureNotice, Footer, FormField, Screen } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useLanguage } from '@/i18n';
-import type { ScreenProps, SignInRoutes } from '@/navigation/routes';
+import type { SignInRoutes } from '@/navigation/entry-navigators';
+import type { ScreenProps } from '@/navigation/routes';
 import { useWrite } from '@/store/writes';
 
 export function EmailScreen({ navigation }: ScreenProps<SignInRoutes, 'Email'>): ReactNode {

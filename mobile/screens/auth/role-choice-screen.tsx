@@ -7,7 +7,8 @@ import { RolePicture } from '@/components/brand/pictures';
 import { Wordmark } from '@/components/brand/wordmark';
 import { Lead } from '@/components/sign-in/lead';
 import { Body, Button, Card, Column, Icon, Row, Screen, TabHeader, Text } from '@/components/ui';
-import type { ScreenProps, SetUpRoutes } from '@/navigation/routes';
+import type { SetUpRoutes } from '@/navigation/entry-navigators';
+import type { ScreenProps } from '@/navigation/routes';
 import { useAccountExits, useProfileRecovery } from '@/store/account';
 
 export function RoleChoiceScreen({

@@ -8,7 +8,8 @@ import { Lead } from '@/components/sign-in/lead';
 import { Body, Button, Footer, IconPlate, Row, Screen, TabHeader, Text } from '@/components/ui';
 import { radii, space, tones } from '@/constants/theme';
 import { usePrivacyPage } from '@/hooks/use-privacy-page';
-import type { ScreenProps, SignInRoutes } from '@/navigation/routes';
+import type { SignInRoutes } from '@/navigation/entry-navigators';
+import type { ScreenProps } from '@/navigation/routes';
 
 const STEPS = ['qr', 'shop', 'voucher'] as const;
 

@@ -1,9 +1,9 @@
-import type { ProblemCode, Refusal } from '@ospiva/contract';
+import type { ErrorCode, ErrorResponse } from '@ospiva/contract';
 
 /** Why a call did not succeed. */
 export class ApiFailure extends Error {
   constructor(
-    readonly refusal: Refusal,
+    readonly refusal: ErrorResponse,
     /**
      * `unsent`: it never left the phone. `refused`: the server said no and changed nothing.
      * `unknown`: no usable reply came, so the server may have acted on it.
@@ -14,7 +14,7 @@ export class ApiFailure extends Error {
   }
 }
 
-export type FailureCode = ProblemCode | 'offline' | 'timeout';
+export type FailureCode = ErrorCode | 'offline' | 'timeout';
 
 export function localFailure(code: FailureCode, fate: ApiFailure['fate']): ApiFailure {
   return new ApiFailure({ code, message: code }, fate);

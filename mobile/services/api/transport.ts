@@ -1,4 +1,4 @@
-import { refusal, ROUTES, type RouteName } from '@ospiva/contract';
+import { errorResponse, ROUTES, type RouteName } from '@ospiva/contract';
 import { onlineManager } from '@tanstack/react-query';
 import { create, isAxiosError, type AxiosError } from 'axios';
 
@@ -23,7 +23,7 @@ export type Transport = (name: RouteName, call: Call, accessToken?: string) => P
 function failureOf({ response, code }: AxiosError): ApiFailure {
   if (!response) return localFailure(code === 'ETIMEDOUT' ? 'timeout' : 'offline', 'unknown');
   // Anything else in the body comes from a proxy or a captive portal.
-  const { data } = refusal.safeParse(response.data);
+  const { data } = errorResponse.safeParse(response.data);
   if (!data) return localFailure('service_unavailable', 'unknown');
   return new ApiFailure(data, response.status < 500 ? 'refused' : 'unknown');
 }

@@ -1,4 +1,4 @@
-import { readAmount, sentenceOf } from '@ospiva/contract';
+import { readAmount, errorMessage } from '@ospiva/contract';
 import { InvalidArgumentError } from 'commander';
 import dayjs from 'dayjs';
 import 'dayjs/locale/it.js';
@@ -14,8 +14,8 @@ const MONTH_FORMATS = ['MM', 'M', 'MMMM', 'MMM'].flatMap((month) => [
 
 /** A commission rate in cents. Unlike a purchase, it may be zero. */
 export function commissionArgument(typed: string): number {
-  const { value, problem } = readAmount(typed);
-  if (problem) throw new InvalidArgumentError(sentenceOf(problem));
+  const { value, error } = readAmount(typed);
+  if (error) throw new InvalidArgumentError(errorMessage(error));
   return value;
 }
 

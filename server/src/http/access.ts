@@ -3,8 +3,8 @@ import DataLoader from 'dataloader';
 import type { Request } from 'express';
 
 import type { Context } from '../context';
+import { ApiError } from '../errors';
 import type { Actor } from '../features/auth/records';
-import { refused } from '../refusal';
 import { digest } from '../secrets';
 
 /** Finds who holds a request's access token, and refuses anyone whom the route does not admit. */
@@ -23,10 +23,10 @@ export function createGate(newContext: () => Context): Gate {
   return async (request, admitted) => {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const actor = token && (await actors.load(token));
-    if (!actor) throw refused('not_signed_in');
+    if (!actor) throw new ApiError('not_signed_in');
 
     const caller = actor.user.role ?? 'new';
     if (admitted.includes(caller)) return actor;
-    throw refused(caller === 'new' ? 'profile_required' : 'wrong_role');
+    throw new ApiError(caller === 'new' ? 'profile_required' : 'wrong_role');
   };
 }

@@ -1,7 +1,7 @@
 import type { Request } from 'express';
 
+import { ApiError } from '../errors';
 import type { Attempt } from '../features/idempotency/records';
-import { refused } from '../refusal';
 import { digest } from '../secrets';
 import type { Input } from './input';
 
@@ -16,7 +16,7 @@ export function readAttempt(
 ): Attempt | null {
   const key = request.get('Idempotency-Key');
   if (key === undefined || request.method === 'GET') return null;
-  if (!KEY.test(key)) throw refused('invalid_idempotency_key', { limit: KEY_LENGTH });
+  if (!KEY.test(key)) throw new ApiError('invalid_idempotency_key', { limit: KEY_LENGTH });
 
   const file = request.file && digest(request.file.buffer);
   return {

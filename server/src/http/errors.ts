@@ -1,26 +1,28 @@
-import { statusOf } from '@ospiva/contract';
+import { errorStatus } from '@ospiva/contract';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 
 import { isOutage } from '../db/connection';
-import { presentRefusal, Refused, refused } from '../refusal';
+import { ApiError, toErrorResponse } from '../errors';
 
-function refusalFor(error: unknown, log: Logger): Refused {
-  if (error instanceof Refused) return error;
+function toApiError(error: unknown, log: Logger): ApiError {
+  if (error instanceof ApiError) return error;
   if (error instanceof URIError) {
-    return refused('malformed_request', { reason: 'the path is not correctly encoded' });
+    return new ApiError('malformed_request', { reason: 'the path is not correctly encoded' });
   }
   log.error({ err: error }, 'request failed');
-  return refused(isOutage(error) ? 'service_unavailable' : 'internal_error');
+  return new ApiError(isOutage(error) ? 'service_unavailable' : 'internal_error');
 }
 
 export function answerNotFound(): never {
-  throw refused('not_found');
+  throw new ApiError('not_found');
 }
 
 export function answerError(log: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
-    const { problem, fieldProblems } = refusalFor(error, log);
-    response.status(statusOf(problem.code)).json(presentRefusal(problem, fieldProblems));
+    const apiError = toApiError(error, log);
+    response
+      .status(errorStatus(apiError.code))
+      .json(toErrorResponse(apiError, apiError.fieldErrors));
   };
 }

@@ -1,10 +1,10 @@
 import { promisify } from 'node:util';
 
-import { problemOfIssue, sentenceOf, type Problem, type Route } from '@ospiva/contract';
+import { errorFromIssue, errorMessage, type ErrorInfo, type Route } from '@ospiva/contract';
 import express, { type Request, type Response } from 'express';
 import multer, { MulterError } from 'multer';
 
-import { Refused, refused } from '../refusal';
+import { ApiError } from '../errors';
 
 const JSON_KILOBYTES = 64;
 const LOGO_MEGABYTES = 10;
@@ -12,16 +12,16 @@ const PARTS = ['params', 'query', 'body'] as const;
 
 export type Input = Partial<Record<(typeof PARTS)[number], unknown>>;
 
-function unreadable(error: Error & { type?: string }): Refused {
+function unreadable(error: Error & { type?: string }): ApiError {
   if (error instanceof MulterError) {
     return error.code === 'LIMIT_FILE_SIZE'
-      ? refused('logo_too_large', { limit: LOGO_MEGABYTES })
-      : refused('logo_missing');
+      ? new ApiError('logo_too_large', { limit: LOGO_MEGABYTES })
+      : new ApiError('logo_missing');
   }
   if (error.type === 'entity.too.large')
-    return refused('body_too_large', { limit: JSON_KILOBYTES });
+    return new ApiError('body_too_large', { limit: JSON_KILOBYTES });
   const reason = error instanceof SyntaxError ? 'the body is not a JSON object' : error.message;
-  return refused('malformed_request', { reason });
+  return new ApiError('malformed_request', { reason });
 }
 
 function validate(route: Route, request: Request): Input {
@@ -31,19 +31,19 @@ function validate(route: Route, request: Request): Input {
   );
   const given = { params: request.params, query, body: request.body ?? {} };
   const input: Input = {};
-  const problems: (Problem & { field: string })[] = [];
+  const errors: (ErrorInfo & { field: string })[] = [];
   for (const part of PARTS) {
     const result = route[part]?.safeParse(given[part], { reportInput: true });
     input[part] = result?.data;
     for (const issue of result?.error?.issues ?? []) {
-      problems.push({ ...problemOfIssue(issue), field: issue.path.join('.') || part });
+      errors.push({ ...errorFromIssue(issue), field: issue.path.join('.') || part });
     }
   }
 
-  const [first] = problems;
+  const [first] = errors;
   if (!first) return input;
-  const details = { field: first.field, reason: sentenceOf(first) };
-  throw new Refused({ code: 'invalid_input', details }, problems);
+  const details = { field: first.field, reason: errorMessage(first) };
+  throw new ApiError('invalid_input', details, errors);
 }
 
 /** Makes the function that reads a route's body and validates all of its input. */
@@ -58,7 +58,7 @@ export function inputReader(
   );
   return async (request, response) => {
     if (route.body && request.is('json') === false) {
-      throw refused('malformed_request', { reason: 'Content-Type must be application/json' });
+      throw new ApiError('malformed_request', { reason: 'Content-Type must be application/json' });
     }
     if (route.method !== 'get') {
       await readBody(request, response).catch((error: Error) => Promise.reject(unreadable(error)));

@@ -1,7 +1,6 @@
 import { faultsOn } from './audit';
 import { expect } from './fixtures';
-import en from '../../../mobile/i18n/en.json';
-import it from '../../../mobile/i18n/it.json';
+import { en, it } from '../../../mobile/i18n/catalogues';
 
 const LARGE = { width: 390, height: 844 };
 const SMALL = { width: 320, height: 568 };

@@ -1,9 +1,9 @@
 import { inviteMerchant, resendInvitation } from './invitations';
 import { presentAgreement, presentAgreementDetail } from './present';
 import { listAgreements, moveAgreement } from './service';
+import { orNotFound } from '../../errors';
 import type { Handlers } from '../../http/handler';
 import { mapPage } from '../../paging';
-import { found } from '../../refusal';
 
 export const agreementHandlers = {
   async listAgreements(context, { query }) {
@@ -13,7 +13,7 @@ export const agreementHandlers = {
 
   async getAgreement(context, { params }) {
     const agreement = await context.db.agreements.find(params.id, context.business.id);
-    return presentAgreementDetail(context, found(agreement));
+    return presentAgreementDetail(context, orNotFound(agreement));
   },
 
   inviteMerchant: async (context, { body }) =>

@@ -1,14 +1,14 @@
-import type { InputOf, Problem } from '@ospiva/contract';
+import type { InputOf, ErrorInfo } from '@ospiva/contract';
 import { v7 as newId } from 'uuid';
 
 import { invitationLetter } from './letter';
 import type { AgreementDetailRecord, AgreementRecord } from './records';
 import type { BusinessContext } from '../../context';
 import type { Stores } from '../../db/database';
+import { ApiError, orNotFound, throwIfError } from '../../errors';
 import { compose } from '../../mail/letter';
 import { trySending } from '../../mail/mailer';
 import type { Charge } from '../../quotas';
-import { found, refused, refuseIf } from '../../refusal';
 import { holdActiveBusiness } from '../businesses/service';
 import { writeOnce } from '../idempotency/service';
 import type { UserRecord } from '../profile/records';
@@ -41,7 +41,7 @@ async function deliver(
 async function commitThenEmail(
   context: BusinessContext,
   { id, merchantId }: { id: string; merchantId: string },
-  prepare: (stores: Stores) => Promise<Problem | null>,
+  prepare: (stores: Stores) => Promise<ErrorInfo | null>,
 ): Promise<AgreementDetailRecord> {
   const overQuota = await context.quotas.peek(chargesFor(context, merchantId));
   let recipient: UserRecord | undefined;
@@ -51,9 +51,9 @@ async function commitThenEmail(
     async write(stores) {
       const merchant = await stores.businesses.hold(merchantId);
       await holdActiveBusiness(stores, context);
-      if (merchant?.type !== 'merchant') throw refused('not_found');
-      if (!merchant.active) throw refused('merchant_unavailable');
-      refuseIf((await prepare(stores)) ?? overQuota);
+      if (merchant?.type !== 'merchant') throw new ApiError('not_found');
+      if (!merchant.active) throw new ApiError('merchant_unavailable');
+      throwIfError((await prepare(stores)) ?? overQuota);
       recipient = (await stores.users.findProfile(merchant.ownerId))?.user;
     },
   });
@@ -82,9 +82,9 @@ export async function resendInvitation(
   id: string,
 ): Promise<AgreementDetailRecord> {
   const { db, business } = context;
-  const { merchant } = found(await db.agreements.find(id, business.id));
+  const { merchant } = orNotFound(await db.agreements.find(id, business.id));
   return commitThenEmail(context, { id, merchantId: merchant.id }, async (stores) => {
-    const status = found(await stores.agreements.lock(id, business.id));
+    const status = orNotFound(await stores.agreements.lock(id, business.id));
     return status === 'pending' ? null : { code: 'agreement_changed', details: { status } };
   });
 }

@@ -1,5 +1,5 @@
 import {
-  agreementMoveProblem,
+  validateAgreementMove,
   searchWords,
   type AgreementCounts,
   type InputOf,
@@ -9,8 +9,8 @@ import { z } from 'zod';
 
 import type { AgreementDetailRecord, AgreementKey, AgreementRecord } from './records';
 import type { BusinessContext } from '../../context';
+import { ApiError, orNotFound, throwIfError } from '../../errors';
 import { fetchPage, keyPart, type Ordering } from '../../paging';
-import { found, refused, refuseIf } from '../../refusal';
 import { writeOnce } from '../idempotency/service';
 
 const mostUrgentFirst: Ordering<AgreementRecord, AgreementKey> = {
@@ -41,9 +41,9 @@ export function moveAgreement(
     recordId: id,
     read: ({ agreements }) => agreements.find(id, business.id),
     async write({ agreements }) {
-      const from = found(await agreements.lock(id, business.id));
-      if (seen && seen !== from) throw refused('agreement_changed', { status: from });
-      refuseIf(agreementMoveProblem(from, to, business.type));
+      const from = orNotFound(await agreements.lock(id, business.id));
+      if (seen && seen !== from) throw new ApiError('agreement_changed', { status: from });
+      throwIfError(validateAgreementMove(from, to, business.type));
       await agreements.move(id, to, business.type, now);
     },
   });

@@ -7,10 +7,10 @@ import type { Admission } from './records';
 import { openSession } from './sessions';
 import type { Context } from '../../context';
 import type { Stores } from '../../db/database';
+import { ApiError, orNotFound, throwIfError } from '../../errors';
 import { compose } from '../../mail/letter';
 import { trySending } from '../../mail/mailer';
 import type { Charge } from '../../quotas';
-import { found, refused, refuseIf } from '../../refusal';
 import { digest, newSignInCode } from '../../secrets';
 
 const TRIES_PER_CODE = 5;
@@ -27,14 +27,14 @@ export async function sendSignInCode(
     ['codesPerAddress', emailHash],
     ['codesPerAddressDaily', emailHash],
   ];
-  refuseIf(await quotas.charge(charges));
+  throwIfError(await quotas.charge(charges));
 
   const code = newSignInCode();
   const expiresAt = dayjs(now).add(LIMITS.signInCodeMinutes, 'minute').toDate();
   await db.auth.saveCode({ emailHash, codeHash: digest(email + code), expiresAt });
   if (!(await trySending(context, compose(email, language, signInLetter[language](code))))) {
     await quotas.refund(charges);
-    throw refused('sign_in_code_not_sent');
+    throw new ApiError('sign_in_code_not_sent');
   }
 }
 
@@ -45,10 +45,11 @@ export async function signIn(
   const emailHash = digest(email);
   // The try is spent before the code is compared, so guesses that arrive together all count.
   const codeHash = await db.auth.spendTry(emailHash, TRIES_PER_CODE, now);
-  if (codeHash !== digest(email + code)) throw refused('wrong_sign_in_code');
+  if (codeHash !== digest(email + code)) throw new ApiError('wrong_sign_in_code');
 
   return db.transaction(async (stores) => {
-    if (!(await stores.auth.consumeCode(emailHash, codeHash))) throw refused('wrong_sign_in_code');
+    if (!(await stores.auth.consumeCode(emailHash, codeHash)))
+      throw new ApiError('wrong_sign_in_code');
     return admitAddress(stores, email, now);
   });
 }
@@ -58,6 +59,6 @@ export async function admitAddress(stores: Stores, email: string, now: Date): Pr
   const userId = await stores.users.findOrCreate({ id: newId(), email, createdAt: now });
   return {
     tokens: await openSession(stores, userId, now),
-    profile: found(await stores.users.findProfile(userId)),
+    profile: orNotFound(await stores.users.findProfile(userId)),
   };
 }

@@ -5,7 +5,7 @@ import { v7 as newId } from 'uuid';
 import type { TokenPair } from './records';
 import type { Context } from '../../context';
 import type { Stores } from '../../db/database';
-import { refused } from '../../refusal';
+import { ApiError } from '../../errors';
 import { digest, newToken } from '../../secrets';
 
 const ACCESS_MINUTES = 15;
@@ -47,6 +47,6 @@ export async function refreshSession({ db, now }: Context, refreshToken: string)
     await auth.extendSession(stored);
     return tokens;
   });
-  if (!renewed) throw refused('not_signed_in');
+  if (!renewed) throw new ApiError('not_signed_in');
   return renewed;
 }

@@ -1,11 +1,11 @@
-import { foldText, searchWords, type InputOf, type Outcome, type Page } from '@ospiva/contract';
+import { foldText, searchWords, type InputOf, type Result, type Page } from '@ospiva/contract';
 import { z } from 'zod';
 
 import type { DirectoryFilter, ListingRecord, NameKey } from './records';
 import { sortName } from './sort-name';
 import type { UserContext } from '../../context';
+import { orNotFound } from '../../errors';
 import { fetchPage, keyPart, mapPage, type Ordering, type Slice } from '../../paging';
-import { found } from '../../refusal';
 import { earliestToday } from '../../zones';
 import { withStatus, type Lodging } from '../stays/status';
 import { entitlementAt, type Entitlement } from '../vouchers/entitlement';
@@ -13,7 +13,7 @@ import { entitlementAt, type Entitlement } from '../vouchers/entitlement';
 export interface DirectoryEntry {
   listing: ListingRecord;
   /** Set when a customer views a merchant. */
-  activation: Outcome<Entitlement> | null;
+  activation: Result<Entitlement> | null;
 }
 
 type DirectoryKey = [inLeadingCity: boolean, ...NameKey];
@@ -89,5 +89,9 @@ export async function listDirectory(
 
 export async function findInDirectory(context: UserContext, id: string): Promise<DirectoryEntry> {
   const { stays, partnerIds } = await viewpointOf(context);
-  return entryFor(context, stays, found(await context.db.businesses.findListing(id, partnerIds)));
+  return entryFor(
+    context,
+    stays,
+    orNotFound(await context.db.businesses.findListing(id, partnerIds)),
+  );
 }

@@ -3,7 +3,7 @@ import { CLOSED_BUSINESS_NAME, type Listing } from '@ospiva/contract';
 import type { DirectoryEntry } from './directory';
 import type { LabelRecord } from './records';
 import type { Context, UserContext } from '../../context';
-import { presentRefusal } from '../../refusal';
+import { toErrorResponse } from '../../errors';
 
 /** Serves for a whole business, its summary and its label alike. */
 export function presentBusiness<Stored extends LabelRecord>(
@@ -22,7 +22,7 @@ export function presentListing(context: UserContext, entry: DirectoryEntry): Lis
   return {
     ...presentBusiness(context, listing),
     canActivate: activation?.value !== undefined,
-    activationRefusal: activation?.problem ? presentRefusal(activation.problem) : null,
+    activationRefusal: activation?.error ? toErrorResponse(activation.error) : null,
     agreement: (context.business && listing.agreements[0]) ?? null,
   };
 }

@@ -4,7 +4,7 @@ import { v7 as newId } from 'uuid';
 import type { BusinessDraft, BusinessRecord } from './records';
 import type { BusinessContext } from '../../context';
 import type { Stores } from '../../db/database';
-import { found, Refused, refused } from '../../refusal';
+import { ApiError, orNotFound } from '../../errors';
 import { endOfDay, knownZone } from '../../zones';
 import { writeOnce } from '../idempotency/service';
 
@@ -13,9 +13,9 @@ type NewBusiness = Omit<BusinessDraft, 'id' | keyof typeof BLANKS> & Partial<Bus
 
 async function save(stores: Stores, draft: BusinessDraft): Promise<void> {
   const timeZone = knownZone(draft.timeZone);
-  if (!timeZone) throw new Refused({ code: 'invalid_time_zone', field: 'timeZone' });
+  if (!timeZone) throw ApiError.from({ code: 'invalid_time_zone', field: 'timeZone' });
   if (draft.type === 'accommodation' && (draft.category ?? draft.discountPercent)) {
-    throw refused('merchants_only');
+    throw new ApiError('merchants_only');
   }
   await stores.businesses.save({ ...draft, timeZone });
 }
@@ -30,12 +30,12 @@ export async function holdActiveBusiness(
   { business }: BusinessContext,
 ): Promise<void> {
   const held = await stores.businesses.hold(business.id);
-  if (!held) throw refused('not_signed_in');
-  if (!held.active) throw refused('business_suspended');
+  if (!held) throw new ApiError('not_signed_in');
+  if (!held.active) throw new ApiError('business_suspended');
 }
 
 export function requireOwner({ business }: BusinessContext, id: string): void {
-  if (business.id !== id) throw refused('not_found');
+  if (business.id !== id) throw new ApiError('not_found');
 }
 
 export function changeOwnBusiness(
@@ -45,7 +45,7 @@ export function changeOwnBusiness(
   const { id } = context.business;
   return writeOnce(context, {
     recordId: id,
-    write: async (stores) => change(stores, found(await stores.businesses.lock(id))),
+    write: async (stores) => change(stores, orNotFound(await stores.businesses.lock(id))),
     read: (stores) => stores.businesses.hold(id),
   });
 }

@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import type { LinkKey, LinkRecord } from './records';
 import type { BusinessContext } from '../../context';
+import { orNotFound } from '../../errors';
 import { fetchPage, keyPart, type Ordering, type PageRequest } from '../../paging';
-import { found } from '../../refusal';
 import { dayIn } from '../../zones';
 import type { StayRecord } from '../stays/records';
 import { newestFirst } from '../vouchers/ordering';
@@ -32,7 +32,7 @@ export async function readHistory(
   customerId: string,
   page: PageRequest,
 ): Promise<{ link: LinkRecord; stays: StayRecord[]; vouchers: Page<BusinessVoucherRecord> }> {
-  const link = found(await db.customers.find(business.id, customerId));
+  const link = orNotFound(await db.customers.find(business.id, customerId));
   const [stays, vouchers] = await Promise.all([
     db.stays.listAt(business.id, customerId),
     fetchPage(page, newestFirst<BusinessVoucherRecord>(), (slice) =>

@@ -25,6 +25,7 @@ export async function customerHome(context: UserContext): Promise<CustomerHome> 
     .sort((a, b) => b.id.localeCompare(a.id));
   const held = home.held && presentOwnVoucher(context, home.held);
   return {
+    view: 'customer',
     role: 'customer',
     user: presentUser(context),
     business: null,
@@ -43,6 +44,7 @@ export async function accommodationHome(context: BusinessContext): Promise<Accom
   const today = dayIn(now, business.timeZone);
   const { guests, agreements } = await db.home.ofAccommodation(business.id, today);
   return {
+    view: 'accommodation',
     role: 'accommodation',
     user: presentUser(context),
     business: presentBusiness(context, business),
@@ -58,6 +60,7 @@ export async function merchantHome(context: BusinessContext): Promise<MerchantHo
   const month = monthIn(now, business.timeZone);
   const { owed, agreements, latest } = await db.home.ofMerchant(business.id, month);
   return {
+    view: 'merchant',
     role: 'merchant',
     user: presentUser(context),
     business: presentBusiness(context, business),

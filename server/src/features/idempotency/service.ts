@@ -1,7 +1,7 @@
 import type { Attempt } from './records';
 import type { UserContext } from '../../context';
 import type { Stores } from '../../db/database';
-import { found, refused } from '../../refusal';
+import { ApiError, orNotFound } from '../../errors';
 
 /** The id of the record that this attempt has already written, if it has. */
 export async function earlierSuccess(
@@ -11,7 +11,7 @@ export async function earlierSuccess(
   if (!attempt) return undefined;
   const success = await stores.idempotency.find(attempt);
   if (success && success.fingerprint !== attempt.fingerprint) {
-    throw refused('idempotency_key_reused');
+    throw new ApiError('idempotency_key_reused');
   }
   return success?.recordId;
 }
@@ -31,8 +31,8 @@ export function writeOnce<T>(
 ): Promise<T> {
   return db.transaction(async (stores) => {
     if (attempt && !(await stores.idempotency.claim(attempt, recordId))) {
-      return found(await read(stores, found(await earlierSuccess(stores, attempt))));
+      return orNotFound(await read(stores, orNotFound(await earlierSuccess(stores, attempt))));
     }
-    return (await write(stores)) ?? found(await read(stores, recordId));
+    return (await write(stores)) ?? orNotFound(await read(stores, recordId));
   });
 }

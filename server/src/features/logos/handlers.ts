@@ -1,13 +1,13 @@
 import { replaceLogo } from './service';
+import { ApiError, orNotFound } from '../../errors';
 import type { Handlers } from '../../http/handler';
-import { found, refused } from '../../refusal';
 import { presentBusiness } from '../businesses/present';
 import { requireOwner } from '../businesses/service';
 
 export const logoHandlers = {
   async uploadLogo(context, { params }, { file }) {
     requireOwner(context, params.id);
-    if (!file) throw refused('logo_missing');
+    if (!file) throw new ApiError('logo_missing');
     return presentBusiness(context, await replaceLogo(context, file.buffer));
   },
 
@@ -17,7 +17,7 @@ export const logoHandlers = {
   },
 
   getLogo: async ({ db }, { params }) => ({
-    content: found(await db.logos.findImage(params.id)),
+    content: orNotFound(await db.logos.findImage(params.id)),
     headers: {
       'Cache-Control': 'public, max-age=31536000, immutable',
       'Cross-Origin-Resource-Policy': 'cross-origin',

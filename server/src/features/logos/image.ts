@@ -1,7 +1,7 @@
 import { LIMITS } from '@ospiva/contract';
 import sharp from 'sharp';
 
-import { refused } from '../../refusal';
+import { ApiError } from '../../errors';
 
 const MEGAPIXELS = 50;
 /** The first bytes of a JPEG, a PNG and a WebP. No other decoder of sharp's ever sees an upload. */
@@ -10,7 +10,7 @@ const SIGNATURE = /^(?:ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 sharp.cache(false);
 
 function notAnImage(): never {
-  throw refused('logo_not_an_image');
+  throw new ApiError('logo_not_an_image');
 }
 
 /** Redraws an upload as a small upright WebP with no metadata. */
@@ -19,7 +19,7 @@ export async function redrawLogo(upload: Buffer): Promise<Buffer> {
   const image = sharp(upload, { limitInputPixels: false });
   const { width, height } = await image.metadata().catch(notAnImage);
   if (width * height > MEGAPIXELS * 1e6) {
-    throw refused('logo_too_many_pixels', { limit: MEGAPIXELS });
+    throw new ApiError('logo_too_many_pixels', { limit: MEGAPIXELS });
   }
   const side = LIMITS.logoSidePixels;
   return image

@@ -3,7 +3,7 @@ import type { InputOf } from '@ospiva/contract';
 import type { ProfileRecord, UserRecord } from './records';
 import type { UserContext } from '../../context';
 import type { Stores } from '../../db/database';
-import { refused } from '../../refusal';
+import { ApiError } from '../../errors';
 import { newCode } from '../../secrets';
 import { closeBusiness, openBusiness } from '../businesses/service';
 import { writeOnce } from '../idempotency/service';
@@ -11,7 +11,7 @@ import { writeOnce } from '../idempotency/service';
 /** Locks the caller, who may have been deleted since their request was authenticated. */
 export async function lockCaller(stores: Stores, { user }: UserContext): Promise<UserRecord> {
   const locked = await stores.users.lock(user.id);
-  if (!locked) throw refused('not_signed_in');
+  if (!locked) throw new ApiError('not_signed_in');
   return locked;
 }
 
@@ -31,7 +31,7 @@ export function createProfile(
   form: InputOf<'createProfile'>['body'],
 ): Promise<ProfileRecord> {
   return writeProfile(context, async (stores, user) => {
-    if (user.role) throw refused('profile_exists');
+    if (user.role) throw new ApiError('profile_exists');
     if (form.role === 'customer') {
       await stores.users.update(user.id, { ...form, customerCode: newCode('customer') });
     } else {

@@ -1,14 +1,14 @@
 import type { Handlers } from '../../http/handler';
 import { limitGuessing } from '../scanning';
 import { presentStay } from './present';
-import { changeDeparture, checkIn, voidStay } from './service';
+import { changeStayDates, checkIn, voidStay } from './service';
 
 export const stayHandlers = {
   checkIn: async (context, { body }) =>
     presentStay(context, await limitGuessing(context, checkIn(context, body))),
 
-  changeDeparture: async (context, { params, body }) =>
-    presentStay(context, await changeDeparture(context, params.id, body.departure)),
+  changeStayDates: async (context, { params, body }) =>
+    presentStay(context, await changeStayDates(context, params.id, body.departure)),
 
   voidStay: async (context, { params }) => presentStay(context, await voidStay(context, params.id)),
 } satisfies Partial<Handlers>;

@@ -1,8 +1,8 @@
 import {
-  departureChangeProblem,
-  newStayProblem,
+  validateDepartureChange,
+  validateNewStay,
   readCode,
-  voidProblem,
+  validateVoid,
   type Day,
   type InputOf,
   type StayStatus,
@@ -13,13 +13,13 @@ import type { StayRecord, StaySpan } from './records';
 import { withStatus } from './status';
 import type { BusinessContext } from '../../context';
 import type { Stores } from '../../db/database';
-import { accepted, found, refused, refuseIf } from '../../refusal';
+import { ApiError, orNotFound, throwIfError, unwrap } from '../../errors';
 import { dayIn, endOfDay } from '../../zones';
 import { writeOnce } from '../idempotency/service';
 
-async function refuseOverlap(stores: Stores, span: StaySpan): Promise<void> {
+async function assertNoOverlap(stores: Stores, span: StaySpan): Promise<void> {
   const overlap = await stores.stays.findOverlap(span);
-  if (overlap) throw refused('stay_overlaps', { ...overlap });
+  if (overlap) throw new ApiError('stay_overlaps', { ...overlap });
 }
 
 export function checkIn(
@@ -32,15 +32,15 @@ export function checkIn(
     recordId: id,
     read: (stores, stayId) => stores.stays.find(stayId, business.id),
     async write(stores) {
-      if (!business.active) throw refused('business_suspended');
-      refuseIf(newStayProblem(dates, dayIn(now, business.timeZone)));
-      const code = accepted(readCode(customerCode, 'customer'));
+      if (!business.active) throw new ApiError('business_suspended');
+      throwIfError(validateNewStay(dates, dayIn(now, business.timeZone)));
+      const code = unwrap(readCode(customerCode, 'customer'));
       const customerId = await stores.users.lockByCode(code);
-      if (!customerId) throw refused('unknown_customer_code');
+      if (!customerId) throw new ApiError('unknown_customer_code');
 
       const span = { ...dates, id, customerId, accommodationId: business.id };
       const stay = await stores.stays.insert({ ...span, createdBy: user.id, createdAt: now });
-      return stay ?? refuseOverlap(stores, span);
+      return stay ?? assertNoOverlap(stores, span);
     },
   });
 }
@@ -57,15 +57,15 @@ function changeStay(
     recordId: id,
     read,
     async write(stores) {
-      await stores.users.lock(found(await read(stores)).customer.id);
+      await stores.users.lock(orNotFound(await read(stores)).customer.id);
       await stores.businesses.hold(business.id);
       // Read again: an activation, or a change of zone, may have finished during the wait.
-      await change(stores, withStatus(found(await read(stores)), now));
+      await change(stores, withStatus(orNotFound(await read(stores)), now));
     },
   });
 }
 
-export function changeDeparture(
+export function changeStayDates(
   context: BusinessContext,
   id: string,
   departure: Day,
@@ -73,9 +73,9 @@ export function changeDeparture(
   const { business, now } = context;
   return changeStay(context, id, async (stores, stay) => {
     const { arrival, customer, timeZone } = stay;
-    refuseIf(departureChangeProblem(stay, departure, dayIn(now, timeZone)));
+    throwIfError(validateDepartureChange(stay, departure, dayIn(now, timeZone)));
     const parties = { customerId: customer.id, accommodationId: business.id };
-    await refuseOverlap(stores, { id, arrival, departure, ...parties });
+    await assertNoOverlap(stores, { id, arrival, departure, ...parties });
 
     const [voucher] = await stores.vouchers.lockActive('customer', customer.id, now);
     if (voucher?.stayId === id) {
@@ -87,7 +87,7 @@ export function changeDeparture(
 
 export function voidStay(context: BusinessContext, id: string): Promise<StayRecord> {
   return changeStay(context, id, async (stores, stay) => {
-    refuseIf(voidProblem(stay));
+    throwIfError(validateVoid(stay));
     await stores.stays.update(id, { voided: true });
   });
 }

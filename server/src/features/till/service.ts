@@ -1,11 +1,11 @@
-import { correctionProblem, discountCents, LIMITS, readCode } from '@ospiva/contract';
+import { validateCorrection, discountCents, LIMITS, readCode } from '@ospiva/contract';
 
 import type { BusinessContext } from '../../context';
-import { accepted, found, refused, refuseIf } from '../../refusal';
+import { ApiError, orNotFound, throwIfError, unwrap } from '../../errors';
 import { wallClock } from '../../zones';
 import { earlierSuccess, writeOnce } from '../idempotency/service';
 import type { BusinessVoucherRecord } from '../vouchers/records';
-import { spentProblem } from '../vouchers/service';
+import { validateVoucherActive } from '../vouchers/service';
 
 const PERCENTS = Array.from({ length: LIMITS.maxDiscountPercent }, (_, index) => index + 1);
 
@@ -15,10 +15,11 @@ export async function lookUpVoucher(
   scanned: string,
   expectedId?: string,
 ): Promise<BusinessVoucherRecord> {
-  const voucher = await db.till.findByCode(accepted(readCode(scanned, 'voucher')));
-  if (!voucher || (expectedId && voucher.id !== expectedId)) throw refused('unknown_voucher_code');
-  if (voucher.merchantId !== business.id) throw refused('voucher_of_another_merchant');
-  refuseIf(spentProblem(voucher, now));
+  const voucher = await db.till.findByCode(unwrap(readCode(scanned, 'voucher')));
+  if (!voucher || (expectedId && voucher.id !== expectedId))
+    throw new ApiError('unknown_voucher_code');
+  if (voucher.merchantId !== business.id) throw new ApiError('voucher_of_another_merchant');
+  throwIfError(validateVoucherActive(voucher, now));
   return voucher;
 }
 
@@ -31,7 +32,7 @@ export async function registerVoucher(
   const { db, business, attempt, now } = context;
   const registered = await db.till.register({
     id,
-    code: accepted(readCode(sale.code, 'voucher')),
+    code: unwrap(readCode(sale.code, 'voucher')),
     merchantId: business.id,
     now,
     local: wallClock(now, business.timeZone),
@@ -41,10 +42,10 @@ export async function registerVoucher(
   });
   if (registered) return registered;
 
-  if (await earlierSuccess(db, attempt)) return found(await db.till.find(id, business.id));
+  if (await earlierSuccess(db, attempt)) return orNotFound(await db.till.find(id, business.id));
   await lookUpVoucher(context, sale.code, id);
   // Good now and not a moment ago: its expiry was moved in between.
-  throw refused('voucher_expired');
+  throw new ApiError('voucher_expired');
 }
 
 export function correctAmount(
@@ -57,8 +58,8 @@ export function correctAmount(
     recordId: id,
     read: ({ till }) => till.find(id, business.id),
     async write({ till }) {
-      const { registeredAt, discountPercent } = found(await till.find(id, business.id));
-      refuseIf(correctionProblem(registeredAt ? new Date(registeredAt) : null, now));
+      const { registeredAt, discountPercent } = orNotFound(await till.find(id, business.id));
+      throwIfError(validateCorrection(registeredAt ? new Date(registeredAt) : null, now));
       await till.correct(id, purchaseCents, discountCents(purchaseCents, discountPercent));
     },
   });

@@ -1,4 +1,4 @@
-import { CLOSED_BUSINESS_NAME, refuse, stayForVoucher, type Outcome } from '@ospiva/contract';
+import { CLOSED_BUSINESS_NAME, failure, stayForVoucher, type Result } from '@ospiva/contract';
 
 import type { OpenAgreement } from '../businesses/records';
 import type { Lodging } from '../stays/status';
@@ -14,18 +14,18 @@ export function entitlementAt(
   merchant: { active: boolean },
   stays: Lodging[],
   agreements: OpenAgreement[],
-): Outcome<Entitlement> {
-  if (!merchant.active) return refuse('merchant_unavailable');
+): Result<Entitlement> {
+  if (!merchant.active) return failure('merchant_unavailable');
 
   const agreementFor = ({ accommodationId }: Lodging): OpenAgreement | undefined =>
     agreements.find((each) => each.status === 'active' && each.accommodationId === accommodationId);
-  const { value: stay, problem } = stayForVoucher(
+  const { value: stay, error } = stayForVoucher(
     stays.map((each) => ({
       ...each,
       accommodationName: each.accommodationName || CLOSED_BUSINESS_NAME,
       partnered: agreementFor(each) !== undefined,
     })),
   );
-  if (problem) return { problem };
+  if (error) return { error };
   return { value: { stay, agreementId: (agreementFor(stay) as OpenAgreement).id } };
 }

@@ -2,9 +2,9 @@ import { newestFirst } from './ordering';
 import { presentOwnVoucher } from './present';
 import type { OwnVoucherRecord } from './records';
 import { activateVoucher, cancelVoucher } from './service';
+import { orNotFound } from '../../errors';
 import type { Handlers } from '../../http/handler';
 import { fetchPage, mapPage } from '../../paging';
-import { found } from '../../refusal';
 
 export const voucherHandlers = {
   async listVouchers(context, { query }) {
@@ -15,7 +15,10 @@ export const voucherHandlers = {
   },
 
   getVoucher: async (context, { params }) =>
-    presentOwnVoucher(context, found(await context.db.vouchers.find(params.id, context.user.id))),
+    presentOwnVoucher(
+      context,
+      orNotFound(await context.db.vouchers.find(params.id, context.user.id)),
+    ),
 
   activateVoucher: async (context, { body }) =>
     presentOwnVoucher(context, await activateVoucher(context, body)),

@@ -1,8 +1,8 @@
 import {
-  SPENT_VOUCHER_PROBLEMS,
+  INACTIVE_VOUCHER_ERRORS,
   voucherStatus,
   type InputOf,
-  type Problem,
+  type ErrorInfo,
 } from '@ospiva/contract';
 import { v7 as newId } from 'uuid';
 
@@ -10,7 +10,7 @@ import { entitlementAt } from './entitlement';
 import type { OwnVoucherRecord, VoucherRecord } from './records';
 import type { UserContext } from '../../context';
 import type { Stores } from '../../db/database';
-import { accepted, found, refused, refuseIf } from '../../refusal';
+import { ApiError, orNotFound, throwIfError, unwrap } from '../../errors';
 import { newCode } from '../../secrets';
 import { dayIn, earliestToday, endOfDay } from '../../zones';
 import { writeOnce } from '../idempotency/service';
@@ -19,12 +19,12 @@ import { lockCaller } from '../profile/service';
 import { withStatus } from '../stays/status';
 
 /** Why a voucher can no longer be registered or cancelled, if it cannot. */
-export function spentProblem(voucher: VoucherRecord, now: Date): Problem | null {
+export function validateVoucherActive(voucher: VoucherRecord, now: Date): ErrorInfo | null {
   const status = voucherStatus(voucher, now);
   if (status === 'active') return null;
   const { registeredAt, registeredLocal } = voucher;
   return {
-    code: SPENT_VOUCHER_PROBLEMS[status],
+    code: INACTIVE_VOUCHER_ERRORS[status],
     details:
       registeredAt && registeredLocal
         ? { registeredAt: presentInstant(registeredAt), registeredLocal }
@@ -39,10 +39,14 @@ async function makeRoom(
   held: OwnVoucherRecord | null,
   replacesId?: string | null,
 ): Promise<void> {
-  if (replacesId && replacesId !== held?.id) found(await stores.vouchers.find(replacesId, user.id));
+  if (replacesId && replacesId !== held?.id)
+    orNotFound(await stores.vouchers.find(replacesId, user.id));
   if (!held) return;
   if (held.id !== replacesId && voucherStatus(held, now) === 'active') {
-    throw refused('another_voucher_active', { merchant: held.merchant.name, voucherId: held.id });
+    throw new ApiError('another_voucher_active', {
+      merchant: held.merchant.name,
+      voucherId: held.id,
+    });
   }
   await stores.vouchers.closeActive('customer', user.id, now);
 }
@@ -61,9 +65,9 @@ export function activateVoucher(
       const facts = await stores.vouchers.holdFacts(user.id, merchantId, earliestToday(now));
       const { merchant } = facts;
       // Only a merchant that has not closed has a discount.
-      if (!merchant?.discountPercent) throw refused('not_found');
+      if (!merchant?.discountPercent) throw new ApiError('not_found');
       const stays = facts.stays.map((stay) => withStatus(stay, now));
-      const { stay, agreementId } = accepted(entitlementAt(merchant, stays, facts.agreements));
+      const { stay, agreementId } = unwrap(entitlementAt(merchant, stays, facts.agreements));
 
       await makeRoom(stores, context, facts.held, replacesVoucherId);
       return stores.vouchers.insert({
@@ -91,6 +95,6 @@ export function cancelVoucher(context: UserContext, id: string): Promise<OwnVouc
     read: ({ vouchers }) => vouchers.find(id, user.id),
     write: async ({ vouchers }) =>
       (await vouchers.cancel(id, user.id, now)) ??
-      refuseIf(spentProblem(found(await vouchers.find(id, user.id)), now)),
+      throwIfError(validateVoucherActive(orNotFound(await vouchers.find(id, user.id)), now)),
   });
 }

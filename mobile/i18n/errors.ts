@@ -1,4 +1,4 @@
-import type { AgreementStatus, Language, ProblemDetails } from '@ospiva/contract';
+import type { AgreementStatus, Language, ErrorDetails } from '@ospiva/contract';
 
 import { ApiFailure } from '@/services/api/failure';
 
@@ -14,20 +14,20 @@ i18n.services.formatter?.add('agreementStatus', (status: AgreementStatus) =>
 );
 
 /** A problem in the user's language. One from a newer server keeps that server's own words. */
-export function problemText(problem: {
+export function errorText(problem: {
   code: string;
-  details?: ProblemDetails;
+  details?: ErrorDetails;
   message?: string;
 }): string {
   if (problem.code === 'offline' || problem.code === 'timeout') {
     return i18n.t(`failure.${problem.code}`);
   }
   const { code, details = {}, message = code } = problem;
-  return i18n.t(code, { ns: 'problems', replace: details, defaultValue: message });
+  return i18n.t(code, { ns: 'errors', replace: details, defaultValue: message });
 }
 
 export function failureText(error: Error): string {
   if (!(error instanceof ApiFailure)) return i18n.t('failure.unexpected');
   const [atField] = Object.values(error.refusal.fieldProblems ?? {});
-  return problemText(atField ?? error.refusal);
+  return errorText(atField ?? error.refusal);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const details = z.record(z.string(), z.union([z.string(), z.number()])).optional();
 
-export const refusal = z
+export const errorResponse = z
   .object({
     code: z.string(),
     message: z.string().describe('The English sentence to show'),
@@ -17,4 +17,4 @@ export const refusal = z
       .describe('The same fields as codes, for translation'),
   })
   .meta({ id: 'Refusal' });
-export type Refusal = z.infer<typeof refusal>;
+export type ErrorResponse = z.infer<typeof errorResponse>;

@@ -1,0 +1,3 @@
+import type { ErrorTable } from './table';
+
+export const officeErrors = {} as const satisfies ErrorTable;

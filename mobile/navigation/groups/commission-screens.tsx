@@ -1,0 +1,15 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { CommissionMonthScreen } from '@/screens/merchant/commission-month-screen';
+import { CommissionScreen } from '@/screens/merchant/commission-screen';
+
+export type CommissionRoutes = { Commission: undefined; CommissionMonth: { month: string } };
+
+const { Screen } = createNativeStackNavigator<CommissionRoutes>();
+
+export const commissionScreens = (
+  <>
+    <Screen name="Commission" component={CommissionScreen} />
+    <Screen name="CommissionMonth" component={CommissionMonthScreen} />
+  </>
+);

@@ -1,0 +1,15 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { BusinessScreen } from '@/screens/shared/business-screen';
+import { EditProfileScreen } from '@/screens/shared/edit-profile-screen';
+
+export type ListingRoutes = { EditProfile: undefined; Business: { id: string } };
+
+const { Screen } = createNativeStackNavigator<ListingRoutes>();
+
+export const listingScreens = (
+  <>
+    <Screen name="EditProfile" component={EditProfileScreen} />
+    <Screen name="Business" component={BusinessScreen} />
+  </>
+);
