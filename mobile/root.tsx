@@ -12,10 +12,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Toasts } from '@/components/ui/toast';
+import { DoubleTapShield } from '@/components/ui/touchable';
 import { fonts } from '@/constants/theme';
 import { RootNavigator } from '@/navigation/root-navigator';
 import { CrashScreen } from '@/screens/shared/crash-screen';
-import { createRuntime, RuntimeContext, type Surroundings } from '@/store/runtime';
+import { createRuntime, RuntimeContext, type AppProps } from '@/store/runtime';
 
 const FONT_FILES = {
   [fonts.regular]: IBMPlexSans_400Regular,
@@ -26,8 +27,8 @@ const FONT_FILES = {
 
 void preventAutoHideAsync();
 
-function App(surroundings: Surroundings): ReactNode {
-  const [runtime] = useState(() => createRuntime(surroundings));
+function App(props: AppProps): ReactNode {
+  const [runtime] = useState(() => createRuntime(props));
   const [restored, setRestored] = useState(false);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const { showBoundary } = useErrorBoundary();
@@ -51,6 +52,7 @@ function App(surroundings: Surroundings): ReactNode {
             <StatusBar style="dark" />
             <RootNavigator />
             <Toasts />
+            <DoubleTapShield />
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </QueryClientProvider>
@@ -59,16 +61,14 @@ function App(surroundings: Surroundings): ReactNode {
 }
 
 /** The whole app. An entry point hands it the server's address and the device's adapters. */
-export function Root(surroundings: Surroundings): ReactNode {
+export function Root(props: AppProps): ReactNode {
   const onError = (error: unknown): void => {
     hideSplash();
-    surroundings.device.crashReporter.report(
-      error instanceof Error ? error : new Error(String(error)),
-    );
+    props.device.crashReporter.report(error instanceof Error ? error : new Error(String(error)));
   };
   return (
     <ErrorBoundary FallbackComponent={CrashScreen} onError={onError}>
-      <App {...surroundings} />
+      <App {...props} />
     </ErrorBoundary>
   );
 }

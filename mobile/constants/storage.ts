@@ -2,5 +2,6 @@
 export const STORAGE_KEYS = {
   user: 'ospiva.v1.user',
   cache: 'ospiva.v1.cache',
+  writes: 'ospiva.v1.writes',
   language: 'ospiva.v1.language',
 } as const;

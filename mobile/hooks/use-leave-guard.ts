@@ -2,15 +2,15 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/components/ui';
+import { isInDoubt } from '@/store/attempts';
+import type { WriteState } from '@/store/use-write';
 
 /** Asks before the screen is left, by button, gesture or Android's back key, while `atStake`. */
-export function useLeaveGuard(
-  atStake: boolean,
-  reason: 'unsaved' | 'unconfirmed' = 'unsaved',
-): void {
+export function useLeaveGuard(atStake: boolean, write?: WriteState): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const reason = write && isInDoubt(write) ? 'unconfirmed' : 'unsaved';
+  const confirm = useConfirm(atStake && reason);
 
   usePreventRemove(atStake, ({ data }) =>
     confirm({

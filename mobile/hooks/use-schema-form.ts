@@ -11,7 +11,7 @@ import {
 import type { z } from 'zod';
 
 import { errorText } from '@/i18n/errors';
-import { ApiFailure } from '@/services/api/failure';
+import { ApiError } from '@/services/api/failure';
 
 export interface SchemaForm<Typed extends FieldValues, Clean> {
   form: UseFormReturn<Typed, unknown, Clean>;
@@ -47,7 +47,7 @@ export function useSchemaForm<Typed extends FieldValues, Clean extends FieldValu
   }, [saved]);
 
   const showFailure = (error: Error): void => {
-    const problems = error instanceof ApiFailure ? error.refusal.fieldProblems : undefined;
+    const problems = error instanceof ApiError ? error.info.fieldProblems : undefined;
     const atFields = Object.entries(problems ?? {})
       .map(([path, problem]) => ({ name: path.replace(/.*\./, '') as Path<Typed>, problem }))
       .filter(({ name }) => name in defaultValues);

@@ -1,6 +1,6 @@
 import type { AgreementStatus, Language, ErrorDetails } from '@ospiva/contract';
 
-import { ApiFailure } from '@/services/api/failure';
+import { ApiError, CONNECTION_CODES } from '@/services/api/failure';
 
 import { i18n } from '.';
 import { FORMATS } from './format';
@@ -13,21 +13,20 @@ i18n.services.formatter?.add('agreementStatus', (status: AgreementStatus) =>
   i18n.t(`agreements.status.${status}`).toLowerCase(),
 );
 
-/** A problem in the user's language. One from a newer server keeps that server's own words. */
-export function errorText(problem: {
+/** An error in the user's language. One from a newer server keeps that server's own words. */
+export function errorText(info: {
   code: string;
   details?: ErrorDetails;
   message?: string;
 }): string {
-  if (problem.code === 'offline' || problem.code === 'timeout') {
-    return i18n.t(`failure.${problem.code}`);
-  }
-  const { code, details = {}, message = code } = problem;
+  const { code, details = {}, message = code } = info;
+  const ofConnection = CONNECTION_CODES.find((each) => each === code);
+  if (ofConnection) return i18n.t(`failure.${ofConnection}`);
   return i18n.t(code, { ns: 'errors', replace: details, defaultValue: message });
 }
 
 export function failureText(error: Error): string {
-  if (!(error instanceof ApiFailure)) return i18n.t('failure.unexpected');
-  const [atField] = Object.values(error.refusal.fieldProblems ?? {});
-  return errorText(atField ?? error.refusal);
+  if (!(error instanceof ApiError)) return i18n.t('failure.unexpected');
+  const [atField] = Object.values(error.info.fieldProblems ?? {});
+  return errorText(atField ?? error.info);
 }

@@ -9,6 +9,7 @@ import { useHome } from '@/store/home';
 
 import { FloatingTabs, type MainAction } from './floating-tabs';
 import type { BusinessTabs } from './routes';
+import { freshTabLayout } from './use-open-tab';
 
 const Tabs = createBottomTabNavigator<BusinessTabs>();
 
@@ -25,6 +26,7 @@ export function BusinessTabNavigator({ of, Home, action }: Props): ReactNode {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={freshTabLayout}
       tabBar={(props) => <FloatingTabs {...props} action={action} />}
     >
       <Tabs.Screen name="Home" component={Home} options={{ title: t('home.title') }} />

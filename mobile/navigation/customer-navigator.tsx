@@ -13,6 +13,7 @@ import { FloatingTabs } from './floating-tabs';
 import type { CustomerRoutes, CustomerTabs } from './routes';
 import { everyoneScreens } from './shared-screens';
 import { useStackOptions } from './stack-options';
+import { freshTabLayout } from './use-open-tab';
 
 const Stack = createNativeStackNavigator<CustomerRoutes>();
 const Tabs = createBottomTabNavigator<CustomerTabs>();
@@ -22,6 +23,7 @@ function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={freshTabLayout}
       tabBar={(props) => <FloatingTabs {...props} action="MyQr" />}
     >
       <Tabs.Screen

@@ -24,6 +24,8 @@ export function useKnownHome<V extends View = View>(): HomeOf<V> | undefined {
 }
 
 /** Writes a reply into the stored Home, so that it is there even if the connection drops now. */
-export function amendHome<V extends View>(client: QueryClient, changes: Partial<HomeOf<V>>): void {
+export function updateHome<V extends View>(client: QueryClient, changes: Partial<HomeOf<V>>): void {
   client.setQueryData<Home>(HOME_KEY, (home) => home && { ...home, ...changes });
 }
+
+export const amendHome = updateHome;

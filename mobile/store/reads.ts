@@ -4,7 +4,9 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  type DataTag,
   type InfiniteData,
+  type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryOptions,
   type UseQueryResult,
@@ -17,6 +19,14 @@ export const SCAN_POLL_MS = 2000;
 
 export type ReadOptions<Data> = Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>;
 
+/** A read's query key. It starts with the route, which is how a write names what it changes. */
+export function readKey<Name extends RouteName>(
+  name: Name,
+  request: RequestOf<Name>,
+): DataTag<QueryKey, ReplyOf<Name>> {
+  return [name, request] as QueryKey as DataTag<QueryKey, ReplyOf<Name>>;
+}
+
 /** Reads a route while the screen is in front, and again each time it comes back. */
 export function useRead<Name extends RouteName>(
   name: Name,
@@ -25,7 +35,7 @@ export function useRead<Name extends RouteName>(
 ): UseQueryResult<ReplyOf<Name>> {
   const { api } = useRuntime();
   return useQuery<ReplyOf<Name>>({
-    queryKey: [name, request],
+    queryKey: readKey(name, request),
     queryFn: () => api.call(name, request),
     subscribed: useIsFocused(),
     ...options,
@@ -40,11 +50,11 @@ export type Pages<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
 export function usePages<Name extends PagedRoute>(
   name: Name,
   request: RequestOf<Name> & { query: object },
-  options?: { enabled: boolean },
+  options?: { enabled?: boolean } & Pick<UseQueryOptions, 'meta' | 'gcTime'>,
 ): Pages<ReplyOf<Name>> {
   const { api } = useRuntime();
   return useInfiniteQuery({
-    queryKey: [name, request, 'pages'],
+    queryKey: [...readKey(name, request), 'pages'],
     queryFn: ({ pageParam: cursor }) =>
       api.call(name, { ...request, query: { ...request.query, cursor } }),
     initialPageParam: undefined as string | undefined,

@@ -1,5 +1,5 @@
 import type { User } from '@ospiva/contract';
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,18 +10,20 @@ import { failedWith } from '@/services/api/failure';
 import { createTransport } from '@/services/api/transport';
 import type { Device } from '@/services/device/types';
 
+import { Attempts } from './attempts';
 import { OfflineCache } from './offline-cache';
 import { Session, type Identity } from './session';
 
-export interface Surroundings {
+export interface AppProps {
   apiUrl: string;
   device: Device;
 }
 
 /** The app's long-lived parts. */
-interface Runtime extends Surroundings {
+export interface Runtime extends AppProps {
   api: ApiClient;
   queryClient: QueryClient;
+  attempts: Attempts;
   session: Session;
   /** Loads what the last launch stored. It never waits on the network. */
   restore(): Promise<unknown>;
@@ -34,8 +36,14 @@ function retry(retries: number, error: Error): boolean {
   return retries < 1 && failedWith(error, 'service_unavailable');
 }
 
-export function createRuntime({ apiUrl, device }: Surroundings): Runtime {
+export function createRuntime({ apiUrl, device }: AppProps): Runtime {
   const queryClient = new QueryClient({
+    queryCache: new QueryCache({
+      // A record that has gone takes its data with it, so that no screen offers to act on it.
+      onError(error, query) {
+        if (failedWith(error, 'not_found')) query.setState({ data: undefined });
+      },
+    }),
     // In its default network mode, react-query would hold an offline action and send it later.
     defaultOptions: {
       queries: { networkMode: 'always', retry, refetchOnReconnect: true },
@@ -43,16 +51,18 @@ export function createRuntime({ apiUrl, device }: Surroundings): Runtime {
     },
   });
   const api = new ApiClient(createTransport(apiUrl), device.tokenStore);
-  const cache = new OfflineCache(queryClient, device.cacheStorage);
+  const attempts = new Attempts(device.cacheStorage);
+  const cache = new OfflineCache(queryClient, attempts, device.cacheStorage);
   const session = new Session(api, cache, device);
 
   const follow = (): (() => void) => {
     const foreground = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active'),
     );
-    const stopConnectivity = device.connectivity.subscribe((online) =>
-      onlineManager.setOnline(online),
-    );
+    const stopConnectivity = device.connectivity.subscribe((online) => {
+      onlineManager.setOnline(online);
+      if (online) attempts.onReconnect();
+    });
     const stopStoring = cache.keepStored();
     return () => {
       foreground.remove();
@@ -63,7 +73,7 @@ export function createRuntime({ apiUrl, device }: Surroundings): Runtime {
   const restore = (): Promise<unknown> =>
     Promise.all([restoreLanguage(device.cacheStorage), session.restore()]);
 
-  return { apiUrl, device, api, queryClient, session, restore, follow };
+  return { apiUrl, device, api, queryClient, attempts, session, restore, follow };
 }
 
 export const RuntimeContext = createContext<Runtime | null>(null);

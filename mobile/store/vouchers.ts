@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { useNow } from '@/hooks/use-now';
 
-import { amendHome } from './home';
+import { updateHome } from './home';
 import { HOME_KEY } from './offline-cache';
 import { SCAN_POLL_MS, useRead } from './reads';
 import { useRuntime } from './runtime';
@@ -28,7 +28,7 @@ export function useVoucher(id: string): UseQueryResult<OwnVoucher> {
 
   const homeIsBehind = stored !== undefined && voucher.data?.status !== 'active';
   useEffect(() => {
-    if (homeIsBehind) amendHome<'customer'>(queryClient, { activeVoucher: null });
+    if (homeIsBehind) updateHome<'customer'>(queryClient, { activeVoucher: null });
   }, [homeIsBehind, queryClient]);
   return voucher;
 }
@@ -46,7 +46,7 @@ export function useActivateVoucher(
 ): Write<'activateVoucher'> {
   const { queryClient } = useRuntime();
   return useWrite('activateVoucher', (activeVoucher) => {
-    amendHome<'customer'>(queryClient, { activeVoucher });
+    updateHome<'customer'>(queryClient, { activeVoucher });
     onActive(activeVoucher);
   });
 }
@@ -54,6 +54,6 @@ export function useActivateVoucher(
 export function useCancelVoucher(): Write<'cancelVoucher'> {
   const { queryClient } = useRuntime();
   return useWrite('cancelVoucher', () =>
-    amendHome<'customer'>(queryClient, { activeVoucher: null }),
+    updateHome<'customer'>(queryClient, { activeVoucher: null }),
   );
 }

@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 
-import { ApiFailure } from '@/services/api/failure';
+import { ApiError } from '@/services/api/failure';
 import type { CallOptions } from '@/services/api/transport';
 
 import { useRuntime } from './runtime';
@@ -49,9 +49,9 @@ export function useWrite<Name extends RouteName>(
       settle();
     },
     onError(error) {
-      const fate = error instanceof ApiFailure && error.fate;
-      if (fate === 'unknown') setUnconfirmed(true);
-      if (fate === 'refused') settle();
+      const outcome = error instanceof ApiError && error.outcome;
+      if (outcome === 'unconfirmed') setUnconfirmed(true);
+      if (outcome === 'refused') settle();
     },
   });
   return { ...mutation, unconfirmed };

@@ -3,7 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
 
-import { ApiFailure, wasRefused } from '@/services/api/failure';
+import { ApiError, wasRefused } from '@/services/api/failure';
 import { haptic } from '@/services/haptics';
 
 interface Scan {
@@ -32,7 +32,7 @@ export function useScan(kind: CodeKind, onCode: (code: string) => Promise<unknow
   } = useMutation({
     async mutationFn(text: string) {
       const { value: code, error } = readCode(text, kind);
-      if (error) throw new ApiFailure({ ...error, message: errorMessage(error) }, 'refused');
+      if (error) throw new ApiError({ ...error, message: errorMessage(error) }, 'refused');
       await onCode(code);
     },
     onSettled(_result, failure) {

@@ -5,7 +5,6 @@ import { RefreshControl, ScrollView, StyleSheet, type ScrollViewProps } from 're
 import { space } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/use-bottom-clearance';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
-import { failedWith } from '@/services/api/failure';
 
 import { Awaiting, StaleLine, StaleNotice, type Source } from './load-states';
 
@@ -43,7 +42,7 @@ export function LoadedBody<Data>({ query, children }: LoadedBodyProps<Data>): Re
   const pull = usePullToRefresh(query.refetch);
   return (
     <Body refreshControl={<RefreshControl {...pull} />}>
-      {query.data === undefined || failedWith(query.error, 'not_found') ? (
+      {query.data === undefined ? (
         <Awaiting source={query} />
       ) : (
         <>

@@ -1,17 +1,28 @@
-import { useMutation } from '@tanstack/react-query';
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, ScrollView, StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { colors, radii, space, type Tone } from '@/constants/theme';
 import { haptic } from '@/services/haptics';
+import type { WriteState } from '@/store/use-write';
 
 import { Button } from './button';
 import { IconPlate } from './icon';
 import { Column } from './layout';
-import { FailureNotice } from './notice';
+import { WriteButton, WriteNotice } from './notice';
 import { Text } from './text';
+import { DoubleTapShield } from './touchable';
 
 interface Question {
   title: string;
@@ -20,41 +31,43 @@ interface Question {
   cancelLabel?: string;
   icon?: IconName;
   tone?: Tone;
-  /** The dialog shows its progress, and stays open with the reason if it fails. */
-  action(): unknown;
 }
 
-const Ask = createContext<(question: Question) => void>(() => undefined);
-
-export function useConfirm(): (question: Question) => void {
-  return use(Ask);
+interface DialogProps extends Question {
+  /** The write that `onConfirm` sends. The dialog shows its outcome, and closes when it is done. */
+  write: WriteState;
+  onConfirm(): unknown;
+  onClose(): void;
+  children?: ReactNode;
 }
 
-export function ConfirmHost({ children }: { children: ReactNode }): ReactNode {
-  const [question, setQuestion] = useState<Question | null>(null);
-  return (
-    <Ask value={setQuestion}>
-      {children}
-      {question && <Dialog {...question} onClose={() => setQuestion(null)} />}
-    </Ask>
-  );
-}
-
-function Dialog({
+/** A question that is open for as long as it is mounted, so it goes when its subject does. */
+export function ConfirmDialog({
   title,
   message,
   confirmLabel,
   cancelLabel,
   icon = 'alert',
   tone = 'danger',
-  action,
+  write,
+  onConfirm,
   onClose,
-}: Question & { onClose(): void }): ReactNode {
+  children,
+}: DialogProps): ReactNode {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: async () => action(),
-    onSuccess: onClose,
-  });
+  const { status } = write;
+  // "Keep my voucher" would promise what the phone no longer knows.
+  const canBackOut = status !== 'unconfirmed' && status !== 'refused';
+  const close = (): void => {
+    if (status === 'sending') return;
+    if (status !== 'unconfirmed') write.dismiss();
+    onClose();
+  };
+
+  const finish = useEffectEvent(close);
+  useEffect(() => {
+    if (status === 'done') finish();
+  }, [status]);
   useEffect(() => {
     Keyboard.dismiss();
     haptic('warning');
@@ -66,7 +79,7 @@ function Dialog({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={() => isPending || onClose()}
+      onRequestClose={close}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <Column gap="md" style={styles.dialog}>
@@ -76,23 +89,74 @@ function Dialog({
           <Text variant="heading" role="heading" centered>
             {title}
           </Text>
-          <Text variant="detail" ink="neutral" centered>
-            {message}
-          </Text>
-          <FailureNotice error={error} />
-          <Column gap="xs">
-            <Button label={confirmLabel} tone={tone} busy={isPending} onPress={mutate} />
+          {canBackOut && (
+            <>
+              <Text variant="detail" ink="neutral" centered>
+                {message}
+              </Text>
+              {children}
+            </>
+          )}
+          <Column gap="sm">
+            {status === 'refused' ? (
+              <WriteNotice write={write} />
+            ) : (
+              <WriteButton
+                write={write}
+                label={confirmLabel}
+                tone={tone}
+                onPress={status === 'unconfirmed' ? write.retry : onConfirm}
+              />
+            )}
             <Button
-              label={cancelLabel ?? t('common.notNow')}
+              label={canBackOut ? (cancelLabel ?? t('common.notNow')) : t('common.close')}
               variant="text"
               tone="neutral"
-              disabled={isPending}
-              onPress={onClose}
+              disabled={status === 'sending'}
+              onPress={close}
             />
           </Column>
         </Column>
       </ScrollView>
+      <DoubleTapShield />
     </Modal>
+  );
+}
+
+type LocalQuestion = Question & { action(): unknown };
+
+const NO_WRITE: WriteState = { status: 'idle', retry: () => undefined, dismiss: () => undefined };
+
+const Ask = createContext<Dispatch<SetStateAction<LocalQuestion | null>>>(() => undefined);
+
+/** Asks before a step that stays on the phone. The question goes with its caller or its `subject`. */
+export function useConfirm(subject?: unknown): (question: LocalQuestion) => void {
+  const setQuestion = use(Ask);
+  const asked = useRef<LocalQuestion>(null);
+  useEffect(
+    () => () => setQuestion((open) => (open === asked.current ? null : open)),
+    [setQuestion, subject],
+  );
+  return (question) => {
+    asked.current = question;
+    setQuestion(question);
+  };
+}
+
+export function ConfirmHost({ children }: { children: ReactNode }): ReactNode {
+  const [question, setQuestion] = useState<LocalQuestion | null>(null);
+  const close = (): void => setQuestion(null);
+  const confirm = (): void => {
+    close();
+    question?.action();
+  };
+  return (
+    <Ask value={setQuestion}>
+      {children}
+      {question && (
+        <ConfirmDialog {...question} write={NO_WRITE} onConfirm={confirm} onClose={close} />
+      )}
+    </Ask>
   );
 }
 

@@ -23,6 +23,17 @@ export interface Source extends Pick<UseQueryResult, 'error' | 'dataUpdatedAt'> 
 export function Awaiting({ source: { error, refetch } }: { source: Source }): ReactNode {
   const { t } = useTranslation();
   if (!error) return <Skeleton />;
+  if (failedWith(error, 'not_found')) {
+    return (
+      <Message
+        urgent
+        tone="neutral"
+        icon="noResults"
+        title={t('failure.gone')}
+        detail={t('failure.goneHint')}
+      />
+    );
+  }
   const offline = failedWith(error, 'offline');
   return (
     <Message

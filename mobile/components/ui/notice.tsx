@@ -6,9 +6,10 @@ import type { IconName } from '@/constants/icons';
 import { radii, space, tones, type Tone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { failureText } from '@/i18n/errors';
-import { useFormat } from '@/i18n/format';
 import { failedWith } from '@/services/api/failure';
+import type { WriteState } from '@/store/use-write';
 
+import { Button, type ButtonProps } from './button';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -46,23 +47,80 @@ export function FailureNotice({
   error,
   detail,
 }: {
-  error: Error | null;
+  error: Error | null | undefined;
   detail?: string;
 }): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
   if (!error) return null;
+  const icon = failedWith(error, 'offline') ? 'offline' : 'alert';
+  return <Notice urgent tone="failure" icon={icon} title={failureText(error)} detail={detail} />;
+}
 
-  const usedAt =
-    failedWith(error, 'voucher_already_registered') && error.refusal.details?.registeredLocal;
+interface WriteNoticeProps {
+  write: WriteState;
+  /** Says what may have happened, where "It may have gone through" would leave that open. */
+  doubt?: string;
+}
+
+function Outcome({
+  write,
+  doubt,
+  children,
+}: WriteNoticeProps & { children?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  if (write.editedSince) {
+    return <Notice urgent tone="primary" icon="info" title={t('write.editedSince')} />;
+  }
+  if (write.status === 'sending') return null;
+  if (write.status !== 'unconfirmed') return <FailureNotice error={write.error} />;
+
+  const cause = t(failedWith(write.error, 'offline') ? 'write.offline' : 'write.noAnswer');
   return (
     <Notice
       urgent
-      tone="failure"
-      icon={failedWith(error, 'offline') ? 'offline' : 'alert'}
-      title={failureText(error)}
-      detail={usedAt ? t('voucher.usedOn', { when: format.clock(String(usedAt)) }) : detail}
-    />
+      tone="warning"
+      icon="waiting"
+      title={t('write.unconfirmed')}
+      detail={`${cause} ${doubt ?? t('write.doubt')}`}
+    >
+      {children}
+    </Notice>
+  );
+}
+
+/** A write's outcome, where the control that started it is not at hand to offer the retry. */
+export function WriteNotice(props: WriteNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Outcome {...props}>
+      <Button
+        compact
+        variant="outline"
+        icon="retry"
+        label={t('write.retry')}
+        onPress={props.write.retry}
+      />
+    </Outcome>
+  );
+}
+
+/** The button that starts a write, under its outcome. It shows progress, and turns into Retry. */
+export function WriteButton({
+  write,
+  doubt,
+  retryLabel,
+  ...button
+}: WriteNoticeProps & ButtonProps & { retryLabel?: string }): ReactNode {
+  const { t } = useTranslation();
+  const retry = { icon: 'retry', label: retryLabel ?? t('write.retry'), disabled: false } as const;
+  return (
+    <>
+      <Outcome write={write} doubt={doubt} />
+      <Button
+        {...button}
+        {...(write.status === 'unconfirmed' && retry)}
+        busy={write.status === 'sending' || button.busy}
+      />
+    </>
   );
 }
 

@@ -26,7 +26,7 @@ export function ActivationBar({ merchant }: { merchant: Listing }): ReactNode {
   // The server is asked first, so the question names the voucher that is really active.
   const offerSwitch = (error: Error): void => {
     if (!failedWith(error, 'another_voucher_active')) return;
-    const { merchant: other, voucherId } = error.refusal.details ?? {};
+    const { merchant: other, voucherId } = error.info.details ?? {};
     activation.reset();
     confirm({
       icon: 'voucher',

@@ -82,7 +82,7 @@ export function CheckInScanScreen({
         onCode={(customerCode) => checkIn({ body: { customerCode, ...dates } })}
         remedyFor={(error) =>
           failedWith(error, 'stay_overlaps') && (
-            <OverlapRemedy details={error.refusal.details} departure={dates.departure} />
+            <OverlapRemedy details={error.info.details} departure={dates.departure} />
           )
         }
       >

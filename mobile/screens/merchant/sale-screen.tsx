@@ -56,7 +56,7 @@ export function SaleScreen({ navigation, route }: ScreenProps<MerchantRoutes, 'S
     register({ params: { id: voucher.id }, body: { code, purchaseAmount } }),
   );
   const undecided = !registered && (unconfirmed || amount.saving);
-  useLeaveGuard(undecided, 'unconfirmed');
+  useLeaveGuard(undecided);
 
   if (registered) {
     return (

@@ -1,30 +1,33 @@
 import type { ErrorCode, ErrorResponse } from '@ospiva/contract';
 
 /** Why a call did not succeed. */
-export class ApiFailure extends Error {
+export class ApiError extends Error {
   constructor(
-    readonly refusal: ErrorResponse,
+    readonly info: ErrorResponse,
     /**
-     * `unsent`: it never left the phone. `refused`: the server said no and changed nothing.
-     * `unknown`: no usable reply came, so the server may have acted on it.
+     * `refused`: the server said no and changed nothing. `unsent`: it never reached the server.
+     * `unconfirmed`: no usable reply came, so the server may have acted on it.
      */
-    readonly fate: 'unsent' | 'refused' | 'unknown',
+    readonly outcome: 'refused' | 'unsent' | 'unconfirmed',
   ) {
-    super(refusal.code);
+    super(info.code);
   }
 }
 
-export type FailureCode = ErrorCode | 'offline' | 'timeout';
+/** The failures that the phone finds for itself. */
+export const CONNECTION_CODES = ['offline', 'timeout', 'notReceived'] as const;
 
-export function localFailure(code: FailureCode, fate: ApiFailure['fate']): ApiFailure {
-  return new ApiFailure({ code, message: code }, fate);
+type FailureCode = ErrorCode | (typeof CONNECTION_CODES)[number];
+
+export function localFailure(code: FailureCode, outcome: ApiError['outcome']): ApiError {
+  return new ApiError({ code, message: code }, outcome);
 }
 
-export function failedWith(error: unknown, code: FailureCode): error is ApiFailure {
-  return error instanceof ApiFailure && error.refusal.code === code;
+export function failedWith(error: unknown, code: FailureCode): error is ApiError {
+  return error instanceof ApiError && error.info.code === code;
 }
 
 /** Whether the server itself said no, so that sending the same again is of no use. */
 export function wasRefused(error: unknown): boolean {
-  return error instanceof ApiFailure && error.fate === 'refused';
+  return error instanceof ApiError && error.outcome === 'refused';
 }

@@ -2,7 +2,7 @@ import { errorResponse, ROUTES, type RouteName } from '@ospiva/contract';
 import { onlineManager } from '@tanstack/react-query';
 import { create, isAxiosError, type AxiosError } from 'axios';
 
-import { ApiFailure, localFailure } from './failure';
+import { ApiError, localFailure } from './failure';
 
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
@@ -20,12 +20,12 @@ interface Call extends CallOptions {
 
 export type Transport = (name: RouteName, call: Call, accessToken?: string) => Promise<unknown>;
 
-function failureOf({ response, code }: AxiosError): ApiFailure {
-  if (!response) return localFailure(code === 'ETIMEDOUT' ? 'timeout' : 'offline', 'unknown');
+function failureOf({ response, code }: AxiosError): ApiError {
+  if (!response) return localFailure(code === 'ETIMEDOUT' ? 'timeout' : 'offline', 'unconfirmed');
   // Anything else in the body comes from a proxy or a captive portal.
   const { data } = errorResponse.safeParse(response.data);
-  if (!data) return localFailure('service_unavailable', 'unknown');
-  return new ApiFailure(data, response.status < 500 ? 'refused' : 'unknown');
+  if (!data) return localFailure('service_unavailable', 'unconfirmed');
+  return new ApiError(data, response.status < 500 ? 'refused' : 'unconfirmed');
 }
 
 /** Sends one request for a route of the table. It never retries or queues. */
@@ -49,7 +49,7 @@ export function createTransport(apiUrl: string): Transport {
         },
       });
       if ('reply' in ROUTES[name] && typeof response.data !== 'object') {
-        throw localFailure('service_unavailable', 'unknown');
+        throw localFailure('service_unavailable', 'unconfirmed');
       }
       return response.data;
     } catch (error) {
