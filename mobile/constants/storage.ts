@@ -3,5 +3,6 @@ export const STORAGE_KEYS = {
   user: 'ospiva.v1.user',
   cache: 'ospiva.v1.cache',
   writes: 'ospiva.v1.writes',
+  clockOffset: 'ospiva.v1.clockOffset',
   language: 'ospiva.v1.language',
 } as const;

@@ -1,4 +1,7 @@
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '@/store/runtime';
 
 /** The phone's time, read again at an interval. */
 export function useNow(everyMs: number): Date {
@@ -8,4 +11,10 @@ export function useNow(everyMs: number): Date {
     return () => clearInterval(timer);
   }, [everyMs]);
   return now;
+}
+
+/** The server's time, likewise. */
+export function useServerNow(everyMs: number): Date {
+  const offset = useStore(useRuntime().clock.offset);
+  return new Date(useNow(everyMs).getTime() + offset);
 }

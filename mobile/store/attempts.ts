@@ -21,6 +21,8 @@ export interface Attempt<Name extends RouteName = RouteName, Context = unknown> 
   status: 'sending' | 'done' | ApiError['outcome'];
   /** When it was last sent or failed, by the phone's clock. */
   triedAt: number;
+  /** A try went unanswered before this status. */
+  wasUnconfirmed?: boolean;
   reply?: ReplyOf<Name>;
   error?: Error;
 }
@@ -30,6 +32,14 @@ type Address = Pick<Attempt, 'route' | 'subject'>;
 /** The server may or may not have acted on it. */
 export function isInDoubt({ status }: { status: Attempt['status'] | 'idle' }): boolean {
   return status === 'sending' || status === 'unconfirmed';
+}
+
+/** Unconfirmed, or being retried from there. */
+export function isUnconfirmed(write: {
+  status: Attempt['status'] | 'idle';
+  wasUnconfirmed?: boolean;
+}): boolean {
+  return isInDoubt(write) && write.wasUnconfirmed === true;
 }
 
 /** It waits for the user, also when its screen has gone. */
@@ -90,7 +100,8 @@ export class Attempts {
     const stored = await this.storage.getItem(STORAGE_KEYS.writes);
     const attempts = (JSON.parse(stored ?? '[]') as Attempt[]).map(
       // The app stopped while it waited for the reply.
-      (each): Attempt => (each.status === 'sending' ? { ...each, status: 'unconfirmed' } : each),
+      (each): Attempt =>
+        each.status === 'sending' ? { ...each, status: 'unconfirmed', wasUnconfirmed: true } : each,
     );
     this.store.setState(attempts, true);
   }

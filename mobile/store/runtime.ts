@@ -9,6 +9,7 @@ import { ApiClient } from '@/services/api/client';
 import { failedWith } from '@/services/api/failure';
 import { createTransport } from '@/services/api/transport';
 import type { Device } from '@/services/device/types';
+import { ServerClock } from '@/services/server-clock';
 
 import { Attempts } from './attempts';
 import { OfflineCache } from './offline-cache';
@@ -23,6 +24,7 @@ export interface AppProps {
 export interface Runtime extends AppProps {
   api: ApiClient;
   queryClient: QueryClient;
+  clock: ServerClock;
   attempts: Attempts;
   session: Session;
   /** Loads what the last launch stored. It never waits on the network. */
@@ -50,7 +52,8 @@ export function createRuntime({ apiUrl, device }: AppProps): Runtime {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  const api = new ApiClient(createTransport(apiUrl), device.tokenStore);
+  const clock = new ServerClock(device.cacheStorage);
+  const api = new ApiClient(createTransport(apiUrl, clock), device.tokenStore);
   const attempts = new Attempts(device.cacheStorage);
   const cache = new OfflineCache(queryClient, attempts, device.cacheStorage);
   const session = new Session(api, cache, device);
@@ -71,9 +74,9 @@ export function createRuntime({ apiUrl, device }: AppProps): Runtime {
     };
   };
   const restore = (): Promise<unknown> =>
-    Promise.all([restoreLanguage(device.cacheStorage), session.restore()]);
+    Promise.all([restoreLanguage(device.cacheStorage), clock.restore(), session.restore()]);
 
-  return { apiUrl, device, api, queryClient, attempts, session, restore, follow };
+  return { apiUrl, device, api, queryClient, clock, attempts, session, restore, follow };
 }
 
 export const RuntimeContext = createContext<Runtime | null>(null);

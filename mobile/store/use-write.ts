@@ -12,9 +12,8 @@ import { Writer } from './writer';
 const SETTLE_POLL_MS = 2000;
 
 /** What WriteButton, WriteNotice and ConfirmDialog need to show a write's outcome. */
-export interface WriteState {
+export interface WriteState extends Pick<Attempt, 'error' | 'wasUnconfirmed'> {
   status: Attempt['status'] | 'idle';
-  error?: Error;
   /** A form's entries have changed since the ones that were saved. */
   editedSince?: boolean;
   /** Sends the last request again, with its key. */

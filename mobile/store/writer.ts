@@ -40,6 +40,7 @@ export class Writer<Name extends RouteName> {
     const key = earlier && isRetry ? earlier.key : (request.idempotencyKey ?? randomUUID());
     const attempt: Attempt<Name> = {
       ...{ route, subject, key, request, context, stored },
+      wasUnconfirmed: wasUnconfirmed && isRetry,
       status: 'sending',
       triedAt: Date.now(),
     };
@@ -47,7 +48,7 @@ export class Writer<Name extends RouteName> {
     return api.call(route, { ...request, idempotencyKey: key }).then(
       (reply) => this.succeed(attempt, reply),
       (error: Error) =>
-        wasUnconfirmed && isRetry ? this.failAgain(attempt, error) : this.fail(attempt, error),
+        attempt.wasUnconfirmed ? this.failAgain(attempt, error) : this.fail(attempt, error),
     );
   }
 
@@ -105,7 +106,9 @@ export class Writer<Name extends RouteName> {
     const { attempts, queryClient } = this.runtime;
     // A refusal too is a sign that the phone's data was out of date.
     if (attempt.status !== 'unsent') void queryClient.invalidateQueries(this.changedReads());
-    await attempts.put(attempt);
+    await attempts.put(
+      attempt.status === 'unconfirmed' ? { ...attempt, wasUnconfirmed: true } : attempt,
+    );
     return attempt;
   }
 

@@ -3,6 +3,7 @@ import {
   use,
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useRef,
   useState,
   type Dispatch,
@@ -15,6 +16,7 @@ import { Keyboard, Modal, ScrollView, StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { colors, radii, space, type Tone } from '@/constants/theme';
 import { haptic } from '@/services/haptics';
+import { isInDoubt, isUnconfirmed } from '@/store/attempts';
 import type { WriteState } from '@/store/use-write';
 
 import { Button } from './button';
@@ -57,21 +59,26 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const { status } = write;
   // "Keep my voucher" would promise what the phone no longer knows.
-  const canBackOut = status !== 'unconfirmed' && status !== 'refused';
+  const canBackOut = !isUnconfirmed(write) && status !== 'refused';
   const close = (): void => {
     if (status === 'sending') return;
     if (status !== 'unconfirmed') write.dismiss();
     onClose();
   };
 
-  const finish = useEffectEvent(close);
-  useEffect(() => {
-    if (status === 'done') finish();
-  }, [status]);
-  useEffect(() => {
+  const opened = useRef(false);
+  const follow = useEffectEvent(() => {
+    if (opened.current) {
+      if (status === 'done') close();
+      return;
+    }
+    opened.current = true;
+    // How the same write ended last time is no answer to this question.
+    if (!isInDoubt(write)) write.dismiss();
     Keyboard.dismiss();
     haptic('warning');
-  }, []);
+  });
+  useLayoutEffect(() => follow(), [status]);
 
   return (
     <Modal

@@ -22,8 +22,10 @@ interface ListProps<Item> {
   /** Undefined until the first page has come. */
   items: Item[] | undefined;
   renderItem(item: Item, previous: Item | undefined): ReactElement;
+  /** What no rows mean under the present filters, when nothing is searched for. */
   empty: MessageProps;
-  /** The search and filters. While one is set, no rows means no match, and not `empty`. */
+  search?: string;
+  /** A change of these, or of the search, scrolls back to the top. */
   filters?: (string | undefined)[];
   header?: ReactNode;
 }
@@ -34,6 +36,7 @@ export function List<Item extends { id: string }>({
   items,
   renderItem,
   empty,
+  search,
   filters = [],
   header,
 }: ListProps<Item>): ReactNode {
@@ -41,7 +44,7 @@ export function List<Item extends { id: string }>({
   const { error, hasNextPage, isFetching } = source;
   const list = useRef<FlashListRef<Item>>(null);
   const filter = filters.join('');
-  useEffect(() => list.current?.scrollToTop(), [filter]);
+  useEffect(() => list.current?.scrollToTop(), [search, filter]);
 
   const loadMore = (): void => {
     if (hasNextPage && !isFetching) void source.fetchNextPage?.();
@@ -75,7 +78,7 @@ export function List<Item extends { id: string }>({
         ) : null
       }
       ListEmptyComponent={
-        items ? <Message {...(filter ? noMatch : empty)} /> : <Awaiting source={source} />
+        items ? <Message {...(search ? noMatch : empty)} /> : <Awaiting source={source} />
       }
       ListFooterComponent={hasNextPage ? more : null}
       onEndReached={loadMore}

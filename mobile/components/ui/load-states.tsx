@@ -55,7 +55,13 @@ function useLastUpdated({ dataUpdatedAt }: Source): string {
 
 /** Goes with data that could not be refreshed: says why, and how old it is. */
 export function StaleNotice({ source }: { source: Source }): ReactNode {
-  return <FailureNotice error={source.error} detail={useLastUpdated(source)} />;
+  const lastUpdated = useLastUpdated(source);
+  return (
+    <FailureNotice
+      error={source.error}
+      detail={source.dataUpdatedAt > 0 ? lastUpdated : undefined}
+    />
+  );
 }
 
 /** The quiet form: beside a QR, which needs no connection, or while a request has yet to fail. */

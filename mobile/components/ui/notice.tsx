@@ -7,6 +7,7 @@ import { radii, space, tones, type Tone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { failureText } from '@/i18n/errors';
 import { failedWith } from '@/services/api/failure';
+import { isUnconfirmed } from '@/store/attempts';
 import type { WriteState } from '@/store/use-write';
 
 import { Button, type ButtonProps } from './button';
@@ -70,8 +71,7 @@ function Outcome({
   if (write.editedSince) {
     return <Notice urgent tone="primary" icon="info" title={t('write.editedSince')} />;
   }
-  if (write.status === 'sending') return null;
-  if (write.status !== 'unconfirmed') return <FailureNotice error={write.error} />;
+  if (!isUnconfirmed(write)) return <FailureNotice error={write.error} />;
 
   const cause = t(failedWith(write.error, 'offline') ? 'write.offline' : 'write.noAnswer');
   return (
@@ -97,6 +97,7 @@ export function WriteNotice(props: WriteNoticeProps): ReactNode {
         variant="outline"
         icon="retry"
         label={t('write.retry')}
+        busy={props.write.status === 'sending'}
         onPress={props.write.retry}
       />
     </Outcome>
@@ -117,7 +118,7 @@ export function WriteButton({
       <Outcome write={write} doubt={doubt} />
       <Button
         {...button}
-        {...(write.status === 'unconfirmed' && retry)}
+        {...(isUnconfirmed(write) && retry)}
         busy={write.status === 'sending' || button.busy}
       />
     </>

@@ -2,7 +2,9 @@ import { errorResponse, ROUTES, type RouteName } from '@ospiva/contract';
 import { onlineManager } from '@tanstack/react-query';
 import { create, isAxiosError, type AxiosError } from 'axios';
 
-import { ApiError, localFailure } from './failure';
+import type { ServerClock } from '@/services/server-clock';
+
+import { ApiError, failedWith, localFailure } from './failure';
 
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
@@ -29,12 +31,16 @@ function failureOf({ response, code }: AxiosError): ApiError {
 }
 
 /** Sends one request for a route of the table. It never retries or queues. */
-export function createTransport(apiUrl: string): Transport {
+export function createTransport(apiUrl: string, clock?: ServerClock): Transport {
   const http = create({ baseURL: apiUrl, transitional: { clarifyTimeoutError: true } });
+  let unreachable = false;
 
-  return async (name, { params, query, body, idempotencyKey, upload }, accessToken) => {
-    if (!onlineManager.isOnline()) throw localFailure('offline', 'unsent');
-    const { method, path } = ROUTES[name];
+  const send: Transport = async (
+    name,
+    { params, query, body, idempotencyKey, upload },
+    accessToken,
+  ) => {
+    const { method, path, access } = ROUTES[name];
     try {
       const response = await http.request({
         method,
@@ -48,12 +54,28 @@ export function createTransport(apiUrl: string): Transport {
           'Idempotency-Key': idempotencyKey,
         },
       });
+      unreachable = false;
       if ('reply' in ROUTES[name] && typeof response.data !== 'object') {
         throw localFailure('service_unavailable', 'unconfirmed');
       }
+      // A public reply may come from a cache, with an old date.
+      if (access !== 'anyone') clock?.adjust(String(response.headers.date));
       return response.data;
     } catch (error) {
-      throw isAxiosError(error) ? failureOf(error) : error;
+      const failure = isAxiosError(error) ? failureOf(error) : error;
+      unreachable = failedWith(failure, 'offline');
+      throw failure;
     }
+  };
+
+  return async (name, call, accessToken) => {
+    if (!onlineManager.isOnline()) throw localFailure('offline', 'unsent');
+    // On Wi-Fi that leads nowhere every write would end in doubt, so a read tries the line first.
+    if (unreachable && call.idempotencyKey) {
+      await send('checkHealth', {}).catch(({ info }: ApiError) => {
+        throw new ApiError(info, 'unsent');
+      });
+    }
+    return send(name, call, accessToken);
   };
 }

@@ -8,13 +8,15 @@ export function isCallTo(name, request) {
 
 /**
  * Cuts the phone's link at its next call to a route, after the request has arrived unless
- * `arrives` is false. Returns the function that mends the link.
+ * `arrives` is false. Only the health check still passes, so that a retry sets out.
+ * Returns the function that mends the link.
  */
 export async function cutLinkAt(phone, name, { arrives = true } = {}) {
   let cut = false;
   const handler = async (route) => {
     const request = route.request();
-    if (request.resourceType() !== 'xhr') return route.fallback();
+    if (request.resourceType() !== 'xhr' || isCallTo('checkHealth', request))
+      return route.fallback();
     if (cut) return route.abort();
     if (!isCallTo(name, request)) return route.fallback();
     cut = true;
@@ -24,10 +26,11 @@ export async function cutLinkAt(phone, name, { arrives = true } = {}) {
 
   // Playwright cannot repeat a request that carries a file, so the browser drops the reply itself.
   const devTools = await phone.context.newCDPSession(phone.page);
-  devTools.on('Fetch.requestPaused', ({ requestId }) => {
-    const answered = cut
-      ? devTools.send('Fetch.failRequest', { requestId, errorReason: 'ConnectionReset' })
-      : devTools.send('Fetch.continueRequest', { requestId });
+  devTools.on('Fetch.requestPaused', ({ requestId, request }) => {
+    const answered =
+      cut && !request.url.endsWith(ROUTES.checkHealth.path)
+        ? devTools.send('Fetch.failRequest', { requestId, errorReason: 'ConnectionReset' })
+        : devTools.send('Fetch.continueRequest', { requestId });
     // The page may have been reloaded meanwhile.
     answered.catch(() => undefined);
   });
