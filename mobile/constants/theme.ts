@@ -1,6 +1,6 @@
 import { moderateScale } from 'react-native-size-matters';
 
-export { colors, tones, type Tone } from './palette';
+export { colors, paints, tones, type Tone } from './palette';
 
 /** Grows a little with the width of the phone, and never shrinks. */
 function scaled(size: number): number {
@@ -27,7 +27,7 @@ function face(fontFamily: string, size: number, lineHeight: number): Face {
 export const typography = {
   figure: face(fonts.bold, 36, 44),
   display: face(fonts.bold, 26, 33),
-  title: face(fonts.semibold, 22, 29),
+  title: face(fonts.bold, 22, 29),
   heading: face(fonts.semibold, 18, 25),
   strong: face(fonts.semibold, 16, 22),
   body: face(fonts.regular, 15, 22),
@@ -38,12 +38,19 @@ export const typography = {
 };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
-export const radii = { badge: 8, field: 12, card: 16, hero: 24, dialog: 28, round: 999 } as const;
-export const sizes = { target: 44, control: 52, header: 56, tabBar: 62 } as const;
+export const radii = {
+  badge: 8,
+  field: 12,
+  button: 16,
+  card: 18,
+  hero: 24,
+  dialog: 28,
+  round: 999,
+} as const;
+export const sizes = { target: 44, control: 52, header: 56, tabBar: 58 } as const;
 
 export const shadows = {
-  low: '0 2px 4px rgba(17, 24, 39, 0.08)',
-  /** With a white rim, for a blue piece that may float over a blue card. */
-  floating: '0 0 0 2px #FFFFFF, 0 8px 24px rgba(17, 24, 39, 0.2)',
-  high: '0 8px 24px rgba(17, 24, 39, 0.16)',
+  card: '0 2px 8px rgba(122, 70, 48, 0.06)',
+  low: '0 2px 4px rgba(122, 70, 48, 0.12)',
+  high: '0 8px 24px rgba(22, 33, 62, 0.16)',
 } as const;

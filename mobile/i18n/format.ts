@@ -1,15 +1,21 @@
-import type {
-  Business,
-  BusinessLabel,
-  CustomerLabel,
-  Day,
-  Language,
-  StayDates,
+import {
+  LANGUAGES,
+  type Business,
+  type BusinessLabel,
+  type CustomerLabel,
+  type Day,
+  type Language,
+  type StayDates,
 } from '@ospiva/contract';
 import dayjs from 'dayjs';
+import 'dayjs/locale/de';
 import 'dayjs/locale/it';
 
 import { i18n, useLanguage } from '.';
+
+/** In dayjs's patterns. German writes "Sonntag, 15. August". */
+const DAY_NUMBER = { en: 'D', it: 'D', de: 'D.' };
+const WEEKDAY = { en: 'dddd', it: 'dddd', de: 'dddd,' };
 
 function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
@@ -23,15 +29,15 @@ class Format {
 
   /** "15 August", with the year when it is not this one. An instant shows as the phone's day. */
   day(day: Day): string {
-    return this.date(day, `D MMMM${this.yearOf(day)}`);
+    return this.date(day, `${DAY_NUMBER[this.language]} MMMM${this.yearOf(day)}`);
   }
 
   shortDay(day: Day): string {
-    return this.date(day, `D MMM${this.yearOf(day)}`);
+    return this.date(day, `${DAY_NUMBER[this.language]} MMM${this.yearOf(day)}`);
   }
 
   fullDay(day: Day): string {
-    return capitalised(`${this.date(day, 'dddd')} ${this.day(day)}`);
+    return capitalised(`${this.date(day, WEEKDAY[this.language])} ${this.day(day)}`);
   }
 
   days({ arrival, departure }: StayDates): string {
@@ -89,7 +95,9 @@ class Format {
   }
 }
 
-export const FORMATS: Record<Language, Format> = { en: new Format('en'), it: new Format('it') };
+export const FORMATS = Object.fromEntries(
+  LANGUAGES.map((language) => [language, new Format(language)]),
+) as Record<Language, Format>;
 
 export function useFormat(): Format {
   return FORMATS[useLanguage()];

@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules, which i18next chooses plural forms with.
+import 'intl-pluralrules';
+
 import { LANGUAGES, ERRORS, type Language } from '@ospiva/contract';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
@@ -6,7 +9,7 @@ import { initReactI18next, useTranslation } from 'react-i18next';
 import { STORAGE_KEYS } from '@/constants/storage';
 import type { CacheStorage } from '@/services/device/types';
 
-import { en, it } from './catalogues';
+import { de, en, it } from './catalogues';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -17,6 +20,12 @@ declare module 'i18next' {
 const englishErrors = Object.fromEntries(
   Object.entries(ERRORS).map(([code, [, sentence]]) => [code, sentence]),
 );
+
+const resources = {
+  en: { translation: en, errors: englishErrors },
+  it: { translation: it, errors: it.errors },
+  de: { translation: de, errors: de.errors },
+};
 
 function firstSupported(codes: (string | null)[]): Language {
   return codes.find((code): code is Language => LANGUAGES.includes(code as Language)) ?? 'en';
@@ -29,10 +38,7 @@ function phoneLanguages(): (string | null)[] {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: {
-    en: { translation: en, errors: englishErrors },
-    it: { translation: it, errors: it.errors },
-  },
+  resources: Object.fromEntries(LANGUAGES.map((language) => [language, resources[language]])),
   lng: firstSupported(phoneLanguages()),
   fallbackLng: 'en',
   // React draws every string as text.

@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/components/ui';
-import { colors, radii, shadows, sizes, space, tones } from '@/constants/theme';
+import { Icon, Text, Touchable, type Ink } from '@/components/ui';
+import { colors, radii, sizes, space } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-clearance';
 import { haptic } from '@/services/haptics';
+
+import { TabButton } from './tab-button';
 
 const TAB_ICONS = {
   Home: 'home',
@@ -17,68 +19,86 @@ const TAB_ICONS = {
 } as const;
 const ACTION_ICONS = { MyQr: 'qr', CheckInDates: 'checkIn', ScanVoucher: 'scan' } as const;
 
-/** The screen that the circle opens. */
+/** The screen that the round button opens. */
 export type MainAction = keyof typeof ACTION_ICONS;
 
-/** A capsule of named tabs, and a circle for the role's main action. Like a system bar, it keeps its size. */
+/** As in a system bar, it keeps its size; on iOS a long press shows it enlarged. */
+function Label({ ink, children }: { ink: Ink; children: ReactNode }): ReactNode {
+  return (
+    <Text
+      variant="caption"
+      ink={ink}
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={styles.label}
+    >
+      {children}
+    </Text>
+  );
+}
+
+function Capsule(bar: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View role="tablist" style={styles.capsule}>
+      {bar.state.routes.map(({ key, name }, index) => {
+        const { title, tabBarBadge: count } = bar.descriptors[key]?.options ?? {};
+        const selected = index === bar.state.index;
+        const ink = selected ? 'primary' : 'inverse';
+        return (
+          <TabButton
+            key={key}
+            bar={bar}
+            name={name}
+            label={count ? t('tabs.withBadge', { title, badge: count }) : title}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={title}
+            style={[styles.item, styles.tab, selected && styles.selected]}
+          >
+            <Icon name={TAB_ICONS[name as keyof typeof TAB_ICONS]} ink={ink} />
+            <Label ink={ink}>{title}</Label>
+            {count && (
+              <View style={styles.badge}>
+                <Label ink="plain">{count}</Label>
+              </View>
+            )}
+          </TabButton>
+        );
+      })}
+    </View>
+  );
+}
+
+/**
+ * A capsule of named tabs and a round button for the role's main action, on a strip of their own
+ * beneath the screen. A lone tab is no choice, so the action then takes the whole strip.
+ */
 export function FloatingTabs({
-  state,
-  descriptors,
-  navigation,
   action,
+  ...bar
 }: BottomTabBarProps & { action: MainAction }): ReactNode {
   const { t } = useTranslation();
-  const open = (name: string): void => {
-    haptic('select');
-    navigation.navigate(name);
-  };
-
+  const hasTabs = bar.state.routes.length > 1;
+  const label = t(`tabs.${action}.label`);
   return (
-    <View style={[styles.bar, { bottom: useBottomInset() }]}>
-      <View role="tablist" style={[styles.piece, styles.capsule]}>
-        {state.routes.map(({ key, name }, index) => {
-          const { title, tabBarBadge: count } = descriptors[key]?.options ?? {};
-          const selected = index === state.index;
-          const ink = selected ? 'primary' : 'inverse';
-          return (
-            <Touchable
-              key={key}
-              role="tab"
-              aria-selected={selected}
-              label={count ? t('tabs.withBadge', { title, badge: count }) : title}
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={title}
-              onPress={() => open(name)}
-              style={[styles.tab, selected && styles.selected]}
-            >
-              <Icon name={TAB_ICONS[name as keyof typeof TAB_ICONS]} ink={ink} />
-              <Text variant="caption" ink={ink} allowFontScaling={false}>
-                {title}
-              </Text>
-              {count && (
-                <Text
-                  variant="caption"
-                  ink="inverse"
-                  centered
-                  allowFontScaling={false}
-                  style={styles.badge}
-                >
-                  {count}
-                </Text>
-              )}
-            </Touchable>
-          );
-        })}
-      </View>
+    <View style={[styles.bar, { paddingBottom: useBottomInset() - space.xs }]}>
+      {hasTabs && <Capsule {...bar} />}
       <Touchable
-        label={t(`tabs.${action}.label`)}
-        onPress={() => open(action)}
-        style={[styles.piece, styles.circle]}
+        label={label}
+        accessibilityShowsLargeContentViewer
+        accessibilityLargeContentTitle={label}
+        onPress={() => {
+          haptic('select');
+          bar.navigation.navigate(action);
+        }}
+        style={[styles.item, styles.action, !hasTabs && styles.wide]}
       >
-        <Icon name={ACTION_ICONS[action]} size={22} ink="inverse" />
-        <Text variant="caption" ink="inverse" allowFontScaling={false}>
-          {t(`tabs.${action}.short`)}
-        </Text>
+        <Icon name={ACTION_ICONS[action]} size={22} ink="plain" />
+        {hasTabs ? (
+          <Label ink="plain">{t(`tabs.${action}.short`)}</Label>
+        ) : (
+          <Text variant="strong">{label}</Text>
+        )}
       </Touchable>
     </View>
   );
@@ -86,42 +106,41 @@ export function FloatingTabs({
 
 const styles = StyleSheet.create({
   bar: {
-    position: 'absolute',
-    left: space.md,
-    right: space.md,
     flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: space.sm,
-    pointerEvents: 'box-none',
+    gap: 6,
+    paddingTop: space.sm,
+    paddingHorizontal: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+    backgroundColor: colors.page,
   },
-  piece: {
-    height: sizes.tabBar,
+  capsule: {
+    flex: 1,
+    flexDirection: 'row',
+    padding: space.xs,
     borderRadius: radii.round,
     backgroundColor: colors.primary,
-    boxShadow: shadows.floating,
   },
-  capsule: { flex: 1, maxWidth: 280, flexDirection: 'row', padding: 5 },
-  tab: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: sizes.tabBar / 2,
-  },
+  item: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+  tab: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 },
   selected: { backgroundColor: colors.page },
-  circle: {
-    width: sizes.tabBar,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingBottom: space.xs,
+  // It has no fixed width, so a long label widens it.
+  action: {
+    minWidth: sizes.tabBar,
+    minHeight: sizes.tabBar,
+    paddingHorizontal: space.md,
+    backgroundColor: colors.sun,
   },
+  wide: { flex: 1, flexDirection: 'row', gap: space.sm },
+  label: { maxWidth: '100%' },
   badge: {
     position: 'absolute',
     top: 1,
     left: '56%',
     minWidth: 18,
+    alignItems: 'center',
     paddingHorizontal: space.xs,
-    overflow: 'hidden',
-    borderRadius: 9,
-    backgroundColor: tones.danger.ink,
+    borderRadius: radii.round,
+    backgroundColor: colors.sun,
   },
 });

@@ -2,25 +2,26 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text, Touchable } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { colors, radii, shadows, space, tones } from '@/constants/theme';
+
+import { TabButton } from './tab-button';
 
 /** Tabs inside a screen, drawn as one segmented control. */
 export function SegmentedTabs({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
   return (
     <View role="tablist" style={styles.track}>
       {state.routes.map(({ key, name }, index) => (
-        <Touchable
+        <TabButton
           key={key}
-          role="tab"
-          aria-selected={index === state.index}
-          onPress={() => navigation.navigate(name)}
+          bar={{ state, navigation }}
+          name={name}
           style={[styles.segment, index === state.index && styles.selected]}
         >
           <Text variant="label" ink={index === state.index ? 'primary' : 'neutral'} centered>
             {descriptors[key]?.options.title}
           </Text>
-        </Touchable>
+        </TabButton>
       ))}
     </View>
   );

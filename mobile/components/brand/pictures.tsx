@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { MARK } from '@/constants/mark';
-import { colors, tones } from '@/constants/theme';
+import { colors, paints } from '@/constants/theme';
 
-const { primary, primaryDeep, primaryPale, page, sun, terracotta, leaf } = colors;
+const { primary, primaryDeep, primaryPale, page } = colors;
+const { sun, coral, leaf } = paints;
 const AWNING_STRIPES = [0, 1, 2, 3, 4];
 
 /** Each figure stands on the bottom edge of an 80-unit square. */
@@ -46,8 +47,8 @@ const FIGURES: Record<Role, ReactNode> = {
       />
       <Path
         d="M6 28L40 5l34 23z"
-        fill={terracotta}
-        stroke={terracotta}
+        fill={coral}
+        stroke={coral}
         strokeWidth={4}
         strokeLinejoin="round"
       />
@@ -78,7 +79,7 @@ const FIGURES: Record<Role, ReactNode> = {
         />
       ))}
       <Rect x={16} y={51} width={27} height={19} rx={2} fill={primaryPale} />
-      <Circle cx={24} cy={65} r={4} fill={terracotta} />
+      <Circle cx={24} cy={65} r={4} fill={coral} />
       <Circle cx={34} cy={64} r={5} fill={sun} />
       <Rect x={49} y={51} width={15} height={29} rx={2} fill={primary} />
     </>
@@ -88,7 +89,7 @@ const FIGURES: Record<Role, ReactNode> = {
 export function RolePicture({ of }: { of: Role }): ReactNode {
   return (
     <Svg aria-hidden width={76} height={76} viewBox="-16 -18 112 112">
-      <Rect x={-16} y={-18} width={112} height={112} rx={26} fill={tones.primary.tint} />
+      <Rect x={-16} y={-18} width={112} height={112} rx={26} fill={paints.peach} />
       {FIGURES[of]}
     </Svg>
   );

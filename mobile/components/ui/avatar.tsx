@@ -2,53 +2,65 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, tones } from '@/constants/theme';
+import { colors, radii, tones } from '@/constants/theme';
 import { initialsOf } from '@/utils/initials';
+import { pickByName } from '@/utils/pick-by-name';
 
+import { Cover, type Pictured } from './cover';
 import { Icon } from './icon';
 import { Text } from './text';
 
-interface AvatarProps {
-  name: string;
-  /** Null for a business with no logo. Left out for a person, who gets a circle. */
-  logoUrl?: string | null;
-  size?: number;
-}
+const PERSON_TONES = ['lagoon', 'berry', 'plum', 'warning', 'primary'] as const;
 
-/** A logo, or initials for as long as there is none to show. */
-export function Avatar({ name, logoUrl, size = 48 }: AvatarProps): ReactNode {
-  const [shownUrl, setShownUrl] = useState<string>();
-  const frame = { width: size, height: size, borderRadius: size / (logoUrl === undefined ? 2 : 4) };
+function Initials({ name, size }: { name: string; size: number }): ReactNode {
   const initials = initialsOf(name);
+  const tone = pickByName(name, PERSON_TONES);
+  const disc = { width: size, height: size, backgroundColor: tones[tone].tint };
   const letters = { fontSize: size * 0.36, lineHeight: size * 0.5 };
   return (
-    <View aria-hidden style={[styles.avatar, frame]}>
+    <View aria-hidden style={[styles.initials, disc]}>
       {initials ? (
-        <Text variant="strong" ink="primary" allowFontScaling={false} style={letters}>
+        <Text variant="strong" ink={tone} allowFontScaling={false} style={letters}>
           {initials}
         </Text>
       ) : (
-        <Icon name="picture" ink="primary" size={size * 0.45} />
-      )}
-      {logoUrl && (
-        <Image
-          source={logoUrl}
-          recyclingKey={logoUrl}
-          accessibilityLabel=""
-          onLoad={() => setShownUrl(logoUrl)}
-          style={[StyleSheet.absoluteFill, shownUrl === logoUrl && styles.opaque]}
-        />
+        <Icon name="person" ink={tone} size={size * 0.45} />
       )}
     </View>
   );
 }
 
+function Logo({ business, size }: { business: Pictured; size: number }): ReactNode {
+  const [failedUrl, setFailedUrl] = useState<string>();
+  const { logoUrl } = business;
+  const frame = { width: size, height: size, borderRadius: size / 4 };
+  if (!logoUrl || logoUrl === failedUrl) return <Cover business={business} style={frame} />;
+  return (
+    // The padding keeps a square logo's corners inside the frame's round ones.
+    <View aria-hidden style={[styles.logo, frame, { padding: size * 0.08 }]}>
+      <Image
+        source={logoUrl}
+        recyclingKey={logoUrl}
+        contentFit="contain"
+        accessibilityLabel=""
+        onError={() => setFailedUrl(logoUrl)}
+        style={[styles.image, { borderRadius: size / 8 }]}
+      />
+    </View>
+  );
+}
+
+/** A business's whole logo, or its cover when `logoUrl` is null. A person has none, and gets initials. */
+export function Avatar({ size = 48, ...party }: Pictured & { size?: number }): ReactNode {
+  return party.logoUrl === undefined ? (
+    <Initials name={party.name} size={size} />
+  ) : (
+    <Logo business={party} size={size} />
+  );
+}
+
 const styles = StyleSheet.create({
-  avatar: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    backgroundColor: tones.primary.tint,
-  },
-  opaque: { backgroundColor: colors.page },
+  initials: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+  logo: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.page },
+  image: { flex: 1 },
 });

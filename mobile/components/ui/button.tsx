@@ -6,7 +6,8 @@ import { colors, radii, sizes, space, tones, type Tone } from '@/constants/theme
 import { haptic } from '@/services/haptics';
 
 import { Icon } from './icon';
-import { inkColor, Text } from './text';
+import { Perforation } from './perforation';
+import { inkColor, Text, type Ink } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
 export interface ButtonProps extends TouchableProps {
@@ -20,6 +21,12 @@ export interface ButtonProps extends TouchableProps {
   busy?: boolean;
 }
 
+function Sign({ icon, ink, busy }: Pick<ButtonProps, 'icon' | 'busy'> & { ink: Ink }): ReactNode {
+  if (busy) return <ActivityIndicator aria-hidden color={inkColor(ink)} />;
+  return icon && <Icon name={icon} ink={ink} />;
+}
+
+/** At its default, the main action: a blue ticket with its icon on a yellow counterfoil. */
 export function Button({
   label,
   icon,
@@ -34,22 +41,8 @@ export function Button({
 }: ButtonProps): ReactNode {
   const ink = disabled ? 'neutral' : variant === 'solid' ? 'inverse' : tone;
   const color = disabled ? colors.border : tones[tone].ink;
-  const skin = {
-    solid: { backgroundColor: color, borderColor: color },
-    outline: {
-      backgroundColor: colors.page,
-      borderColor: tone === 'neutral' ? colors.fieldBorder : color,
-    },
-    text: styles.bare,
-  }[variant];
-  const cap = [styles.segment, skin, { width: compact ? sizes.target - space.xs : sizes.control }];
-  const hasEndCap = variant === 'solid' && !compact;
-  const hasStartCap = hasEndCap || (icon !== undefined && variant !== 'text');
-  const sign = busy ? (
-    <ActivityIndicator aria-hidden color={inkColor(ink)} />
-  ) : (
-    icon && <Icon name={icon} ink={ink} />
-  );
+  const borderColor = tone === 'neutral' ? colors.fieldBorder : color;
+  const isTicket = variant === 'solid' && tone === 'primary' && !compact;
 
   return (
     <Touchable
@@ -60,25 +53,28 @@ export function Button({
         haptic(compact ? 'select' : 'press');
         onPress();
       }}
-      style={[styles.button, !compact && variant !== 'text' && styles.tall, style]}
+      style={[
+        styles.button,
+        !compact && variant !== 'text' && styles.tall,
+        variant === 'outline' && [styles.outline, { borderColor }],
+        style,
+      ]}
       {...props}
     >
-      {hasStartCap && <View style={[cap, styles.start, styles.joined]}>{sign}</View>}
-      <View
-        style={[
-          styles.segment,
-          styles.middle,
-          skin,
-          !hasStartCap && styles.start,
-          hasEndCap ? styles.joined : styles.end,
-        ]}
-      >
-        {!hasStartCap && sign}
+      <View style={[styles.face, variant === 'solid' && { backgroundColor: color }]}>
+        {!isTicket && <Sign icon={icon} ink={ink} busy={busy} />}
         <Text variant={compact ? 'label' : 'button'} ink={ink} centered>
           {label}
         </Text>
       </View>
-      {hasEndCap && <View style={[cap, styles.end]} />}
+      {isTicket && (
+        <>
+          <Perforation />
+          <View style={[styles.counterfoil, { backgroundColor: disabled ? color : colors.sun }]}>
+            <Sign icon={icon ?? 'next'} ink={disabled ? 'neutral' : 'plain'} busy={busy} />
+          </View>
+        </>
+      )}
     </Touchable>
   );
 }
@@ -115,30 +111,26 @@ export function IconButton({
   );
 }
 
-const OUTLINE = 1.5;
-const END_RADIUS = sizes.control / 2;
-
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', maxWidth: '100%' },
-  tall: { minHeight: sizes.control },
-  segment: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: OUTLINE,
-    borderRadius: 7,
+  button: {
+    flexDirection: 'row',
+    maxWidth: '100%',
+    overflow: 'hidden',
+    borderRadius: sizes.target / 2,
   },
-  middle: {
+  tall: { minHeight: sizes.control, borderRadius: radii.button },
+  outline: { borderWidth: 1.5, backgroundColor: colors.page },
+  face: {
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
     gap: space.sm,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 14,
     paddingVertical: space.xs,
   },
-  start: { borderTopLeftRadius: END_RADIUS, borderBottomLeftRadius: END_RADIUS },
-  end: { borderTopRightRadius: END_RADIUS, borderBottomRightRadius: END_RADIUS },
-  joined: { marginRight: -OUTLINE },
-  bare: { borderWidth: 0 },
+  counterfoil: { width: 60, alignItems: 'center', justifyContent: 'center' },
   round: {
     alignItems: 'center',
     justifyContent: 'center',

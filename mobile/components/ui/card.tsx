@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { colors, radii, space, tones, type Tone } from '@/constants/theme';
+import { Seafront } from '@/components/brand/ornaments';
+import { colors, radii, shadows, space, tones, type Tone } from '@/constants/theme';
 
 import { Touchable } from './touchable';
 
@@ -42,10 +43,7 @@ export function HeroCard({
 }: Omit<CardProps, 'style'>): ReactNode {
   return (
     <Card onPress={onPress} style={[styles.hero, { backgroundColor: tones[tone].ink }]}>
-      <View style={styles.backdrop}>
-        <View style={[styles.circle, styles.largeCircle]} />
-        <View style={[styles.circle, styles.smallCircle]} />
-      </View>
+      <Seafront />
       {children}
     </Card>
   );
@@ -59,6 +57,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.page,
+    boxShadow: shadows.card,
     overflow: 'hidden',
   },
   strip: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4, zIndex: 1 },
@@ -70,9 +69,11 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     backgroundColor: colors.surface,
   },
-  hero: { padding: 20, borderRadius: radii.hero, borderWidth: 0 },
-  backdrop: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  circle: { position: 'absolute', borderRadius: radii.round, backgroundColor: colors.shade },
-  largeCircle: { width: 190, height: 190, top: -80, right: -50 },
-  smallCircle: { width: 110, height: 110, bottom: -55, left: -25 },
+  hero: {
+    padding: 20,
+    paddingTop: space.xxl,
+    borderRadius: radii.hero,
+    borderWidth: 0,
+    boxShadow: 'none',
+  },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { icons, type IconName } from '@/constants/icons';
-import { radii, tones, type Tone } from '@/constants/theme';
+import { colors, radii, tones, type Tone } from '@/constants/theme';
 
 import { inkColor, type Ink } from './text';
 
@@ -26,18 +26,24 @@ interface IconPlateProps extends IconProps {
   shape?: 'square' | 'disc' | 'pebble';
 }
 
-/** An icon on a tinted square or disc, or in white on a solid pebble. */
+function plateColors(tone: Tone, solid: boolean): { backgroundColor: string; ink: Ink } {
+  if (!solid) return { backgroundColor: tones[tone].tint, ink: tone };
+  // An amber dark enough to carry white looks brown.
+  if (tone === 'warning') return { backgroundColor: colors.sun, ink: 'plain' };
+  return { backgroundColor: tones[tone].ink, ink: 'inverse' };
+}
+
+/** An icon on a tinted square or disc, or on a solid pebble. */
 export function IconPlate({
   name,
   size = 40,
   tone = 'primary',
   shape = 'square',
 }: IconPlateProps): ReactNode {
-  const solid = shape === 'pebble';
-  const plate = { width: size, height: size, backgroundColor: tones[tone][solid ? 'ink' : 'tint'] };
+  const { backgroundColor, ink } = plateColors(tone, shape === 'pebble');
   return (
-    <View style={[styles.plate, styles[shape], plate]}>
-      <Icon name={name} size={Math.round(size * 0.52)} ink={solid ? 'inverse' : tone} />
+    <View style={[styles.plate, styles[shape], { width: size, height: size, backgroundColor }]}>
+      <Icon name={name} size={Math.round(size * 0.52)} ink={ink} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FairWeather } from '@/components/brand/ornaments';
 import type { IconName } from '@/constants/icons';
 import { space, type Tone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -32,7 +33,10 @@ export function Message({
   useAnnouncement(urgent ? [title, detail].join(' ') : null);
   return (
     <Column gap="lg" centered style={styles.message}>
-      <IconPlate name={icon} tone={tone} shape="disc" size={96} />
+      <Column centered style={styles.picture}>
+        {(tone === 'primary' || tone === 'success') && <FairWeather />}
+        <IconPlate name={icon} tone={tone} shape="disc" size={96} />
+      </Column>
       <Column gap="xs" role={urgent ? 'alert' : undefined} style={styles.words}>
         <Text variant={tone === 'success' ? 'title' : 'heading'} role="heading" centered>
           {title}
@@ -50,5 +54,6 @@ export function Message({
 
 const styles = StyleSheet.create({
   message: { paddingVertical: space.xl, paddingHorizontal: space.sm },
+  picture: { width: 200 },
   words: { alignSelf: 'stretch' },
 });

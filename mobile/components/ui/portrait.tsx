@@ -1,25 +1,28 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { space } from '@/constants/theme';
+import { radii, space } from '@/constants/theme';
 
 import { Avatar } from './avatar';
+import { Cover, type Pictured } from './cover';
 import { Column } from './layout';
 import { Text } from './text';
 
-interface Props {
-  name: string;
-  logoUrl?: string | null;
-  children?: ReactNode;
-}
+const AVATAR_SIZE = 80;
 
-/** The top of a page about one person or business. */
-export function Portrait({ name, logoUrl, children }: Props): ReactNode {
+/** The top of a page about one person, or about one business, whose logo lies on its cover. */
+export function Portrait({ children, ...party }: Pictured & { children?: ReactNode }): ReactNode {
+  const isBusiness = party.logoUrl !== undefined;
   return (
-    <Column gap="sm" centered style={styles.portrait}>
-      <Avatar name={name} logoUrl={logoUrl} size={88} />
-      <Text variant="title" role="heading" centered style={styles.name}>
-        {name}
+    <Column gap="sm" centered={!isBusiness} style={[styles.portrait, isBusiness && styles.leading]}>
+      {isBusiness && <Cover business={party} style={styles.cover} />}
+      {party.logoUrl !== null && (
+        <View style={isBusiness && styles.onCover}>
+          <Avatar {...party} size={AVATAR_SIZE} />
+        </View>
+      )}
+      <Text variant="title" role="heading" centered={!isBusiness} style={styles.name}>
+        {party.name}
       </Text>
       {children}
     </Column>
@@ -28,5 +31,8 @@ export function Portrait({ name, logoUrl, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   portrait: { marginBottom: space.xs },
+  leading: { alignItems: 'flex-start' },
+  cover: { width: '100%', aspectRatio: 2, borderRadius: radii.hero },
+  onCover: { marginTop: -AVATAR_SIZE * 0.75, marginLeft: space.md },
   name: { alignSelf: 'stretch' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { space, type Tone } from '@/constants/theme';
+import { pickByName } from '@/utils/pick-by-name';
 
 import { Card } from './card';
 import { Icon, IconPlate } from './icon';
@@ -17,7 +18,15 @@ interface MenuRowProps {
   onPress(): void;
 }
 
-export function MenuRow({ icon, tone, title, detail, onPress }: MenuRowProps): ReactNode {
+const MENU_TONES = ['primary', 'lagoon', 'berry', 'plum'] as const;
+
+export function MenuRow({
+  icon,
+  tone = pickByName(icon, MENU_TONES),
+  title,
+  detail,
+  onPress,
+}: MenuRowProps): ReactNode {
   return (
     <Card onPress={onPress} style={styles.menu}>
       <Row>
@@ -81,14 +90,14 @@ export function IconLine({
 
 export function SectionTitle({ children }: { children: string }): ReactNode {
   return (
-    <Text variant="strong" role="heading" style={styles.section}>
+    <Text variant="heading" role="heading" style={styles.section}>
       {children}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  menu: { padding: space.md, borderRadius: 18 },
+  menu: { padding: space.md },
   fact: { justifyContent: 'space-between' },
   value: { textAlign: 'right' },
   line: { maxWidth: '100%', alignItems: 'flex-start' },

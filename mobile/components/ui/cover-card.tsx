@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { space } from '@/constants/theme';
+
+import { Avatar } from './avatar';
+import { Card } from './card';
+import { Cover, type Pictured } from './cover';
+import { Column } from './layout';
+
+interface Props {
+  business: Pictured;
+  /** A tile has its picture above its words, and a row beside them. */
+  layout: 'tile' | 'row';
+  /** Lies on the picture's top corner: the place for a discount. */
+  tag?: ReactNode;
+  children: ReactNode;
+  style?: ViewProps['style'];
+  onPress?(): void;
+}
+
+/** A card led by a business's cover, with its logo on it. */
+export function CoverCard({ business, layout, tag, children, style, onPress }: Props): ReactNode {
+  const isRow = layout === 'row';
+  return (
+    <Card onPress={onPress} style={[styles.card, isRow && styles.sideways, style]}>
+      <View style={[styles.picture, styles[layout]]}>
+        <Cover business={business} style={StyleSheet.absoluteFill} />
+        <View>{tag}</View>
+        {business.logoUrl && <Avatar {...business} size={isRow ? 32 : 44} />}
+      </View>
+      <Column gap="xs" fill={isRow} style={styles.words}>
+        {children}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  sideways: { flexDirection: 'row' },
+  picture: { alignItems: 'flex-start', justifyContent: 'space-between' },
+  tile: { minHeight: 136, padding: 10 },
+  row: { width: 100, minHeight: 100, padding: 6 },
+  words: { justifyContent: 'center', padding: space.md },
+});
