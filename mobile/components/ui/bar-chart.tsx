@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, space } from '@/constants/theme';
+import { colors, paints, space } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 
 import { Card } from './card';
@@ -73,7 +73,7 @@ export function BarChart({ title, values, through, formatValue }: Props): ReactN
                   styles.bar,
                   value > 0 && {
                     height: EMPTY_BAR + ((TALLEST_BAR - EMPTY_BAR) * value) / highest,
-                    backgroundColor: month === through ? colors.sun : colors.primary,
+                    backgroundColor: month === through ? paints.coral : colors.primary,
                   },
                 ]}
               />

@@ -27,7 +27,7 @@ export function CoverCard({ business, layout, tag, children, style, onPress }: P
       <View style={[styles.picture, styles[layout]]}>
         <Cover business={business} style={StyleSheet.absoluteFill} />
         <View>{tag}</View>
-        {business.logoUrl && <Avatar {...business} size={isRow ? 32 : 44} />}
+        {business.logoUrl && <Avatar {...business} size={isRow ? 32 : 40} />}
       </View>
       <Column gap="xs" fill={isRow} style={styles.words}>
         {children}
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   sideways: { flexDirection: 'row' },
   picture: { alignItems: 'flex-start', justifyContent: 'space-between' },
-  tile: { minHeight: 136, padding: 10 },
+  tile: { width: '100%', aspectRatio: 2, minHeight: 108, padding: space.sm },
   row: { width: 100, minHeight: 100, padding: 6 },
   words: { justifyContent: 'center', padding: space.md },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, space, tones } from '@/constants/theme';
+import { colors, radii, tones } from '@/constants/theme';
 
 import { Icon } from './icon';
 import { Row } from './layout';
@@ -39,11 +39,14 @@ export function DiscountTag({
 
 const styles = StyleSheet.create({
   tag: {
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
+    paddingHorizontal: 7,
+    paddingVertical: 3,
     borderRadius: 6,
     borderTopLeftRadius: radii.button,
     borderBottomLeftRadius: radii.button,
+    // The rim sets it off from a picture.
+    borderWidth: 1.5,
+    borderColor: colors.page,
     backgroundColor: colors.sun,
   },
   unavailable: { backgroundColor: tones.neutral.tint },

@@ -1,18 +1,38 @@
 import { faultsOn } from './audit';
 import { expect } from './fixtures';
-import { en, it } from '../../../mobile/i18n/catalogues';
+import { de, en, it } from '../../../mobile/i18n/catalogues';
 
-const LARGE = { width: 390, height: 844 };
-const SMALL = { width: 320, height: 568 };
-
-export const SET_UPS = {
-  'en-390': { locale: 'en-GB', viewport: LARGE, words: en },
-  'it-320': { locale: 'it-IT', viewport: SMALL, words: it },
-  ...(process.env.EVERY_SET_UP && {
-    'en-320': { locale: 'en-GB', viewport: SMALL, words: en },
-    'it-390': { locale: 'it-IT', viewport: LARGE, words: it },
-  }),
+const LANGUAGES = {
+  en: { locale: 'en-GB', words: en },
+  it: { locale: 'it-IT', words: it },
+  de: { locale: 'de-DE', words: de },
 };
+const VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+];
+/** The roomiest pairing and the tightest. */
+const USUAL_SET_UPS = ['en-390', 'de-320'];
+
+export const SET_UPS = Object.fromEntries(
+  Object.entries(LANGUAGES)
+    .flatMap(([code, language]) =>
+      VIEWPORTS.map((viewport) => [`${code}-${viewport.width}`, { ...language, viewport }]),
+    )
+    .filter(([name]) => process.env.EVERY_SET_UP || USUAL_SET_UPS.includes(name)),
+);
+
+/** Runs in the page. A browser has no setting for type size, so this enlarges each text itself. */
+function doubleType() {
+  for (const text of document.querySelectorAll('[dir=auto]:not([data-doubled])')) {
+    if (text.closest('[aria-hidden=true]')) continue;
+    const { fontSize, lineHeight } = getComputedStyle(text);
+    const factor = Math.min(2, 48 / parseFloat(fontSize));
+    text.style.fontSize = `calc(${fontSize} * ${factor})`;
+    text.style.lineHeight = `calc(${lineHeight} * ${factor})`;
+    text.dataset.doubled = '';
+  }
+}
 
 /** Opens phones whose `stop` audits the screen on show and saves a picture of it. */
 export function tourist(phoneOf, tour, setUp) {
@@ -26,6 +46,7 @@ export function tourist(phoneOf, tour, setUp) {
       deviceScaleFactor: 2,
     });
     const snap = async (name) => {
+      if (process.env.DOUBLE_TYPE) await phone.page.evaluate(doubleType);
       await phone.page.screenshot({ path: `test-results/screens/${tour}-${setUp}/${name}.png` });
       expect.soft(await faultsOn(phone.page), name).toEqual([]);
     };

@@ -119,7 +119,7 @@ export const other: Layer[] = [
 /** A hill town by the sea. The sea runs far to the left, to fill a banner of any width. */
 export const panorama: Layer[] = [
   [sun, oval(206, 92, 24)],
-  [white, cloud(262, 30)],
+  [white, cloud(214, 38)],
   [lime, 'M176 146q34-34 76-40t68-6v46z'],
   [cream, box(262, 54, 16, 58) + box(216, 106, 24, 26)],
   [pink, box(238, 86, 26, 40)],
