@@ -63,6 +63,7 @@ module.exports = defineConfig([
             { target: PRODUCT, from: ['./dev', './test', './bench', './scripts'] },
             { target: ['./contract', './mobile'], from: './server' },
             { target: ['./contract', './server'], from: './mobile' },
+            { target: ['./server/src/db', './server/src/mail'], from: './server/src/features' },
           ],
         },
       ],
@@ -70,7 +71,7 @@ module.exports = defineConfig([
   },
   {
     files: ['server/**'],
-    ignores: ['server/src/db/**', '**/queries.ts'],
+    ignores: ['server/src/db/**', '**/*queries.ts'],
     rules: restrictImports({
       group: ['knex', 'pg'],
       message: 'Only db/ and queries.ts know Knex.',

@@ -10,7 +10,7 @@ import { Inbox } from './server/inbox';
 import { seedIfEmpty } from './town/seed';
 import { createApp } from '../server/src/app';
 import { connectForRequests, withMigratedDatabase } from '../server/src/db/connection';
-import { postgresDatabase } from '../server/src/db/postgres';
+import { postgresDatabase } from '../server/src/features/queries';
 import { createLog } from '../server/src/log';
 
 async function start(): Promise<void> {
@@ -24,7 +24,13 @@ async function start(): Promise<void> {
   const mailer = new Inbox(({ to, subject }) => console.log(`Email to ${to}: ${subject}`));
   const log = createLog().child({}, { level: 'warn' });
   const api = express()
-    .use(cors({ origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, maxAge: 600 }))
+    .use(
+      cors({
+        origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
+        maxAge: 600,
+        exposedHeaders: 'Date',
+      }),
+    )
     .use('/dev', devRoutes(database, mailer))
     .use(createApp({ database, mailer, clock: () => new Date(), config: { publicUrl }, log }))
     .listen(Number(PORT), HOST);

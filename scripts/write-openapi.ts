@@ -5,7 +5,7 @@ import {
   OpenAPIRegistry,
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
-import { errorResponse, ROUTES, type Route } from '@ospiva/contract';
+import { errorResponse, PERMISSIONS, ROUTES, type Route } from '@ospiva/contract';
 import { z } from 'zod';
 
 import { version } from '../package.json';
@@ -39,6 +39,13 @@ function responsesOf({ reply, serves, creates }: Route): RouteConfig['responses'
   };
 }
 
+function audienceOf({ access }: Route): string {
+  if (access === 'anyone') return access;
+  const grant = PERMISSIONS[access];
+  const staff = 'staff' in grant ? grant.staff.map((role) => `${role} staff`) : [];
+  return [...grant.roles.map((role) => role ?? 'new'), ...staff].join(', ');
+}
+
 const registry = new OpenAPIRegistry();
 registry.registerComponent('securitySchemes', 'accessToken', { type: 'http', scheme: 'bearer' });
 
@@ -49,7 +56,7 @@ for (const [operationId, route] of Object.entries<Route>(ROUTES)) {
     method,
     path: route.path.replace(':id', '{id}'),
     summary,
-    description: `Open to: ${[access].flat().join(', ')}`,
+    description: `Open to: ${audienceOf(route)}`,
     security: access === 'anyone' ? [] : [{ accessToken: [] }],
     request: requestOf(route),
     responses: responsesOf(route),

@@ -1,5 +1,6 @@
 export * from './limits';
 export * from './errors';
+export * from './permissions';
 export * from './vocabulary';
 
 export * from './rules/agreements';
@@ -11,7 +12,9 @@ export * from './rules/search';
 export * from './rules/stays';
 export * from './rules/vouchers';
 
-export * from './inputs/forms';
+export * from './inputs/accounts';
+export * from './inputs/agreements';
+export * from './inputs/businesses';
 export { errorFromIssue } from './inputs/issues';
 
 export type * from './records/agreement';
@@ -26,4 +29,5 @@ export type { Page } from './records/values';
 export type * from './records/voucher';
 
 export * from './routes';
-export type { Caller, Route } from './routes/route';
+export type { Route } from './routes/route';
+export { idempotencyKey } from './routes/writes';

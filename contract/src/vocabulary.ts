@@ -4,7 +4,7 @@ export type BusinessRole = (typeof BUSINESS_ROLES)[number];
 export const ROLES = ['customer', ...BUSINESS_ROLES] as const;
 export type Role = (typeof ROLES)[number];
 
-export const LANGUAGES = ['en', 'it'] as const;
+export const LANGUAGES = ['en', 'it', 'de'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 export const CATEGORIES = [
@@ -30,4 +30,5 @@ export const VOUCHER_STATUSES = ['active', 'registered', 'cancelled', 'expired']
 export type VoucherStatus = (typeof VOUCHER_STATUSES)[number];
 
 export const DELETED_USER_NAME = 'Deleted user';
+export const FORMER_STAFF_NAME = 'Former staff';
 export const CLOSED_BUSINESS_NAME = 'Closed business';

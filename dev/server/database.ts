@@ -31,8 +31,8 @@ export async function runSql<Row>(url: string, sql: string, values?: unknown[]):
   }
 }
 
-async function createDatabase(name: string): Promise<void> {
-  const sql = `create database ${escapeIdentifier(name)} encoding 'UTF8' template template0`;
+export async function createDatabase(name: string, template = 'template0'): Promise<void> {
+  const sql = `create database ${escapeIdentifier(name)} encoding 'UTF8' template ${template}`;
   await runSql(databaseUrl('postgres'), sql);
 }
 
@@ -48,10 +48,10 @@ export interface ScratchDatabase {
   drop(): Promise<unknown>;
 }
 
-/** An empty database beside the development one, for a test or the benchmark. */
-export async function createScratchDatabase(): Promise<ScratchDatabase> {
+/** A database beside the development one, empty or copied, for a test or the benchmark. */
+export async function createScratchDatabase(template?: string): Promise<ScratchDatabase> {
   const name = `ospiva_scratch_${crypto.randomUUID().slice(0, 8)}`;
-  await createDatabase(name);
+  await createDatabase(name, template);
   return {
     url: databaseUrl(name),
     drop: () => runSql(databaseUrl('postgres'), `drop database if exists ${name} with (force)`),

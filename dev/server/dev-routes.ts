@@ -1,9 +1,9 @@
 import { Router } from 'express';
 
 import type { Inbox } from './inbox';
-import type { Database } from '../../server/src/db/database';
 import { presentSignIn } from '../../server/src/features/auth/present';
 import { admitAddress } from '../../server/src/features/auth/service';
+import type { Database } from '../../server/src/features/queries';
 import { LOGINS } from '../town/logins';
 
 /** What the workbench calls: the inbox, and a session for each demo login with no code. */

@@ -39,7 +39,7 @@ export class Resident {
     upload?: Buffer,
   ): Promise<ReplyOf<Name>> {
     const route: Route = ROUTES[name];
-    const session = { sessionId: '', attempt: null, commissionCents: 100, currency: 'EUR' };
+    const session = { sessionId: '', idempotencyKey: null };
     const reply = await (handlers[name] as AnyHandler)(
       { ...this.world, ...this.profile, ...session },
       { ...request, body: route.body?.parse(request.body) },

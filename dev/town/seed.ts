@@ -2,9 +2,9 @@ import type { Knex } from 'knex';
 
 import { playSeason } from './season';
 import { Town } from './town';
-import { postgresDatabase } from '../../server/src/db/postgres';
+import { postgresDatabase } from '../../server/src/features/queries';
 import { createLog } from '../../server/src/log';
-import { Quotas } from '../../server/src/quotas';
+import { RateLimiter } from '../../server/src/rate-limits';
 import { Inbox } from '../server/inbox';
 
 /** Loads the demo town into a database that has no users, whole or not at all. */
@@ -13,7 +13,12 @@ export async function seedIfEmpty(knex: Knex): Promise<void> {
   console.log('Loading the demo town…');
   await knex.transaction(async (transaction) => {
     const db = postgresDatabase(transaction);
-    const parts = { db, quotas: new Quotas(db), mailer: new Inbox(), log: createLog() };
+    const parts = {
+      db,
+      rateLimiter: new RateLimiter(db.rateLimiter),
+      mailer: new Inbox(),
+      log: createLog(),
+    };
     await playSeason(new Town({ ...parts, publicUrl: '', now: new Date() }));
   });
 }

@@ -1,12 +1,14 @@
-import { backOffice } from './back-office/commands';
-import { BackOfficeQueries } from './back-office/queries';
+import { adminCommand } from './cli/commands';
 import { withMigratedDatabase } from './db/connection';
 import { fail } from './fail';
+import { postgresDatabase } from './features/queries';
 import { databaseSettings, readSettings } from './settings';
 
-backOffice(async (work) => {
+adminCommand(async (action) => {
   const { DATABASE_URL } = readSettings(databaseSettings);
-  await withMigratedDatabase(DATABASE_URL, (knex) => work(new BackOfficeQueries(knex)));
+  await withMigratedDatabase(DATABASE_URL, (knex) =>
+    action({ db: postgresDatabase(knex), now: new Date(), administrator: null }),
+  );
 })
   .parseAsync()
   .catch(fail);

@@ -4,16 +4,16 @@ import helmet from 'helmet';
 import type { Logger } from 'pino';
 
 import type { Context } from './context';
-import type { Database } from './db/database';
 import { handlers } from './features/handlers';
+import type { AdminDatabase } from './features/queries';
 import { answerError, answerNotFound } from './http/errors';
 import { logRequests } from './http/request-log';
 import { mountRoutes } from './http/routes';
 import type { Mailer } from './mail/mailer';
-import { Quotas } from './quotas';
+import { RateLimiter } from './rate-limits';
 
 export interface AppParts {
-  database: Database;
+  database: AdminDatabase;
   mailer: Mailer;
   clock: () => Date;
   config: { publicUrl: string; trustProxy?: number | string };
@@ -21,12 +21,12 @@ export interface AppParts {
 }
 
 export function createApp({ database, mailer, clock, config, log }: AppParts): Express {
-  const quotas = new Quotas(database);
+  const rateLimiter = new RateLimiter(database.rateLimiter);
   const { publicUrl, trustProxy = 0 } = config;
   const newContext = (): Context => ({
     db: database,
     mailer,
-    quotas,
+    rateLimiter,
     log,
     publicUrl,
     now: clock(),

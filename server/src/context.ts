@@ -1,17 +1,17 @@
 import type { Logger } from 'pino';
 
-import type { Database } from './db/database';
 import type { Actor } from './features/auth/records';
 import type { BusinessRecord } from './features/businesses/records';
-import type { Attempt } from './features/idempotency/records';
+import type { IdempotencyKey } from './features/idempotency/records';
+import type { AdminDatabase, Database } from './features/queries';
 import type { Mailer } from './mail/mailer';
-import type { Quotas } from './quotas';
+import type { RateLimiter } from './rate-limits';
 
 /** What a service works with during one request. */
 export interface Context {
   db: Database;
   mailer: Mailer;
-  quotas: Quotas;
+  rateLimiter: RateLimiter;
   log: Logger;
   publicUrl: string;
   now: Date;
@@ -19,9 +19,18 @@ export interface Context {
 
 export interface UserContext extends Context, Actor {
   /** Set on a write that came with an Idempotency-Key. */
-  attempt: Attempt | null;
+  idempotencyKey: IdempotencyKey | null;
 }
 
+/** The caller owns this business, or works for it. */
 export interface BusinessContext extends UserContext {
   business: BusinessRecord;
+}
+
+/** What an administrator's action works with, whether it comes from a page or the command. */
+export interface AdminContext {
+  db: AdminDatabase;
+  now: Date;
+  /** Their email address; null for the command. */
+  administrator: string | null;
 }

@@ -4,10 +4,9 @@ import { createHttpTerminator } from 'http-terminator';
 
 import { createApp } from './app';
 import { connectForRequests, withMigratedDatabase } from './db/connection';
-import { postgresDatabase } from './db/postgres';
 import { fail } from './fail';
-import { HousekeepingQueries } from './features/housekeeping/queries';
-import { keepHouse } from './features/housekeeping/service';
+import { startHousekeeping } from './features/housekeeping/service';
+import { postgresDatabase } from './features/queries';
 import { createLog } from './log';
 import { smtpMailer } from './mail/smtp';
 import { readSettings, serverSettings } from './settings';
@@ -18,8 +17,9 @@ async function serve(): Promise<void> {
   await withMigratedDatabase(settings.DATABASE_URL);
 
   const knex = connectForRequests(settings.DATABASE_URL);
+  const database = postgresDatabase(knex);
   const server = createApp({
-    database: postgresDatabase(knex),
+    database,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     clock: () => new Date(),
     config: { publicUrl: settings.PUBLIC_URL, trustProxy: settings.TRUST_PROXY },
@@ -31,7 +31,7 @@ async function serve(): Promise<void> {
     throw new Error(`Cannot listen on HOST and PORT: ${error.message}`);
   });
   log.info({ address: server.address() }, 'listening');
-  const stopHousekeeping = keepHouse(new HousekeepingQueries(knex), log);
+  const stopHousekeeping = startHousekeeping(database, log);
 
   await stopSignal;
   await terminator.terminate();

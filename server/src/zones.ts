@@ -55,6 +55,10 @@ export function endOfDay(day: Day, zone: string): Date {
   return new Date(dayEnds.memo(`${day} ${zone}`, { context: { day, zone } }));
 }
 
+export function startOfDay(day: Day, zone: string): Date {
+  return new Date(endOfDay(addDays(day, -1), zone).getTime() + 1);
+}
+
 /** The zone's name in its proper letter case, or undefined when there is no such zone. */
 export function knownZone(typed: string): string | undefined {
   try {

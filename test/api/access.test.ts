@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { startApi } from '../support/api';
 import { outcome, withKey } from '../support/client';
-import { sampleCalls, sendCall } from '../support/sample-calls';
+import { sampleCall, sendCall } from '../support/sample-calls';
 
 const { api, town } = await startApi();
 
@@ -38,6 +38,7 @@ const STRANGERS = {
   uploadLogo: businesses(NOT_THEIRS),
   removeLogo: businesses(NOT_THEIRS),
   checkIn: { accommodation: SUCCESS },
+  getStay: { accommodation: NOT_THEIRS },
   changeStayDates: { accommodation: NOT_THEIRS },
   voidStay: { accommodation: NOT_THEIRS },
   listAgreements: businesses(SUCCESS),
@@ -52,6 +53,9 @@ const STRANGERS = {
   lookUpVoucher: { merchant: OTHER_TILL },
   registerVoucher: { merchant: OTHER_TILL },
   correctAmount: { merchant: NOT_THEIRS },
+  listSales: { merchant: SUCCESS },
+  getSale: { merchant: NOT_THEIRS },
+  getWriteStatus: { new: SUCCESS, ...everyRole(SUCCESS) },
   listCustomers: businesses(SUCCESS),
   getCustomer: businesses(NOT_THEIRS),
   getCommission: { merchant: SUCCESS },
@@ -69,7 +73,7 @@ test('every route is covered', () => {
 });
 
 test.each(Object.keys(ROUTES))('%s admits the right people only', async (name) => {
-  const call = (await sampleCalls(town))[name];
+  const call = await sampleCall(town, name);
   const strangers = {
     nobody: () => api.anyone,
     new: town.signIn,
@@ -97,7 +101,7 @@ const REPEATABLE_WRITES = Object.keys(ROUTES).filter(
 );
 
 test.each(REPEATABLE_WRITES)('%s lands once for one Idempotency-Key', async (name) => {
-  const call = (await sampleCalls(town))[name];
+  const call = await sampleCall(town, name);
   const key = withKey();
   const first = await sendCall(call.by, name, call, key);
   const mails = api.mails.length;

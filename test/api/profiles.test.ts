@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { startApi } from '../support/api';
 import { ok, outcome } from '../support/client';
-import { logoForm, picture } from '../support/sample-calls';
+import { logoForm, picture } from '../support/samples/businesses';
 
 const { api, town } = await startApi();
 

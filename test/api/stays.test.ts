@@ -14,7 +14,7 @@ test('a check-in shows on both Homes, however the code was typed', async () => {
   const stay = await ok(tryCheckIn(host, typed));
   expect(stay).toMatchObject({ status: 'active', customer: { name: 'Anna Keller' } });
   expect(JSON.stringify(stay)).not.toContain(guest.code);
-  expect((await guest.read('/home')).activeStays).toEqual([stay]);
+  expect((await guest.read('/home')).activeStays).toEqual([{ ...stay, checkedInBy: null }]);
 
   await town.checkIn(host, await town.customer(), town.day(-1));
   await town.checkIn(host, await town.customer(), town.day(1));

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
-import { picture } from '../support/sample-calls';
 import { expect, test } from './support/fixtures';
+import { picture } from '../support/samples/businesses';
 
 async function chooseLogo(phone) {
   const chooser = phone.page.waitForEvent('filechooser');

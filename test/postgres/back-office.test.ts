@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
 
-import { monthArgument } from '../../server/src/back-office/arguments';
+import { monthArgument } from '../../server/src/cli/arguments';
 import { startApi } from '../support/api';
 import { ok } from '../support/client';
 import { runBuilt } from '../support/processes';

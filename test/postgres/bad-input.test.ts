@@ -3,10 +3,9 @@ import { expect, test } from 'vitest';
 
 import { startApi } from '../support/api';
 import { outcome, withKey } from '../support/client';
-import { sampleCalls, sendCall } from '../support/sample-calls';
+import { sampleCall, sendCall } from '../support/sample-calls';
 
 const { api, town } = await startApi();
-const calls = await sampleCalls(town);
 
 const NUL = 'a\0b';
 const WRONG_ANYWHERE = [{ a: 1 }, ['x'], true, NUL, '\ud800', 'x'.repeat(1001), 1e21];
@@ -51,10 +50,11 @@ const WRONG_IN_QUERY = {
 };
 
 /** The route's sample request, spoiled in one way at a time: a description, the call, its headers. */
-function* spoilings(name) {
+function* spoilings(name, call) {
   const { params, query, body, method, access } = ROUTES[name];
-  const call = calls[name];
-  for (const wrong of params ? ['42', 'null', '%00', '%E0%A4%A', `${call.id}0`, id] : []) {
+  for (const wrong of params && name !== 'getWriteStatus'
+    ? ['42', 'null', '%00', '%E0%A4%A', `${call.id}0`, id]
+    : []) {
     yield [`id ${wrong}`, { ...call, id: wrong }];
   }
   for (const field of Object.keys(query?.shape ?? {})) {
@@ -92,14 +92,15 @@ function* spoilings(name) {
 const storedRows = () =>
   api.everythingStored().replace(/^(\\(un)?restrict |unknownCodes:).*\n/gm, '');
 
-const withInput = Object.keys(ROUTES).filter((name) => !spoilings(name).next().done);
+const withInput = Object.keys(ROUTES).filter((name) => !spoilings(name, { body: {} }).next().done);
 
 test.each(withInput)(
   '%s refuses bad input with a named cause, and stores nothing',
   async (name) => {
+    const sample = await sampleCall(town, name);
     const before = storedRows();
     const mishandled = [];
-    for (const [how, call, headers] of spoilings(name)) {
+    for (const [how, call, headers] of spoilings(name, sample)) {
       const { status, body } = await sendCall(call.by ?? api.anyone, name, call, headers);
       if (status < 400 || status > 499 || !body.code || !body.message)
         mishandled.push(`${how.slice(0, 60)} → ${status}`);
@@ -110,7 +111,7 @@ test.each(withInput)(
 );
 
 test('a refusal names the field, the limit or the fault', async () => {
-  const { by: guest } = calls.updateProfile;
+  const guest = await town.customer();
   const message = async (body) => (await guest.patch('/me', body)).body.message;
   expect(await message({ name: 7 })).toBe('Check name: Expected a value of type string');
   expect(await message({ name: 'n'.repeat(101) })).toBe('Check name: Use at most 100 characters');

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { client, ok, outcome, withKey } from '../support/client';
 import { runBuilt, startSite } from '../support/processes';
-import { sampleCalls, sendCall } from '../support/sample-calls';
+import { sampleCall, sendCall } from '../support/sample-calls';
 import { startSmtp } from '../support/smtp';
 
 const site = await startSite();
@@ -27,10 +27,12 @@ test.each([
 
 test('logs hold no token, code, email address, phone number or name', async () => {
   const server = await site.startServer();
-  const calls = await sampleCalls(server.town);
-  const { by: guest } = calls.getProfile;
-  for (const name of Object.keys(ROUTES))
+  const calls = {};
+  for (const name of Object.keys(ROUTES)) {
+    calls[name] = await sampleCall(server.town, name);
     await sendCall(calls[name].by ?? client(server.url), name, calls[name]);
+  }
+  const { by: guest } = calls.getProfile;
   await guest.get(`/${guest.code}?q=${guest.email}`);
   await calls.listCustomers.by.get('/customers?q=Keller');
 
@@ -68,6 +70,7 @@ test('spent codes, tokens, keys and abandoned sign-ups are cleared, and live one
   const tables = ['sign_in_codes', 'tokens', 'sessions', 'idempotency_keys'];
   for (const table of [...tables, 'vouchers'])
     await site.sql(`update ${table} set expires_at = now() - interval '1 day'`);
+  await site.sql('update vouchers set expires_on = current_date - 3');
   await site.sql('update rate_limits set expire = 1');
 
   const live = await town.customer();

@@ -40,7 +40,7 @@ function expectOnlyProductCode(sourceMap, ownFile) {
 
 test('the built server holds nothing from dev/ or test/', () => {
   expectOnlyProductCode('server/dist/main.js.map', 'smtp.ts');
-  expectOnlyProductCode('server/dist/admin.js.map', 'statement.ts');
+  expectOnlyProductCode('server/dist/admin.js.map', 'admin.ts');
 });
 
 describe('the phone bundles', () => {

@@ -1,12 +1,15 @@
+import { joins } from './joins';
 import { find, update, without, type Tables } from './tables';
-import type { Stores } from '../../server/src/db/database';
+import type { Stores } from '../../server/src/features/queries';
 
-export function accountStores(t: Tables): Pick<Stores, 'auth' | 'users' | 'idempotency'> {
+export function accountStores(t: Tables): Pick<Stores, 'auth' | 'users'> {
+  const join = joins(t);
+  const businessOf = ({ id, employerId }) =>
+    find(t.businesses, employerId ? { id: employerId } : { ownerId: id });
   const profile = (id) => {
     const user = find(t.users, { id, deleted: false });
-    return user && structuredClone({ user, business: find(t.businesses, { ownerId: id }) ?? null });
+    return user && structuredClone({ user: join.user(id), business: businessOf(user) ?? null });
   };
-  const attemptOf = ({ userId, key }) => find(t.attempts, { userId, key });
 
   return {
     users: {
@@ -18,8 +21,8 @@ export function accountStores(t: Tables): Pick<Stores, 'auth' | 'users' | 'idemp
         return find(t.users, { email }).id;
       },
       findProfile: async (id) => profile(id),
-      lock: async (id) => profile(id)?.user,
-      lockByCode: async (customerCode) => find(t.users, { customerCode })?.id,
+      lockForUpdate: async (id) => profile(id)?.user,
+      lockByCode: async (customerCode) => profile(find(t.users, { customerCode })?.id)?.user,
       update: async (id, changes) => update(find(t.users, { id }), changes),
       async anonymise(id) {
         const erased = { email: null, name: null, phone: null, customerCode: null };
@@ -59,19 +62,16 @@ export function accountStores(t: Tables): Pick<Stores, 'auth' | 'users' | 'idemp
       async endSessionsOf(userId) {
         t.sessions = without(t.sessions, { userId });
       },
-      findActors: async (accessHashes, now) =>
-        accessHashes.map((accessHash) => {
+      async findActors(accessHashes, now) {
+        const actors = new Map();
+        for (const accessHash of accessHashes) {
           const pair = find(t.tokens, { accessHash });
           const session = find(t.sessions, { id: pair?.sessionId });
-          if (!session || pair.accessExpiresAt <= now) return null;
-          return { ...profile(session.userId), ...t.settings, sessionId: session.id };
-        }),
-    },
-
-    idempotency: {
-      claim: async (attempt, recordId) =>
-        !attemptOf(attempt) && t.attempts.push({ ...attempt, recordId }) > 0,
-      find: async (attempt) => attemptOf(attempt),
+          if (!session || pair.accessExpiresAt <= now) continue;
+          actors.set(accessHash, { ...profile(session.userId), sessionId: session.id });
+        }
+        return actors;
+      },
     },
   };
 }

@@ -1,19 +1,25 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import { accountStores } from './account-stores';
+import { agreementStores } from './agreement-stores';
 import { businessStores } from './business-stores';
-import { reportStores } from './report-stores';
+import { commissionStores } from './commission-stores';
+import { customerStores } from './customer-stores';
+import { officeStores } from './office-stores';
 import type { Tables } from './tables';
 import { voucherStores } from './voucher-stores';
-import type { Database } from '../../server/src/db/database';
+import type { Database } from '../../server/src/features/queries';
 
-/** The server's queries over arrays. The HTTP suite runs on these and on PostgreSQL alike. */
+/** The app's queries over arrays. The HTTP suite runs on these and on PostgreSQL alike. */
 export function memoryDatabase(tables: Tables): Database {
   const stores = {
     ...accountStores(tables),
+    ...agreementStores(tables),
     ...businessStores(tables),
+    ...commissionStores(tables),
+    ...customerStores(tables),
+    ...officeStores(tables),
     ...voucherStores(tables),
-    ...reportStores(tables),
   };
   return {
     ...stores,

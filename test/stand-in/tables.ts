@@ -7,7 +7,7 @@ export function emptyTables() {
     codes: [],
     sessions: [],
     tokens: [],
-    attempts: [],
+    idempotencyKeys: [],
     businesses: [],
     logos: [],
     stays: [],

@@ -8,9 +8,10 @@ import { client } from './client';
 import { townOn } from './town';
 import { createScratchDatabase } from '../../dev/server/database';
 import { createApp } from '../../server/src/app';
-import { BackOfficeQueries } from '../../server/src/back-office/queries';
 import { connectForRequests, withMigratedDatabase } from '../../server/src/db/connection';
-import { postgresDatabase } from '../../server/src/db/postgres';
+import { setBusinessActive } from '../../server/src/features/moderation/service';
+import { postgresDatabase } from '../../server/src/features/queries';
+import { setCommissionRate } from '../../server/src/features/settings/service';
 import { memoryDatabase } from '../stand-in/database';
 import { emptyTables, find } from '../stand-in/tables';
 
@@ -20,13 +21,14 @@ const BACKENDS = {
     if (dump) execFileSync('psql', ['-v', 'ON_ERROR_STOP=1', url], { input: dump });
     await withMigratedDatabase(url);
     const knex = connectForRequests(url);
-    const office = new BackOfficeQueries(knex);
+    const database = postgresDatabase(knex);
+    const administrator = { db: database, now: new Date(), administrator: null };
     return {
-      database: postgresDatabase(knex),
+      database,
       databaseUrl: url,
       knex,
-      setCommission: (cents) => office.setCommission(cents),
-      setActive: (id, active) => office.setActive(id, active),
+      setCommission: (cents) => setCommissionRate(administrator, cents),
+      setActive: (id, active) => setBusinessActive(administrator, id, active),
       everythingStored: () => execFileSync('pg_dump', ['--data-only', url], { encoding: 'utf8' }),
       close: () => knex.destroy().then(drop),
     };

@@ -2,9 +2,9 @@ import { client, ok } from './client';
 
 const PLACE = { address: 'Via Roma 1', city: 'Orvieto', description: '', timeZone: 'Europe/Rome' };
 
-/** Says that a request came through a proxy from a documentation address of its own. */
+/** Says that a request came through a proxy from a documentation network of its own. */
 export function ownNetwork() {
-  return { 'X-Forwarded-For': `2001:db8::${crypto.randomUUID().slice(9, 23).replace(/-/g, ':')}` };
+  return { 'X-Forwarded-For': `2001:db8:${crypto.randomUUID().slice(4, 13).replace('-', ':')}::1` };
 }
 
 /** Makes people and records through the API. `server` gives `url`, `now()` and `mailTo(email)`. */

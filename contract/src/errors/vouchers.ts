@@ -19,9 +19,11 @@ export const voucherErrors = {
   stay_too_long: [422, 'A stay can be at most {{limit}} days long'],
   stay_overlaps: [
     409,
-    'This guest already has a stay here from {{arrival, day}} to {{departure, day}}. You can change its departure instead.',
+    '{{guest}} already has a stay here from {{arrival, day}} to {{departure, day}}',
   ],
   stay_closed: [409, 'This stay has ended or was voided, so it cannot change'],
+  stay_already_started: [409, 'This stay has begun, so its arrival cannot change'],
+  guest_deleted: [409, 'This guest has deleted their account, so the stay cannot change'],
   stay_has_vouchers: [409, 'A voucher was made on this stay, so it cannot be voided'],
 
   // Activating and cancelling
@@ -30,6 +32,8 @@ export const voucherErrors = {
   no_partnership: [409, 'This merchant has no partnership with {{accommodation}}'],
   accommodation_unavailable: [409, '{{accommodation}} cannot offer vouchers at the moment'],
   merchant_unavailable: [409, 'This merchant is not available at the moment'],
+  merchant_closed: [409, 'This merchant is closed, and reopens on {{reopens, day}}'],
+  discount_reduced: [409, 'The discount here is now {{discountPercent}}%'],
   another_voucher_active: [409, 'You already have an active voucher at {{merchant}}'],
 
   // Registering

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { BUSINESS_ROLES, CATEGORIES } from '../vocabulary';
 import { errorResponse } from './error-response';
-import { id } from './values';
+import { day, id } from './values';
 
 export const business = z
   .object({
@@ -17,9 +17,16 @@ export const business = z
     lng: z.number().nullable(),
     description: z.string(),
     logoUrl: z.string().nullable(),
+    coverUrl: z.string().nullable(),
+    phone: z.string().nullable(),
+    website: z.string().nullable(),
+    openingHours: z.string().nullable(),
     discountPercent: z.number().nullable(),
+    conditions: z.string().nullable().describe('Of the discount. They are shown, not enforced.'),
+    closedUntil: day.nullable().describe('The day on which a merchant reopens; null while open'),
     timeZone: z.string(),
     active: z.boolean().describe('False while the administrator has it suspended'),
+    verified: z.boolean().describe('The administrator has checked this name and address'),
   })
   .meta({ id: 'Business' });
 export type Business = z.infer<typeof business>;
@@ -41,12 +48,24 @@ export type Listing = z.infer<typeof listing>;
 
 /** A business as another record names it. */
 export const businessLabel = business
-  .pick({ id: true, name: true, logoUrl: true })
+  .pick({ id: true, name: true, category: true, logoUrl: true })
   .extend({ closed: z.boolean().describe('Deleted by its owner, and named "Closed business"') })
   .meta({ id: 'BusinessLabel' });
 export type BusinessLabel = z.infer<typeof businessLabel>;
 
 export const businessSummary = businessLabel
-  .extend(business.pick({ category: true, address: true, city: true, discountPercent: true }).shape)
+  .extend(
+    business.pick({
+      address: true,
+      city: true,
+      lat: true,
+      lng: true,
+      coverUrl: true,
+      discountPercent: true,
+      closedUntil: true,
+      active: true,
+      verified: true,
+    }).shape,
+  )
   .meta({ id: 'BusinessSummary' });
 export type BusinessSummary = z.infer<typeof businessSummary>;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { agreementCounts } from './agreement';
 import { business } from './business';
 import { stay } from './stay';
-import { user } from './user';
+import { customerLabel, user } from './user';
 import { currency, day, money, month } from './values';
 import { businessVoucher, ownVoucher } from './voucher';
 
@@ -22,14 +22,21 @@ const customerHome = z.object({
 });
 export type CustomerHome = z.infer<typeof customerHome>;
 
-const accommodationHome = z.object({
-  view: z.literal('accommodation'),
+const accommodationStaffHome = z.object({
+  view: z.literal('accommodationStaff'),
   role: z.literal('accommodation'),
   user,
   business,
   today: day,
   guestsInHouse: z.number(),
   arrivalsToday: z.number(),
+  arrivals: z.array(customerLabel).describe('Who arrives today'),
+  departures: z.array(customerLabel).describe('Who leaves today'),
+});
+export type AccommodationStaffHome = z.infer<typeof accommodationStaffHome>;
+
+const accommodationHome = accommodationStaffHome.extend({
+  view: z.literal('accommodation'),
   agreements: agreementCounts,
 });
 export type AccommodationHome = z.infer<typeof accommodationHome>;
@@ -41,14 +48,33 @@ const merchantHome = z.object({
   business,
   month,
   vouchersThisMonth: z.number(),
-  commissionOwed: money.describe('For this month'),
+  salesThisMonth: money.describe('The bills before their discounts'),
+  commissionOwed: money.describe("This month's commission"),
+  balance: money.describe('All commission, less credits and payments; negative when in credit'),
   currency,
   agreements: agreementCounts,
   latestVouchers: z.array(businessVoucher).describe('The last three registered'),
 });
 export type MerchantHome = z.infer<typeof merchantHome>;
 
+const merchantStaffHome = z.object({
+  view: z.literal('merchantStaff'),
+  role: z.literal('merchant'),
+  user,
+  business,
+  today: day,
+  latestVouchers: z.array(businessVoucher).describe('The first page of GET /sales'),
+  nextCursor: z.string().nullable(),
+});
+export type MerchantStaffHome = z.infer<typeof merchantStaffHome>;
+
 export const home = z
-  .discriminatedUnion('view', [customerHome, accommodationHome, merchantHome])
+  .discriminatedUnion('view', [
+    customerHome,
+    accommodationHome,
+    accommodationStaffHome,
+    merchantHome,
+    merchantStaffHome,
+  ])
   .meta({ id: 'Home' });
 export type Home = z.infer<typeof home>;

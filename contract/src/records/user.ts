@@ -10,6 +10,7 @@ export const user = z
     id,
     authProviderId: z.string().describe('Ospiva is its own sign-in service, so this equals `id`'),
     role: z.enum(ROLES),
+    isStaff: z.boolean().describe('Works for a business that someone else owns'),
     email: z.string(),
     name: z.string(),
     phone: z.string().nullable(),
@@ -32,3 +33,9 @@ export const customerLabel = z
   .object({ id, name: z.string(), deleted: z.boolean().describe('Named "Deleted user" if so') })
   .meta({ id: 'CustomerLabel' });
 export type CustomerLabel = z.infer<typeof customerLabel>;
+
+/** The owner or member of staff who recorded a stay or a sale. */
+export const memberLabel = z
+  .object({ name: z.string(), position: z.enum(['owner', 'staff', 'formerStaff']) })
+  .meta({ id: 'MemberLabel' });
+export type MemberLabel = z.infer<typeof memberLabel>;

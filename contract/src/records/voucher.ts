@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { VOUCHER_STATUSES } from '../vocabulary';
 import { businessLabel, businessSummary } from './business';
-import { customerLabel } from './user';
+import { customerLabel, memberLabel } from './user';
 import { currency, day, id, instant, money } from './values';
 
 const voucher = z.object({
@@ -12,6 +12,7 @@ const voucher = z.object({
   stayId: id,
   accommodationId: id,
   discountPercent: z.number(),
+  conditions: z.string().nullable().describe("The merchant's, when it was activated"),
   status: z.enum(VOUCHER_STATUSES),
   createdAt: instant,
   expiresAt: instant.describe('The last instant at which it is good'),
@@ -36,7 +37,8 @@ export type OwnVoucher = z.infer<typeof ownVoucher>;
 /** A voucher as its merchant or its accommodation sees it. */
 export const businessVoucher = voucher
   .extend({
-    commissionAmount: money.nullable().describe('Null for the accommodation'),
+    commissionAmount: money.nullable().describe("For the merchant's owner only"),
+    registeredBy: memberLabel.nullable().describe("For the merchant's owner only"),
     correctableUntil: instant.nullable().describe('Null for the accommodation'),
     customer: customerLabel,
     merchant: businessLabel,

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
+import type { RouteGroup } from './route';
+import { emailForm, firstProfile, userChanges } from '../inputs/accounts';
 import * as field from '../inputs/fields';
-import { emailForm, firstProfile, userChanges } from '../inputs/forms';
 import { home } from '../records/home';
 import { profile, tokens, user } from '../records/user';
-import { ROLES } from '../vocabulary';
-import type { RouteGroup } from './route';
 
 export const accountRoutes = {
   requestSignInCode: {
@@ -35,14 +34,14 @@ export const accountRoutes = {
     summary: 'Sign this device out',
     method: 'delete',
     path: '/auth/session',
-    access: ['new', ...ROLES],
+    access: 'useSession',
   },
   createProfile: {
     summary: 'Choose a role, once, and save the first profile',
     method: 'post',
     path: '/me',
     // A user with a role is admitted so that a retry can be answered. Anything else is refused.
-    access: ['new', ...ROLES],
+    access: 'useSession',
     body: firstProfile,
     reply: profile,
     creates: true,
@@ -51,14 +50,14 @@ export const accountRoutes = {
     summary: 'The signed-in user and their business',
     method: 'get',
     path: '/me',
-    access: ROLES,
+    access: 'manageAccount',
     reply: profile,
   },
   updateProfile: {
     summary: "Change the user's name, phone or language",
     method: 'patch',
     path: '/me',
-    access: ROLES,
+    access: 'manageAccount',
     body: userChanges,
     reply: profile,
   },
@@ -66,14 +65,14 @@ export const accountRoutes = {
     summary: 'Delete the account; the reply is the anonymised profile',
     method: 'delete',
     path: '/me',
-    access: ROLES,
+    access: 'manageAccount',
     reply: profile,
   },
   getHome: {
     summary: "All that the role's Home shows",
     method: 'get',
     path: '/home',
-    access: ROLES,
+    access: 'viewHome',
     reply: home,
   },
 } as const satisfies RouteGroup;

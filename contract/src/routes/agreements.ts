@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import { invitationForm } from '../inputs/agreements';
 import * as field from '../inputs/fields';
-import { invitationForm } from '../inputs/forms';
 import { agreement, agreementCounts, agreementDetail } from '../records/agreement';
 import { pageOf } from '../records/values';
-import { AGREEMENT_STATUSES, BUSINESS_ROLES } from '../vocabulary';
+import { AGREEMENT_STATUSES } from '../vocabulary';
 import { byId, type RouteGroup } from './route';
 
 export const agreementRoutes = {
@@ -13,7 +13,7 @@ export const agreementRoutes = {
       'Agreements by state (pending, active, declined, ended), unsent emails then newest first',
     method: 'get',
     path: '/agreements',
-    access: BUSINESS_ROLES,
+    access: 'manageAgreements',
     query: z.object({
       status: z.enum(AGREEMENT_STATUSES).optional(),
       q: field.search.optional().describe("Words to find in the other party's name or city"),
@@ -27,7 +27,7 @@ export const agreementRoutes = {
     summary: 'One agreement',
     method: 'get',
     path: '/agreements/:id',
-    access: BUSINESS_ROLES,
+    access: 'manageAgreements',
     params: byId,
     reply: agreementDetail,
   },
@@ -35,7 +35,7 @@ export const agreementRoutes = {
     summary: 'Create a pending agreement and email the merchant',
     method: 'post',
     path: '/agreements',
-    access: ['accommodation'],
+    access: 'inviteMerchants',
     body: invitationForm,
     reply: agreementDetail,
     creates: true,
@@ -44,7 +44,7 @@ export const agreementRoutes = {
     summary: 'Accept, decline, withdraw or end an agreement',
     method: 'patch',
     path: '/agreements/:id',
-    access: BUSINESS_ROLES,
+    access: 'manageAgreements',
     params: byId,
     body: z.object({
       status: z.enum(AGREEMENT_STATUSES).exclude(['pending']),
@@ -59,7 +59,7 @@ export const agreementRoutes = {
     summary: "Send a pending agreement's email again",
     method: 'post',
     path: '/agreements/:id/resend',
-    access: ['accommodation'],
+    access: 'inviteMerchants',
     params: byId,
     reply: agreementDetail,
   },

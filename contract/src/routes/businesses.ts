@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import { businessChanges } from '../inputs/businesses';
 import * as field from '../inputs/fields';
-import { businessChanges } from '../inputs/forms';
 import { business, listing } from '../records/business';
 import { pageOf } from '../records/values';
-import { BUSINESS_ROLES, CATEGORIES, ROLES } from '../vocabulary';
+import { BUSINESS_ROLES, CATEGORIES } from '../vocabulary';
 import { byId, type RouteGroup } from './route';
 
 const logoReply = business.pick({ logoUrl: true });
@@ -14,7 +14,7 @@ export const businessRoutes = {
     summary: 'The directory, in alphabetical order',
     method: 'get',
     path: '/businesses',
-    access: ROLES,
+    access: 'browseDirectory',
     query: z.object({
       type: z.enum(BUSINESS_ROLES).optional(),
       q: field.search.optional().describe('Words to find in the name or city'),
@@ -29,7 +29,7 @@ export const businessRoutes = {
     summary: 'One business, and whether the viewer can activate a voucher there',
     method: 'get',
     path: '/businesses/:id',
-    access: ROLES,
+    access: 'browseDirectory',
     params: byId,
     reply: listing,
   },
@@ -37,7 +37,7 @@ export const businessRoutes = {
     summary: "Change fields of the owner's business",
     method: 'patch',
     path: '/businesses/:id',
-    access: BUSINESS_ROLES,
+    access: 'editBusiness',
     params: byId,
     body: businessChanges,
     reply: business,
@@ -46,7 +46,7 @@ export const businessRoutes = {
     summary: "Set the owner's logo from a JPEG, PNG or WebP image",
     method: 'post',
     path: '/businesses/:id/logo',
-    access: BUSINESS_ROLES,
+    access: 'editBusiness',
     params: byId,
     upload: 'logo',
     reply: logoReply,
@@ -55,7 +55,7 @@ export const businessRoutes = {
     summary: "Remove the owner's logo",
     method: 'delete',
     path: '/businesses/:id/logo',
-    access: BUSINESS_ROLES,
+    access: 'editBusiness',
     params: byId,
     reply: logoReply,
   },
@@ -66,5 +66,12 @@ export const businessRoutes = {
     access: 'anyone',
     params: byId,
     serves: 'image/webp',
+  },
+  listTimeZones: {
+    summary: 'The IANA time zones that a business can choose from',
+    method: 'get',
+    path: '/time-zones',
+    access: 'anyone',
+    reply: pageOf(z.string()),
   },
 } as const satisfies RouteGroup;

@@ -3,10 +3,12 @@ import type { z } from 'zod';
 import { accountRoutes } from './accounts';
 import { agreementRoutes } from './agreements';
 import { businessRoutes } from './businesses';
-import { reportRoutes } from './reports';
+import { commissionRoutes } from './commission';
+import { customerRoutes } from './customers';
 import { serviceRoutes } from './service';
 import { stayRoutes } from './stays';
 import { voucherRoutes } from './vouchers';
+import { writeRoutes } from './writes';
 
 /** The whole API. It types the app's client, drives the server and generates the OpenAPI file. */
 export const ROUTES = {
@@ -16,7 +18,9 @@ export const ROUTES = {
   ...stayRoutes,
   ...agreementRoutes,
   ...voucherRoutes,
-  ...reportRoutes,
+  ...customerRoutes,
+  ...commissionRoutes,
+  ...writeRoutes,
 } as const;
 
 export type Routes = typeof ROUTES;

@@ -1,16 +1,13 @@
 import { z } from 'zod';
 
 import { id } from '../inputs/fields';
-import type { Role } from '../vocabulary';
-
-/** Who is signed in: a role, or `new` for an account that has no profile yet. */
-export type Caller = Role | 'new';
+import type { Permission } from '../permissions';
 
 export interface Route {
   summary: string;
-  method: 'get' | 'post' | 'patch' | 'delete';
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   path: string;
-  access: 'anyone' | readonly Caller[];
+  access: 'anyone' | Permission;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

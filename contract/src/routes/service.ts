@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { pageOf } from '../records/values';
 import { LANGUAGES } from '../vocabulary';
 import type { RouteGroup } from './route';
 
@@ -18,12 +17,5 @@ export const serviceRoutes = {
     access: 'anyone',
     query: z.object({ language: z.enum(LANGUAGES).optional() }),
     serves: 'text/html',
-  },
-  listTimeZones: {
-    summary: 'The IANA time zones that a business can choose from',
-    method: 'get',
-    path: '/time-zones',
-    access: 'anyone',
-    reply: pageOf(z.string()),
   },
 } as const satisfies RouteGroup;

@@ -48,5 +48,6 @@ export function discountCents(purchaseCents: number, discountPercent: number): n
 
 /** Cents as the API writes money: `450` is `"4.50"`. */
 export function formatCents(cents: number): string {
-  return `${Math.floor(cents / 100)}.${String(cents % 100).padStart(2, '0')}`;
+  const size = Math.abs(cents);
+  return `${cents < 0 ? '-' : ''}${Math.floor(size / 100)}.${String(size % 100).padStart(2, '0')}`;
 }

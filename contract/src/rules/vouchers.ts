@@ -24,8 +24,7 @@ export function correctionDeadline(registeredAt: Date): Date {
   return new Date(registeredAt.getTime() + LIMITS.correctionMinutes * 60_000);
 }
 
-export function validateCorrection(registeredAt: Date | null, now: Date): ErrorInfo | null {
-  if (!registeredAt) return { code: 'voucher_not_registered' };
+export function validateCorrection(registeredAt: Date, now: Date): ErrorInfo | null {
   if (now > correctionDeadline(registeredAt)) {
     return { code: 'correction_too_late', details: { minutes: LIMITS.correctionMinutes } };
   }
@@ -36,7 +35,7 @@ export function validateCorrection(registeredAt: Date | null, now: Date): ErrorI
 export interface CandidateStay extends StayDates {
   status: StayStatus;
   accommodationName: string;
-  /** False once the accommodation is suspended or deleted. */
+  /** False while the accommodation is suspended. */
   accommodationOpen: boolean;
   /** Whether the accommodation has an active agreement with the merchant. */
   partnered: boolean;

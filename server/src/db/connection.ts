@@ -1,7 +1,12 @@
 import createKnex, { type Knex } from 'knex';
-import { DatabaseError } from 'pg';
+import { DatabaseError, types } from 'pg';
 
 import { migrate } from './migrate';
+
+// Left alone, pg turns a day into this machine's midnight, and counts and sums into strings.
+types.setTypeParser(types.builtins.DATE, String);
+types.setTypeParser(types.builtins.INT8, Number);
+types.setTypeParser(types.builtins.NUMERIC, Number);
 
 // Knex prints to standard output; every failure it would print also reaches a caller as an error.
 const quiet: Knex.Logger = { warn: () => undefined, error: () => undefined };

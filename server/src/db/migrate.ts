@@ -2,20 +2,23 @@ import type { Knex } from 'knex';
 
 import { schema } from './migrations/001-schema';
 import { runningTotals } from './migrations/002-running-totals';
+import { staffListingsTotals } from './migrations/003-staff-listings-totals';
 
-type Migration = [name: string, sql: string];
+/** A change is SQL, or a function where it needs a rule that is written in TypeScript. */
+type Migration = [name: string, change: string | ((knex: Knex) => Promise<void>)];
 
 /** In order. A released migration never changes, and none is undone: restore a backup instead. */
 const MIGRATIONS: Migration[] = [
   ['001-schema', schema],
   ['002-running-totals', runningTotals],
+  ['003-staff-listings-totals', staffListingsTotals],
 ];
 
 const migrationSource: Knex.MigrationSource<Migration> = {
   getMigrations: async () => MIGRATIONS,
   getMigrationName: ([name]) => name,
-  getMigration: async ([name, sql]) => ({
-    up: (knex) => knex.raw(sql),
+  getMigration: async ([name, change]) => ({
+    up: (knex) => (typeof change === 'string' ? knex.raw(change) : change(knex)),
     down: () => Promise.reject(new Error(`${name} cannot be undone`)),
   }),
 };

@@ -4,7 +4,9 @@ import { authHandlers } from './auth/handlers';
 import { businessHandlers } from './businesses/handlers';
 import { commissionHandlers } from './commission/handlers';
 import { customerHandlers } from './customers/handlers';
+import { directoryHandlers } from './directory/handlers';
 import { homeHandlers } from './home/handlers';
+import { idempotencyHandlers } from './idempotency/handlers';
 import { logoHandlers } from './logos/handlers';
 import { privacyHandlers } from './privacy/handlers';
 import { profileHandlers } from './profile/handlers';
@@ -20,7 +22,9 @@ export const handlers: Handlers = {
   ...businessHandlers,
   ...commissionHandlers,
   ...customerHandlers,
+  ...directoryHandlers,
   ...homeHandlers,
+  ...idempotencyHandlers,
   ...logoHandlers,
   ...privacyHandlers,
   ...profileHandlers,

@@ -1,13 +1,21 @@
-import type { BusinessRole, InputOf, ReplyOf, RouteName, Routes } from '@ospiva/contract';
+import type {
+  BusinessRole,
+  InputOf,
+  Permission,
+  PERMISSIONS,
+  ReplyOf,
+  RouteName,
+  Routes,
+} from '@ospiva/contract';
 import type { Request } from 'express';
 
 import type { BusinessContext, Context, UserContext } from '../context';
 
-type ContextOf<Name extends RouteName> = Routes[Name]['access'] extends 'anyone'
-  ? Context
-  : Routes[Name]['access'][number] extends BusinessRole
+type ContextFor<Access> = Access extends Permission
+  ? (typeof PERMISSIONS)[Access]['roles'][number] extends BusinessRole
     ? BusinessContext
-    : UserContext;
+    : UserContext
+  : Context;
 
 /** The reply of a route that serves something other than JSON. */
 export interface Served {
@@ -18,7 +26,7 @@ export interface Served {
 /** A handler for every route. Each gets a caller whom the route admits, and validated input. */
 export type Handlers = {
   [Name in RouteName]: (
-    context: ContextOf<Name>,
+    context: ContextFor<Routes[Name]['access']>,
     input: InputOf<Name>,
     request: Request,
   ) => Promise<Routes[Name] extends { serves: string } ? Served : ReplyOf<Name>>;

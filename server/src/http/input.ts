@@ -2,26 +2,26 @@ import { promisify } from 'node:util';
 
 import { errorFromIssue, errorMessage, type ErrorInfo, type Route } from '@ospiva/contract';
 import express, { type Request, type Response } from 'express';
-import multer, { MulterError } from 'multer';
 
 import { ApiError } from '../errors';
+import { uploadReader } from './upload';
 
 const JSON_KILOBYTES = 64;
-const LOGO_MEGABYTES = 10;
 const PARTS = ['params', 'query', 'body'] as const;
 
 export type Input = Partial<Record<(typeof PARTS)[number], unknown>>;
 
 function unreadable(error: Error & { type?: string }): ApiError {
-  if (error instanceof MulterError) {
-    return error.code === 'LIMIT_FILE_SIZE'
-      ? new ApiError('logo_too_large', { limit: LOGO_MEGABYTES })
-      : new ApiError('logo_missing');
-  }
   if (error.type === 'entity.too.large')
     return new ApiError('body_too_large', { limit: JSON_KILOBYTES });
   const reason = error instanceof SyntaxError ? 'the body is not a JSON object' : error.message;
   return new ApiError('malformed_request', { reason });
+}
+
+const parseJson = promisify<Request, Response>(express.json({ limit: JSON_KILOBYTES * 1024 }));
+
+function readJson(request: Request, response: Response): Promise<void> {
+  return parseJson(request, response).catch((error: Error) => Promise.reject(unreadable(error)));
 }
 
 function validate(route: Route, request: Request): Input {
@@ -50,19 +50,12 @@ function validate(route: Route, request: Request): Input {
 export function inputReader(
   route: Route,
 ): (request: Request, response: Response) => Promise<Input> {
-  const limits = { fileSize: LOGO_MEGABYTES * 1024 * 1024, files: 1, fields: 10 };
-  const readBody = promisify<Request, Response>(
-    route.upload
-      ? multer({ limits }).single(route.upload)
-      : express.json({ limit: JSON_KILOBYTES * 1024 }),
-  );
+  const readBody = route.upload ? uploadReader(route.upload) : readJson;
   return async (request, response) => {
     if (route.body && request.is('json') === false) {
       throw new ApiError('malformed_request', { reason: 'Content-Type must be application/json' });
     }
-    if (route.method !== 'get') {
-      await readBody(request, response).catch((error: Error) => Promise.reject(unreadable(error)));
-    }
+    if (route.method !== 'get') await readBody(request, response);
     return validate(route, request);
   };
 }

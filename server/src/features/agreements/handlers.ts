@@ -8,11 +8,12 @@ import { mapPage } from '../../paging';
 export const agreementHandlers = {
   async listAgreements(context, { query }) {
     const [page, counts] = await listAgreements(context, query);
-    return { ...mapPage(page, (agreement) => presentAgreement(context, agreement)), counts };
+    const settings = await context.db.settings.get();
+    return { ...mapPage(page, (each) => presentAgreement(context, each, settings)), counts };
   },
 
   async getAgreement(context, { params }) {
-    const agreement = await context.db.agreements.find(params.id, context.business.id);
+    const agreement = await context.db.agreements.find(params.id, context.business);
     return presentAgreementDetail(context, orNotFound(agreement));
   },
 

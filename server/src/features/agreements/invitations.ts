@@ -1,59 +1,70 @@
 import type { InputOf, ErrorInfo } from '@ospiva/contract';
 import { v7 as newId } from 'uuid';
 
-import { invitationLetter } from './letter';
+import { invitationEmail } from './email';
 import type { AgreementDetailRecord, AgreementRecord } from './records';
 import type { BusinessContext } from '../../context';
-import type { Stores } from '../../db/database';
 import { ApiError, orNotFound, throwIfError } from '../../errors';
-import { compose } from '../../mail/letter';
 import { trySending } from '../../mail/mailer';
-import type { Charge } from '../../quotas';
-import { holdActiveBusiness } from '../businesses/service';
+import { MINUTES_PER_DAY, type RateLimit, type Usage } from '../../rate-limits';
+import { lockActiveBusiness } from '../businesses/service';
 import { writeOnce } from '../idempotency/service';
 import type { UserRecord } from '../profile/records';
+import type { Stores } from '../queries';
 
-function chargesFor({ business }: BusinessContext, merchantId: string): Charge[] {
+const PER_HOST: RateLimit = {
+  name: 'invitationsPerHost',
+  limit: 100,
+  minutes: MINUTES_PER_DAY,
+  code: 'too_many_invitations',
+};
+const PER_PAIR: RateLimit = {
+  name: 'invitationsPerPair',
+  limit: 3,
+  minutes: MINUTES_PER_DAY,
+  code: 'too_many_invitations_to_merchant',
+};
+
+function usagesFor({ business }: BusinessContext, merchantId: string): Usage[] {
   return [
-    ['invitationsPerPair', `${business.id} ${merchantId}`],
-    ['invitationsPerHost', business.id],
+    [PER_PAIR, `${business.id} ${merchantId}`],
+    [PER_HOST, business.id],
   ];
 }
 
-/** Emails the invitation and says whether it went. Only a delivered one counts toward the quotas. */
+/** Emails the invitation and says whether it went. Only a delivered one counts toward the limits. */
 async function deliver(
   context: BusinessContext,
   agreement: AgreementRecord,
-  { email, language }: UserRecord,
+  recipient: UserRecord,
 ): Promise<boolean> {
-  const { db, quotas, currency, commissionCents } = context;
-  const charges = chargesFor(context, agreement.merchant.id);
-  if (await quotas.charge(charges)) return false;
+  const { db, rateLimiter } = context;
+  const usages = usagesFor(context, agreement.merchant.id);
+  if (await rateLimiter.consume(usages)) return false;
 
-  const rate = (commissionCents / 100).toLocaleString(language, { style: 'currency', currency });
-  const letter = invitationLetter[language](agreement, rate);
-  const sent = await trySending(context, compose(email, language, letter));
-  await (sent ? db.agreements.markEmailSent(agreement.id) : quotas.refund(charges));
+  const mail = invitationEmail(recipient, agreement, await db.settings.get());
+  const sent = await trySending(context, mail);
+  await (sent ? db.agreements.markEmailSent(agreement.id) : rateLimiter.refund(usages));
   return sent;
 }
 
-/** Commits `prepare` and then emails the merchant. A repeated attempt does neither again. */
+/** Commits `prepare` and then emails the merchant. A repeated key does neither again. */
 async function commitThenEmail(
   context: BusinessContext,
   { id, merchantId }: { id: string; merchantId: string },
   prepare: (stores: Stores) => Promise<ErrorInfo | null>,
 ): Promise<AgreementDetailRecord> {
-  const overQuota = await context.quotas.peek(chargesFor(context, merchantId));
+  const overLimit = await context.rateLimiter.check(usagesFor(context, merchantId));
   let recipient: UserRecord | undefined;
   const agreement = await writeOnce(context, {
     recordId: id,
-    read: (stores, agreementId) => stores.agreements.find(agreementId, context.business.id),
+    read: (stores, agreementId) => stores.agreements.find(agreementId, context.business),
     async write(stores) {
-      const merchant = await stores.businesses.hold(merchantId);
-      await holdActiveBusiness(stores, context);
+      const merchant = await stores.businesses.lockForShare(merchantId);
+      await lockActiveBusiness(stores, context);
       if (merchant?.type !== 'merchant') throw new ApiError('not_found');
       if (!merchant.active) throw new ApiError('merchant_unavailable');
-      throwIfError((await prepare(stores)) ?? overQuota);
+      throwIfError((await prepare(stores)) ?? overLimit);
       recipient = (await stores.users.findProfile(merchant.ownerId))?.user;
     },
   });
@@ -82,9 +93,9 @@ export async function resendInvitation(
   id: string,
 ): Promise<AgreementDetailRecord> {
   const { db, business } = context;
-  const { merchant } = orNotFound(await db.agreements.find(id, business.id));
+  const { merchant } = orNotFound(await db.agreements.find(id, business));
   return commitThenEmail(context, { id, merchantId: merchant.id }, async (stores) => {
-    const status = orNotFound(await stores.agreements.lock(id, business.id));
+    const status = orNotFound(await stores.agreements.lockForUpdate(id, business));
     return status === 'pending' ? null : { code: 'agreement_changed', details: { status } };
   });
 }

@@ -1,11 +1,15 @@
 import { formatCents, type Agreement, type AgreementDetail } from '@ospiva/contract';
 
+import type { AgreementDetailRecord, AgreementRecord } from './records';
 import type { BusinessContext } from '../../context';
 import { presentBusiness } from '../businesses/present';
-import { presentInstant } from '../present';
-import type { AgreementDetailRecord, AgreementRecord } from './records';
+import type { PlatformSettings } from '../settings/records';
 
-export function presentAgreement(context: BusinessContext, agreement: AgreementRecord): Agreement {
+export function presentAgreement(
+  context: BusinessContext,
+  agreement: AgreementRecord,
+  { currency }: PlatformSettings,
+): Agreement {
   return {
     id: agreement.id,
     status: agreement.status,
@@ -13,26 +17,28 @@ export function presentAgreement(context: BusinessContext, agreement: AgreementR
     emailSent: agreement.emailSent,
     accommodationId: agreement.accommodation.id,
     merchantId: agreement.merchant.id,
-    createdAt: presentInstant(agreement.createdAt),
-    respondedAt: presentInstant(agreement.respondedAt),
-    endedAt: presentInstant(agreement.endedAt),
+    createdAt: agreement.createdAt,
+    respondedAt: agreement.respondedAt,
+    endedAt: agreement.endedAt,
     endedBy: agreement.endedBy,
     accommodation: presentBusiness(context, agreement.accommodation),
     merchant: presentBusiness(context, agreement.merchant),
     vouchersRegistered: agreement.vouchersRegistered,
     saved: formatCents(agreement.savedCents),
-    currency: context.currency,
+    currency,
   };
 }
 
-export function presentAgreementDetail(
+export async function presentAgreementDetail(
   context: BusinessContext,
   agreement: AgreementDetailRecord,
-): AgreementDetail {
-  const { business, commissionCents } = context;
+): Promise<AgreementDetail> {
+  const { business, db } = context;
+  const settings = await db.settings.get();
   return {
-    ...presentAgreement(context, agreement),
+    ...presentAgreement(context, agreement, settings),
     partnerDescription: agreement.partnerDescription,
-    commissionPerVoucher: business.type === 'merchant' ? formatCents(commissionCents) : null,
+    commissionPerVoucher:
+      business.type === 'merchant' ? formatCents(settings.commissionCents) : null,
   };
 }

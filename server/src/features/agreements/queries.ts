@@ -7,73 +7,109 @@ import type {
   AgreementKey,
   AgreementRecord,
   NewAgreement,
+  OpenAgreement,
   Party,
 } from './records';
-import { containingWords, jsonOf, Queries } from '../../db/queries';
+import { Queries, toInstant } from '../../db/queries';
+import { containingWords } from '../../db/search';
+import type { AgreementRow } from '../../db/tables/agreements';
+import type { BusinessSummaryRow } from '../../db/tables/businesses';
 import type { Slice } from '../../paging';
-import { summaryNamedBy } from '../businesses/queries';
+import { toBusinessSummary } from '../businesses/queries';
 
-const UNSENT = "g.status = 'pending' and not g.email_sent";
-const URGENCY = `case when ${UNSENT} then 5
-  else array_position(array['ended', 'declined', 'active', 'pending'], g.status) end`;
+const OPEN_STATUSES: AgreementStatus[] = ['pending', 'active'];
 
-const totalOf = (column: string): string =>
-  `(select coalesce(sum(${column}), 0) from agreement_totals where agreement_id = g.id)`;
+const URGENCY = `case when agreement.status = 'pending' and not agreement.email_sent then 5
+  else array_position(array['ended', 'declined', 'active', 'pending'], agreement.status) end`;
 
-const FIELDS: Record<keyof AgreementRecord, string> = {
-  id: 'g.id',
-  status: 'g.status',
-  message: 'g.message',
-  emailSent: 'g.email_sent',
-  createdAt: 'g.created_at',
-  respondedAt: 'g.responded_at',
-  endedAt: 'g.ended_at',
-  endedBy: 'g.ended_by',
-  accommodation: summaryNamedBy('g.accommodation_id'),
-  merchant: summaryNamedBy('g.merchant_id'),
-  vouchersRegistered: totalOf('voucher_count'),
-  savedCents: totalOf('saved_cents'),
-  urgency: URGENCY,
-};
-const AGREEMENT = jsonOf<AgreementRecord>(FIELDS);
+interface JoinedAgreementRow {
+  agreement: AgreementRow;
+  accommodation: BusinessSummaryRow;
+  merchant: BusinessSummaryRow;
+  voucher_count: number | null;
+  saved_cents: number | null;
+  urgency: number;
+}
 
-export const TALLY = jsonOf<AgreementCounts>({
-  pending: "count(*) filter (where g.status = 'pending')",
-  active: "count(*) filter (where g.status = 'active')",
-  declined: "count(*) filter (where g.status = 'declined')",
-  ended: "count(*) filter (where g.status = 'ended')",
-  unsent: `count(*) filter (where ${UNSENT})`,
-});
+/** How many of a business's agreements are in one state. */
+export interface AgreementCountRow extends Pick<
+  AgreementRow,
+  'status' | 'email_sent' | 'email_sending_until'
+> {
+  count: number;
+}
 
-const OF_PARTY = `from agreements g
-  where g.id = :id and :partyId in (g.accommodation_id, g.merchant_id)`;
+function toAgreement(row: JoinedAgreementRow): AgreementRecord {
+  const { agreement } = row;
+  return {
+    id: agreement.id,
+    status: agreement.status,
+    message: agreement.message,
+    emailSent: agreement.email_sent,
+    createdAt: toInstant(agreement.created_at),
+    respondedAt: agreement.responded_at && toInstant(agreement.responded_at),
+    endedAt: agreement.ended_at && toInstant(agreement.ended_at),
+    endedBy: agreement.ended_by,
+    accommodation: toBusinessSummary(row.accommodation),
+    merchant: toBusinessSummary(row.merchant),
+    vouchersRegistered: row.voucher_count ?? 0,
+    savedCents: row.saved_cents ?? 0,
+    urgency: row.urgency,
+  };
+}
 
-const FIND = `select ${jsonOf<AgreementDetailRecord>({
-  ...FIELDS,
-  partnerDescription: `(select description from businesses
-    where id in (g.accommodation_id, g.merchant_id) and id <> :partyId)`,
-})} ${OF_PARTY}`;
-
-const LOCK = `select g.status ${OF_PARTY} for no key update`;
+export function toAgreementCounts(rows: AgreementCountRow[], now: Date): AgreementCounts {
+  const counts = { pending: 0, active: 0, declined: 0, ended: 0, unsent: 0 };
+  for (const { status, email_sent: sent, email_sending_until: until, count } of rows) {
+    counts[status] += count;
+    const sending = until !== null && new Date(until) > now;
+    if (status === 'pending' && !sent && !sending) counts.unsent += count;
+  }
+  return counts;
+}
 
 export class AgreementQueries extends Queries {
-  find(id: string, partyId: string): Promise<AgreementDetailRecord | undefined> {
-    return this.first(FIND, { id, partyId });
+  async find(id: string, party: Party): Promise<AgreementDetailRecord | undefined> {
+    const row: (JoinedAgreementRow & { description: string }) | undefined = await this.#joined(
+      party,
+      [],
+    )
+      .where('agreement.id', id)
+      .first('partner.description');
+    return row && { ...toAgreement(row), partnerDescription: row.description };
   }
 
-  lock(id: string, partyId: string): Promise<AgreementStatus | undefined> {
-    return this.first(LOCK, { id, partyId });
+  async lockForUpdate(id: string, party: Party): Promise<AgreementStatus | undefined> {
+    const row = await this.knex('agreements')
+      .where({ id, [`${party.type}_id`]: party.id })
+      .forNoKeyUpdate()
+      .first('status');
+    return row?.status;
+  }
+
+  /** The pending and active agreements of these accommodations, or of these merchants. */
+  listOpen(type: BusinessRole, businessIds: string[]): Promise<OpenAgreement[]> {
+    return this.knex('agreements')
+      .whereIn(`${type}_id`, businessIds)
+      .whereIn('status', OPEN_STATUSES)
+      .select('id', 'status', 'accommodation_id as accommodationId', 'merchant_id as merchantId');
   }
 
   /** False, with nothing stored, if the pair already has a pending or active agreement. */
   async insert(agreement: NewAgreement): Promise<boolean> {
-    const inserted = await this.first<boolean>(
-      `insert into agreements (id, accommodation_id, merchant_id, status, message, created_at)
-       values (:id, :accommodationId, :merchantId, 'pending', :message, :createdAt)
-       on conflict do nothing returning true`,
-      { ...agreement },
-    );
-    return inserted ?? false;
+    const inserted = await this.knex('agreements')
+      .insert({
+        id: agreement.id,
+        accommodation_id: agreement.accommodationId,
+        merchant_id: agreement.merchantId,
+        status: 'pending',
+        message: agreement.message,
+        created_at: agreement.createdAt,
+      })
+      .onConflict()
+      .ignore()
+      .returning('id');
+    return inserted.length > 0;
   }
 
   async move(id: string, status: AgreementStatus, by: BusinessRole, now: Date): Promise<void> {
@@ -88,10 +124,11 @@ export class AgreementQueries extends Queries {
   }
 
   async endAllOf(party: Party, now: Date): Promise<void> {
-    const open = this.matching(party, [])
-      .select('g.id')
-      .whereIn('g.status', ['pending', 'active'])
-      .orderBy('g.id')
+    const open = this.knex('agreements')
+      .select('id')
+      .where(`${party.type}_id`, party.id)
+      .whereIn('status', OPEN_STATUSES)
+      .orderBy('id')
       .forNoKeyUpdate();
     await this.knex('agreements')
       .whereIn('id', open)
@@ -105,30 +142,45 @@ export class AgreementQueries extends Queries {
       .update({ message: null });
   }
 
-  list(
+  async list(
     party: Party,
     { status, words }: AgreementFilter,
     { after, limit }: Slice<AgreementKey>,
   ): Promise<AgreementRecord[]> {
-    const query = this.matching(party, words)
-      .select(this.knex.raw(AGREEMENT))
-      .orderByRaw(`${URGENCY} desc, g.id desc`);
-    if (status) query.where('g.status', status);
-    if (after) query.whereRaw(`(${URGENCY}, g.id) < (?, ?)`, after);
-    return this.page(query, limit);
+    const query = this.#joined(party, words)
+      .orderBy('urgency', 'desc')
+      .orderBy('agreement.id', 'desc')
+      .limit(limit);
+    if (status) query.where('agreement.status', status);
+    if (after) query.whereRaw(`(${URGENCY}, agreement.id) < (?, ?)`, after);
+    const rows: JoinedAgreementRow[] = await query;
+    return rows.map(toAgreement);
   }
 
-  async tally(party: Party, words: string[]): Promise<AgreementCounts> {
-    const query = this.matching(party, words).select(this.knex.raw(TALLY));
-    return (await this.built<AgreementCounts>(query))[0] as AgreementCounts;
+  async count(party: Party, words: string[], now: Date): Promise<AgreementCounts> {
+    const state = ['status', 'email_sent', 'email_sending_until'];
+    const rows = await this.#matching(party, words).select(state).count().groupBy(state);
+    return toAgreementCounts(rows, now);
   }
 
-  private matching({ id, type }: Party, words: string[]): Knex.QueryBuilder {
-    const query = this.knex('agreements as g').where(`g.${type}_id`, id);
-    if (words.length === 0) return query;
-    const partnerId = type === 'merchant' ? 'g.accommodation_id' : 'g.merchant_id';
-    return query
-      .join('businesses as partner', 'partner.id', partnerId)
+  #matching({ id, type }: Party, words: string[]): Knex.QueryBuilder {
+    const partnerType = type === 'merchant' ? 'accommodation' : 'merchant';
+    return this.knex('agreements as agreement')
+      .leftJoin('businesses as partner', 'partner.id', `agreement.${partnerType}_id`)
+      .where(`agreement.${type}_id`, id)
       .modify(containingWords, 'partner.search_text', words);
+  }
+
+  #joined(party: Party, words: string[]): Knex.QueryBuilder {
+    const total = (column: string): Knex.QueryBuilder =>
+      this.knex('agreement_totals')
+        .where('agreement_id', this.knex.ref('agreement.id'))
+        .sum(column)
+        .as(column);
+    return this.#matching(party, words)
+      .join('business_summaries as accommodation', 'accommodation.id', 'agreement.accommodation_id')
+      .join('business_summaries as merchant', 'merchant.id', 'agreement.merchant_id')
+      .select(this.nested('agreement', 'accommodation', 'merchant'))
+      .select(total('voucher_count'), total('saved_cents'), { urgency: this.knex.raw(URGENCY) });
   }
 }

@@ -1,6 +1,6 @@
 import type { Agreement, AgreementStatus } from '@ospiva/contract';
 
-import type { BusinessRecord, SummaryRecord } from '../businesses/records';
+import type { BusinessRecord, BusinessSummaryRecord } from '../businesses/records';
 
 export type Party = Pick<BusinessRecord, 'id' | 'type'>;
 
@@ -8,8 +8,8 @@ type SharedFields = 'id' | 'status' | 'message' | 'emailSent' | 'vouchersRegiste
 type Timeline = 'createdAt' | 'respondedAt' | 'endedAt' | 'endedBy';
 
 export interface AgreementRecord extends Pick<Agreement, SharedFields | Timeline> {
-  accommodation: SummaryRecord;
-  merchant: SummaryRecord;
+  accommodation: BusinessSummaryRecord;
+  merchant: BusinessSummaryRecord;
   savedCents: number;
   /** Lists run from the highest: unsent email, pending, active, declined, ended. */
   urgency: number;
@@ -17,6 +17,13 @@ export interface AgreementRecord extends Pick<Agreement, SharedFields | Timeline
 
 export interface AgreementDetailRecord extends AgreementRecord {
   partnerDescription: string;
+}
+
+export interface OpenAgreement {
+  id: string;
+  status: 'pending' | 'active';
+  accommodationId: string;
+  merchantId: string;
 }
 
 export interface NewAgreement {

@@ -19,7 +19,7 @@ const mostUrgentFirst: Ordering<AgreementRecord, AgreementKey> = {
 };
 
 export function listAgreements(
-  { db, business }: BusinessContext,
+  { db, business, now }: BusinessContext,
   query: InputOf<'listAgreements'>['query'],
 ): Promise<[Page<AgreementRecord>, AgreementCounts]> {
   const words = searchWords(query.q ?? '');
@@ -27,7 +27,7 @@ export function listAgreements(
     fetchPage(query, mostUrgentFirst, (slice) =>
       db.agreements.list(business, { status: query.status, words }, slice),
     ),
-    db.agreements.tally(business, words),
+    db.agreements.count(business, words, now),
   ]);
 }
 
@@ -39,9 +39,9 @@ export function moveAgreement(
   const { business, now } = context;
   return writeOnce(context, {
     recordId: id,
-    read: ({ agreements }) => agreements.find(id, business.id),
+    read: ({ agreements }) => agreements.find(id, business),
     async write({ agreements }) {
-      const from = orNotFound(await agreements.lock(id, business.id));
+      const from = orNotFound(await agreements.lockForUpdate(id, business));
       if (seen && seen !== from) throw new ApiError('agreement_changed', { status: from });
       throwIfError(validateAgreementMove(from, to, business.type));
       await agreements.move(id, to, business.type, now);

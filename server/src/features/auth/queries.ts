@@ -1,28 +1,26 @@
 import type { Actor, RefreshState, SignInCode, TokenPair } from './records';
-import { jsonOf, Queries } from '../../db/queries';
-import { PROFILE_FIELDS } from '../profile/queries';
+import { Queries, type PreparedStatement } from '../../db/queries';
+import { toProfile, type ProfileRow } from '../profile/queries';
 
-const ACTOR = jsonOf<Actor>({
-  ...PROFILE_FIELDS,
-  sessionId: 's.id',
-  commissionCents: '(select commission_cents from settings)',
-  currency: '(select currency from settings)',
-});
+interface ActorRow extends ProfileRow {
+  access_hash: string;
+  session_id: string;
+}
 
-const FIND_ACTORS = `select (
-    select ${ACTOR} from tokens t
-    join sessions s on s.id = t.session_id join users u on u.id = s.user_id
-    where t.access_hash = hash and t.access_expires_at > :now and not u.deleted
-  ) from string_to_table(:accessHashes, ',') hash`;
-
-const LOCK_SESSION = `select ${jsonOf<RefreshState>({
-  sessionId: 's.id',
-  parentHash: 't.parent_hash',
-  lastRefreshHash: 's.last_refresh_hash',
-})}
-  from tokens t join sessions s on s.id = t.session_id
-  where t.refresh_hash = :refreshHash and t.expires_at > :now
-  for update of s`;
+// Hand-written and prepared, because every signed-in request runs it.
+const FIND_ACTORS: PreparedStatement = {
+  name: 'find-actors',
+  sql: `
+    select token.access_hash, token.session_id,
+      to_json(account) as account, to_json(business) as business
+    from tokens token
+    join sessions session on session.id = token.session_id
+    join users account on account.id = session.user_id
+    left join businesses business
+      on business.owner_id = account.id or business.id = account.employer_id
+    where token.access_hash = any(:accessHashes)
+      and token.access_expires_at > :now and not account.deleted`,
+};
 
 export class AuthQueries extends Queries {
   /** Stores a code in place of any earlier one for the address. */
@@ -34,13 +32,14 @@ export class AuthQueries extends Queries {
   }
 
   /** Spends one try at the address's code and returns its hash, while it has tries and time left. */
-  spendTry(emailHash: string, maxTries: number, now: Date): Promise<string | undefined> {
-    return this.first(
-      `update sign_in_codes set tries = tries + 1
-       where email_hash = :emailHash and tries < :maxTries and expires_at > :now
-       returning code_hash`,
-      { emailHash, maxTries, now },
-    );
+  async spendTry(emailHash: string, maxTries: number, now: Date): Promise<string | undefined> {
+    const [row] = await this.knex('sign_in_codes')
+      .where({ email_hash: emailHash })
+      .where('tries', '<', maxTries)
+      .where('expires_at', '>', now)
+      .increment('tries')
+      .returning('code_hash');
+    return row?.code_hash;
   }
 
   /** True for the one caller that removes the code. */
@@ -52,18 +51,27 @@ export class AuthQueries extends Queries {
   async openSession(userId: string, first: TokenPair): Promise<void> {
     const { sessionId: id, expiresAt } = first;
     await this.knex('sessions').insert({ id, user_id: userId, expires_at: expiresAt });
-    await this.insertTokens(first);
+    await this.#insertTokens(first);
   }
 
   lockSession(refreshHash: string, now: Date): Promise<RefreshState | undefined> {
-    return this.first(LOCK_SESSION, { refreshHash, now });
+    return this.knex('tokens')
+      .join('sessions', 'sessions.id', 'tokens.session_id')
+      .where({ refresh_hash: refreshHash })
+      .where('tokens.expires_at', '>', now)
+      .forUpdate('sessions')
+      .first({
+        sessionId: 'session_id',
+        parentHash: 'parent_hash',
+        lastRefreshHash: 'last_refresh_hash',
+      });
   }
 
   async extendSession(next: TokenPair): Promise<void> {
     await this.knex('sessions')
       .where({ id: next.sessionId })
       .update({ last_refresh_hash: next.parentHash, expires_at: next.expiresAt });
-    await this.insertTokens(next);
+    await this.#insertTokens(next);
   }
 
   async endSession(id: string): Promise<void> {
@@ -74,12 +82,15 @@ export class AuthQueries extends Queries {
     await this.knex('sessions').where({ user_id: userId }).delete();
   }
 
-  /** The holder of each access token, in order. */
-  findActors(accessHashes: string[], now: Date): Promise<(Actor | null)[]> {
-    return this.all(FIND_ACTORS, { accessHashes: accessHashes.join(), now });
+  /** The holders of those access tokens that are good, by the token's hash. */
+  async findActors(accessHashes: string[], now: Date): Promise<Map<string, Actor>> {
+    const rows = await this.run<ActorRow>(FIND_ACTORS, { accessHashes, now });
+    return new Map(
+      rows.map((row) => [row.access_hash, { sessionId: row.session_id, ...toProfile(row) }]),
+    );
   }
 
-  private async insertTokens(pair: TokenPair): Promise<void> {
+  async #insertTokens(pair: TokenPair): Promise<void> {
     await this.knex('tokens').insert({
       session_id: pair.sessionId,
       access_hash: pair.accessHash,

@@ -2,11 +2,9 @@ import type { Tokens } from '@ospiva/contract';
 
 import type { ProfileRecord } from '../profile/records';
 
-/** Who is calling, and the platform's settings: all that authenticating a request reads. */
+/** Who is calling. */
 export interface Actor extends ProfileRecord {
   sessionId: string;
-  commissionCents: number;
-  currency: string;
 }
 
 export interface Admission {

@@ -2,38 +2,56 @@ import { LIMITS, type Language } from '@ospiva/contract';
 import dayjs from 'dayjs';
 import { v7 as newId } from 'uuid';
 
-import { signInLetter } from './letter';
+import { signInEmail } from './email';
 import type { Admission } from './records';
 import { openSession } from './sessions';
 import type { Context } from '../../context';
-import type { Stores } from '../../db/database';
 import { ApiError, orNotFound, throwIfError } from '../../errors';
-import { compose } from '../../mail/letter';
 import { trySending } from '../../mail/mailer';
-import type { Charge } from '../../quotas';
+import { MINUTES_PER_DAY, type RateLimit, type Usage } from '../../rate-limits';
 import { digest, newSignInCode } from '../../secrets';
+import type { Stores } from '../queries';
 
 const TRIES_PER_CODE = 5;
+const CODES_PER_ADDRESS: RateLimit = {
+  name: 'codesPerAddress',
+  limit: 5,
+  minutes: 15,
+  code: 'too_many_sign_in_codes',
+};
+const CODES_PER_ADDRESS_DAILY: RateLimit = {
+  name: 'codesPerAddressDaily',
+  limit: 20,
+  minutes: MINUTES_PER_DAY,
+  code: 'too_many_sign_in_codes_today',
+};
+// High, because a coach party shares one Wi-Fi.
+const CODES_PER_NETWORK: RateLimit = {
+  name: 'codesPerNetwork',
+  limit: 300,
+  minutes: 15,
+  code: 'too_many_sign_in_codes',
+};
 
 export async function sendSignInCode(
   context: Context,
   { email, language = 'en' }: { email: string; language?: Language },
   ipAddress: string,
 ): Promise<void> {
-  const { db, quotas, now } = context;
+  const { db, rateLimiter, now } = context;
   const emailHash = digest(email);
-  const charges: Charge[] = [
-    ['codesPerNetwork', digest(ipAddress)],
-    ['codesPerAddress', emailHash],
-    ['codesPerAddressDaily', emailHash],
+  const usages: Usage[] = [
+    [CODES_PER_NETWORK, digest(ipAddress)],
+    [CODES_PER_ADDRESS, emailHash],
+    [CODES_PER_ADDRESS_DAILY, emailHash],
   ];
-  throwIfError(await quotas.charge(charges));
+  throwIfError(await rateLimiter.consume(usages));
 
   const code = newSignInCode();
   const expiresAt = dayjs(now).add(LIMITS.signInCodeMinutes, 'minute').toDate();
   await db.auth.saveCode({ emailHash, codeHash: digest(email + code), expiresAt });
-  if (!(await trySending(context, compose(email, language, signInLetter[language](code))))) {
-    await quotas.refund(charges);
+  if (!(await trySending(context, signInEmail(email, language, code)))) {
+    await rateLimiter.refund(usages);
     throw new ApiError('sign_in_code_not_sent');
   }
 }

@@ -4,9 +4,9 @@ import { v7 as newId } from 'uuid';
 
 import type { TokenPair } from './records';
 import type { Context } from '../../context';
-import type { Stores } from '../../db/database';
 import { ApiError } from '../../errors';
 import { digest, newToken } from '../../secrets';
+import type { Stores } from '../queries';
 
 const ACCESS_MINUTES = 15;
 const REFRESH_HOURS = 90 * 24;

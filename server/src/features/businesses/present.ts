@@ -1,28 +1,34 @@
-import { CLOSED_BUSINESS_NAME, type Listing } from '@ospiva/contract';
+import {
+  CLOSED_BUSINESS_NAME,
+  type Business,
+  type BusinessLabel,
+  type BusinessSummary,
+} from '@ospiva/contract';
 
-import type { DirectoryEntry } from './directory';
-import type { LabelRecord } from './records';
-import type { Context, UserContext } from '../../context';
-import { toErrorResponse } from '../../errors';
+import { reopeningDay } from './opening';
+import type { BusinessLabelRecord, BusinessRecord, BusinessSummaryRecord } from './records';
+import type { Context } from '../../context';
 
-/** Serves for a whole business, its summary and its label alike. */
-export function presentBusiness<Stored extends LabelRecord>(
-  context: Context,
-  business: Stored,
-): Stored & { logoUrl: string | null } {
+export function presentBusinessLabel(
+  { publicUrl }: Context,
+  { id, name, category, logoId, closed }: BusinessLabelRecord,
+): BusinessLabel {
   return {
-    ...business,
-    name: business.closed ? CLOSED_BUSINESS_NAME : business.name,
-    logoUrl: business.logoId && `${context.publicUrl}/logos/${business.logoId}`,
+    id,
+    name: closed ? CLOSED_BUSINESS_NAME : name,
+    category,
+    logoUrl: logoId && `${publicUrl}/logos/${logoId}`,
+    closed,
   };
 }
 
-export function presentListing(context: UserContext, entry: DirectoryEntry): Listing {
-  const { listing, activation } = entry;
+export function presentBusiness(context: Context, business: BusinessRecord): Business;
+export function presentBusiness(context: Context, summary: BusinessSummaryRecord): BusinessSummary;
+export function presentBusiness(context: Context, business: BusinessSummaryRecord): object {
   return {
-    ...presentBusiness(context, listing),
-    canActivate: activation?.value !== undefined,
-    activationRefusal: activation?.error ? toErrorResponse(activation.error) : null,
-    agreement: (context.business && listing.agreements[0]) ?? null,
+    coverUrl: business.coverId && `${context.publicUrl}/covers/${business.coverId}`,
+    ...business,
+    ...presentBusinessLabel(context, business),
+    closedUntil: reopeningDay(business, context.now),
   };
 }

@@ -1,39 +1,38 @@
-import type { Business, BusinessRole, Category } from '@ospiva/contract';
+import type { Business, BusinessLabel, BusinessSummary } from '@ospiva/contract';
 
-/** A closed business is never active, and has empty texts. */
-export interface BusinessRecord extends Omit<Business, 'logoUrl'> {
+/** A closed business is never active, and has a blank profile. */
+export interface BusinessRecord extends Omit<Business, 'logoUrl' | 'coverUrl'> {
   logoId: string | null;
+  coverId: string | null;
   closed: boolean;
 }
 
-/** What an owner decides about their business. */
-export type BusinessDraft = Omit<BusinessRecord, 'logoId' | 'closed' | 'active'>;
+export type BusinessIdentity = Pick<BusinessRecord, 'id' | 'ownerId' | 'type'>;
 
-export type LabelRecord = Pick<BusinessRecord, 'id' | 'name' | 'logoId' | 'closed'>;
-export type SummaryRecord = LabelRecord &
-  Pick<BusinessRecord, 'category' | 'address' | 'city' | 'discountPercent'>;
+/** What an owner enters about their business. */
+export type BusinessProfile = Omit<
+  BusinessRecord,
+  keyof BusinessIdentity | 'logoId' | 'coverId' | 'active' | 'verified' | 'closed'
+>;
 
-export interface OpenAgreement {
-  id: string;
-  status: 'pending' | 'active';
-  accommodationId: string;
-}
+/** What a new business starts from, and what closing one leaves. */
+export const BLANK_PROFILE: Omit<BusinessProfile, 'timeZone'> = {
+  name: '',
+  category: null,
+  address: '',
+  city: '',
+  lat: null,
+  lng: null,
+  description: '',
+  phone: null,
+  website: null,
+  openingHours: null,
+  discountPercent: null,
+  conditions: null,
+  closedUntil: null,
+};
 
-export interface ListingRecord extends BusinessRecord {
-  /** Its open agreements with the partners that were asked about. */
-  agreements: OpenAgreement[];
-}
+export type BusinessLabelRecord = Omit<BusinessLabel, 'logoUrl'> & Pick<BusinessRecord, 'logoId'>;
 
-export interface DirectoryFilter {
-  type?: BusinessRole;
-  category?: Category;
-  words: string[];
-  /** Only businesses in, or only those outside, the city with this folded name. */
-  city?: { folded: string; inside: boolean };
-  /** The businesses whose open agreements come with each listing. */
-  partnerIds: string[];
-  /** Only merchants that have an active agreement with one of these accommodations. */
-  partneredWith?: string[];
-}
-
-export type NameKey = [sortName: string, id: string];
+export type BusinessSummaryRecord = Omit<BusinessSummary, 'logoUrl' | 'coverUrl'> &
+  Pick<BusinessRecord, 'logoId' | 'coverId' | 'timeZone'>;

@@ -1,40 +1,63 @@
-import type { InputOf } from '@ospiva/contract';
+import type { BusinessRole, InputOf } from '@ospiva/contract';
 import { v7 as newId } from 'uuid';
 
-import type { BusinessDraft, BusinessRecord } from './records';
+import {
+  BLANK_PROFILE,
+  type BusinessIdentity,
+  type BusinessProfile,
+  type BusinessRecord,
+} from './records';
 import type { BusinessContext } from '../../context';
-import type { Stores } from '../../db/database';
 import { ApiError, orNotFound } from '../../errors';
 import { endOfDay, knownZone } from '../../zones';
 import { writeOnce } from '../idempotency/service';
+import type { Stores } from '../queries';
+import { endActiveVouchers } from '../vouchers/service';
 
-const BLANKS = { description: '', lat: null, lng: null, category: null, discountPercent: null };
-type NewBusiness = Omit<BusinessDraft, 'id' | keyof typeof BLANKS> & Partial<BusinessDraft>;
-
-async function save(stores: Stores, draft: BusinessDraft): Promise<void> {
-  const timeZone = knownZone(draft.timeZone);
+function checkProfile(type: BusinessRole, profile: BusinessProfile): BusinessProfile {
+  const timeZone = knownZone(profile.timeZone);
   if (!timeZone) throw ApiError.from({ code: 'invalid_time_zone', field: 'timeZone' });
-  if (draft.type === 'accommodation' && (draft.category ?? draft.discountPercent)) {
+  if (type === 'accommodation' && (profile.category ?? profile.discountPercent)) {
     throw new ApiError('merchants_only');
   }
-  await stores.businesses.save({ ...draft, timeZone });
+  return { ...profile, timeZone };
 }
 
-export function openBusiness(stores: Stores, business: NewBusiness): Promise<void> {
-  return save(stores, { ...BLANKS, ...business, id: newId() });
-}
-
-/** Keeps the caller's business from changing, and refuses one that may not start anything new. */
-export async function holdActiveBusiness(
+export function openBusiness(
   stores: Stores,
-  { business }: BusinessContext,
+  { ownerId, type }: Omit<BusinessIdentity, 'id'>,
+  form: Partial<BusinessProfile> & { timeZone: string },
 ): Promise<void> {
-  const held = await stores.businesses.hold(business.id);
-  if (!held) throw new ApiError('not_signed_in');
-  if (!held.active) throw new ApiError('business_suspended');
+  const profile = checkProfile(type, { ...BLANK_PROFILE, ...form });
+  return stores.businesses.insert({ id: newId(), ownerId, type }, profile);
 }
 
-export function requireOwner({ business }: BusinessContext, id: string): void {
+/**
+ * Keeps the caller's business from changing, and the caller from being removed from its staff.
+ * Either may have happened since the request was authenticated.
+ */
+export async function lockOwnBusiness(
+  stores: Stores,
+  { user, business }: BusinessContext,
+): Promise<BusinessRecord> {
+  const isMember = !user.isStaff || (await stores.users.lockForUpdate(user.id));
+  const current = isMember && (await stores.businesses.lockForShare(business.id));
+  if (!current) throw new ApiError('not_signed_in');
+  return current;
+}
+
+/** The same, for starting something new, which a suspended business may not do. */
+export async function lockActiveBusiness(
+  stores: Stores,
+  context: BusinessContext,
+): Promise<BusinessRecord> {
+  const business = await lockOwnBusiness(stores, context);
+  if (!business.active) throw new ApiError('business_suspended');
+  return business;
+}
+
+/** Someone else's business is not found. The route's permission says what they may do at their own. */
+export function assertOwnBusiness({ business }: BusinessContext, id: string): void {
   if (business.id !== id) throw new ApiError('not_found');
 }
 
@@ -45,8 +68,8 @@ export function changeOwnBusiness(
   const { id } = context.business;
   return writeOnce(context, {
     recordId: id,
-    write: async (stores) => change(stores, orNotFound(await stores.businesses.lock(id))),
-    read: (stores) => stores.businesses.hold(id),
+    write: async (stores) => change(stores, orNotFound(await stores.businesses.lockForUpdate(id))),
+    read: (stores) => stores.businesses.lockForShare(id),
   });
 }
 
@@ -55,27 +78,22 @@ export function updateBusiness(
   changes: InputOf<'updateBusiness'>['body'],
 ): Promise<BusinessRecord> {
   return changeOwnBusiness(context, async (stores, current) => {
-    const draft = { ...current, ...changes };
-    await save(stores, draft);
-    if (draft.timeZone === current.timeZone) return;
+    const profile = checkProfile(current.type, { ...current, ...changes });
+    await stores.businesses.update(current.id, profile);
+    if (profile.timeZone === current.timeZone) return;
 
-    // 23:59 is now another instant for the vouchers of this accommodation's guests.
-    const vouchers = await stores.vouchers.lockActive('accommodation', current.id, context.now);
-    for (const { id, expiresOn } of vouchers) {
-      await stores.vouchers.setExpiry(id, expiresOn, endOfDay(expiresOn, draft.timeZone));
+    // 23:59 is now another instant for its guests' vouchers, even those that the old zone had ended.
+    for (const { id, expiresOn } of await stores.vouchers.lockActive('accommodation', current.id)) {
+      await stores.vouchers.setExpiry(id, expiresOn, endOfDay(expiresOn, profile.timeZone));
     }
   });
 }
 
-export async function closeBusiness(
-  stores: Stores,
-  business: BusinessRecord,
-  now: Date,
-): Promise<void> {
-  await stores.businesses.lock(business.id);
+export async function closeBusiness(stores: Stores, id: string, now: Date): Promise<void> {
+  const business = orNotFound(await stores.businesses.lockForUpdate(id));
   await stores.agreements.endAllOf(business, now);
-  if (business.type === 'merchant') await stores.vouchers.closeActive('merchant', business.id, now);
-  else await stores.agreements.eraseMessagesOf(business.id);
-  await stores.logos.replace(business.id, null);
-  await stores.businesses.close(business.id);
+  if (business.type === 'merchant') await endActiveVouchers(stores, 'merchant', id, now);
+  else await stores.agreements.eraseMessagesOf(id);
+  await stores.logos.replace(id, null);
+  await stores.businesses.close(id, { ...BLANK_PROFILE, timeZone: business.timeZone });
 }

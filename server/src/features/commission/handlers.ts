@@ -1,42 +1,41 @@
 import { formatCents, type CommissionMonth } from '@ospiva/contract';
-import { z } from 'zod';
 
+import type { RateTotal } from './records';
 import type { Handlers } from '../../http/handler';
-import { fetchPage, keyPart, mapPage, type Ordering } from '../../paging';
-import { presentInstant } from '../present';
-import type { MonthRecord, RegistrationKey } from './records';
+import { fetchPage, mapPage } from '../../paging';
+import { lastRegisteredFirst } from '../vouchers/ordering';
 import { presentBusinessVoucher } from '../vouchers/present';
-import type { BusinessVoucherRecord } from '../vouchers/records';
 
-const lastRegisteredFirst: Ordering<BusinessVoucherRecord, RegistrationKey> = {
-  key: z.tuple([keyPart.instant, keyPart.id]),
-  keyOf: ({ registeredAt, id }) => [presentInstant(registeredAt as string), id],
-};
-
-function presentMonth({ month, voucherCount, totalCents, lines }: MonthRecord): CommissionMonth {
+function presentMonth(month: string, totals: RateTotal[]): CommissionMonth {
+  const lines = totals.filter((total) => total.month === month);
   return {
     month,
-    voucherCount,
-    total: formatCents(totalCents),
-    lines: lines.map((line) => ({
-      voucherCount: line.voucherCount,
-      rate: formatCents(line.rateCents),
-      total: formatCents(line.totalCents),
+    voucherCount: lines.reduce((sum, line) => sum + line.voucherCount, 0),
+    total: formatCents(lines.reduce((sum, line) => sum + line.voucherCount * line.rateCents, 0)),
+    lines: lines.map(({ voucherCount, rateCents }) => ({
+      voucherCount,
+      rate: formatCents(rateCents),
+      total: formatCents(voucherCount * rateCents),
     })),
   };
 }
 
 export const commissionHandlers = {
-  getCommission: async ({ db, business, currency, commissionCents }, { query }) => ({
-    currency,
-    commissionPerVoucher: formatCents(commissionCents),
-    items: (await db.commission.months(business.id, query.month)).map(presentMonth),
-    nextCursor: null,
-  }),
+  async getCommission({ db, business }, { query }) {
+    const { currency, commissionCents } = await db.settings.get();
+    const totals = await db.commission.listTotals(business.id, query.month);
+    const months = new Set(totals.map(({ month }) => month));
+    return {
+      currency,
+      commissionPerVoucher: formatCents(commissionCents),
+      items: [...months].map((month) => presentMonth(month, totals)),
+      nextCursor: null,
+    };
+  },
 
   async listCommissionVouchers(context, { query }) {
     const page = await fetchPage(query, lastRegisteredFirst, (slice) =>
-      context.db.commission.listVouchers(context.business.id, query.month, slice),
+      context.db.businessVouchers.listSales(context.business.id, { month: query.month }, slice),
     );
     return mapPage(page, (voucher) => presentBusinessVoucher(context, voucher));
   },

@@ -1,45 +1,17 @@
-import type { MonthRecord, RegistrationKey } from './records';
-import { jsonOf, Queries } from '../../db/queries';
-import type { Slice } from '../../paging';
-import { BUSINESS_VOUCHER } from '../vouchers/queries';
-import type { BusinessVoucherRecord } from '../vouchers/records';
-
-/** What is owed for a group of rows of commission_totals. Statements use the same sums. */
-export const OWED = {
-  voucherCount: 'coalesce(sum(voucher_count), 0)',
-  totalCents: 'coalesce(sum(cast(voucher_count as bigint) * rate_cents), 0)',
-};
-
-const LINE = jsonOf<MonthRecord['lines'][number]>({ ...OWED, rateCents: 'rate_cents' });
-const MONTH = jsonOf<MonthRecord>({
-  ...OWED,
-  month: 'month',
-  lines: 'json_agg(line order by rate_cents)',
-});
+import type { RateTotal } from './records';
+import { Queries } from '../../db/queries';
 
 export class CommissionQueries extends Queries {
-  months(merchantId: string, month?: string): Promise<MonthRecord[]> {
-    return this.all(
-      `select ${MONTH} from (
-         select month, rate_cents, sum(voucher_count) voucher_count, ${LINE} line
-         from commission_totals where merchant_id = :merchantId and month like :month
-         group by month, rate_cents
-       ) lines group by month order by month desc`,
-      { merchantId, month: month ?? '%' },
-    );
-  }
-
-  listVouchers(
-    merchantId: string,
-    month: string,
-    { after, limit }: Slice<RegistrationKey>,
-  ): Promise<BusinessVoucherRecord[]> {
-    const query = this.knex('vouchers as v')
-      .select(this.knex.raw(BUSINESS_VOUCHER))
-      .where({ 'v.merchant_id': merchantId, 'v.commission_month': month })
-      .whereRaw("v.status = 'registered'")
-      .orderByRaw('v.registered_at desc, v.id desc');
-    if (after) query.whereRaw('(v.registered_at, v.id) < (?, ?)', after);
-    return this.page(query, limit);
+  /** A merchant's registrations by month and rate: newest month first, then lowest rate. */
+  listTotals(merchantId: string, month?: string): Promise<RateTotal[]> {
+    const query = this.knex('commission_totals')
+      .where({ merchant_id: merchantId })
+      .groupBy('month', 'rate_cents')
+      .orderBy('month', 'desc')
+      .orderBy('rate_cents');
+    if (month) query.where({ month });
+    return query
+      .select('month', 'rate_cents as rateCents')
+      .sum<RateTotal[]>('voucher_count as voucherCount');
   }
 }

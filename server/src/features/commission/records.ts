@@ -1,12 +1,6 @@
-export interface Owed {
-  voucherCount: number;
-  totalCents: number;
-}
-
-export interface MonthRecord extends Owed {
+/** The vouchers that a merchant registered in one month at one rate. */
+export interface RateTotal {
   month: string;
-  /** One for each rate charged in the month, lowest first. */
-  lines: (Owed & { rateCents: number })[];
+  rateCents: number;
+  voucherCount: number;
 }
-
-export type RegistrationKey = [registeredAt: string, id: string];

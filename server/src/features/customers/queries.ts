@@ -1,61 +1,66 @@
-import type { CustomerFilter, LinkKey, LinkRecord } from './records';
-import { containingWords, jsonOf, Queries } from '../../db/queries';
+import type { Knex } from 'knex';
+
+import type { CustomerFilter, CustomerKey, CustomerRecord } from './records';
+import type { CustomerScope } from './visibility';
+import { Queries } from '../../db/queries';
+import { containingWords } from '../../db/search';
 import type { Slice } from '../../paging';
-import type { Party } from '../agreements/records';
-import { BUSINESS_VOUCHER } from '../vouchers/queries';
-import type { BusinessVoucherRecord } from '../vouchers/records';
-
-const LINK_FIELDS = jsonOf<LinkRecord>({
-  id: 'u.id',
-  name: 'u.name',
-  phone: 'u.phone',
-  lastDate: 'l.last_date',
-  voucherCount: 'l.voucher_count',
-});
-
-// A subquery and not a join, so that a search reads the users of one page and not of every match.
-const LINK = `(select ${LINK_FIELDS} from users u where u.id = l.customer_id)`;
-
-const FIND = `select ${LINK} from customer_links l
-  where l.business_id = :businessId and l.customer_id = :customerId`;
-
-export const STAYS_IN_HOUSE = `from stays where accommodation_id = :businessId and not voided
-  and arrival <= :today and departure >= :today`;
 
 export class CustomerQueries extends Queries {
-  find(businessId: string, customerId: string): Promise<LinkRecord | undefined> {
-    return this.first(FIND, { businessId, customerId });
+  async find(scope: CustomerScope, customerId: string): Promise<CustomerRecord | undefined> {
+    const [customer] = await this.#within(scope).where('total.customer_id', customerId);
+    return customer;
   }
 
   list(
-    businessId: string,
+    scope: CustomerScope,
     { words, presence, today }: CustomerFilter,
-    { after, limit }: Slice<LinkKey>,
-  ): Promise<LinkRecord[]> {
-    const query = this.knex('customer_links as l')
-      .select(this.knex.raw(LINK))
-      .where('l.business_id', businessId)
-      .modify(containingWords, 'l.search_name', words)
-      .orderByRaw('l.last_date desc, l.customer_id desc');
-    if (after) query.whereRaw('(l.last_date, l.customer_id) < (?, ?)', after);
+    { after, limit }: Slice<CustomerKey>,
+  ): Promise<CustomerRecord[]> {
+    const query = this.#within(scope)
+      .orderBy('total.last_date', 'desc')
+      .orderBy('total.customer_id', 'desc')
+      .limit(limit);
+    containingWords(query, 'total.search_text', words);
+    if (after) query.whereRaw('(total.last_date, total.customer_id) < (?, ?)', after);
     if (presence) {
-      const arrivals = presence === 'arriving' ? 'and arrival = :today' : '';
-      const present = `l.customer_id in (select customer_id ${STAYS_IN_HOUSE} ${arrivals})`;
-      query.where('l.last_date', '>=', today).whereRaw(present, { businessId, today });
+      const stays = this.#staysAt(scope.businessId)
+        .where('arrival', presence === 'arriving' ? '=' : '<=', today)
+        .where('departure', '>=', today);
+      query
+        .where('customer.deleted', false)
+        .where('total.last_date', '>=', today)
+        .whereExists(stays);
     }
-    return this.page(query, limit);
+    return query;
   }
 
-  listVouchers(
-    business: Party,
-    customerId: string,
-    { after, limit }: Slice<string>,
-  ): Promise<BusinessVoucherRecord[]> {
-    const query = this.knex('vouchers as v')
-      .select(this.knex.raw(BUSINESS_VOUCHER))
-      .where({ 'v.customer_id': customerId, [`v.${business.type}_id`]: business.id })
-      .orderBy('v.id', 'desc');
-    if (after) query.where('v.id', '<', after);
-    return this.page(query, limit);
+  /** Every read starts here. The scope is checked against the stays and vouchers themselves. */
+  #within(scope: CustomerScope): Knex.QueryBuilder<object, CustomerRecord[]> {
+    const query = this.knex('customer_totals as total')
+      .join('users as customer', 'customer.id', 'total.customer_id')
+      .where('total.business_id', scope.businessId)
+      .select('customer.id', 'customer.name', 'customer.phone', 'customer.deleted')
+      .select('total.last_date as lastDate', 'total.voucher_count as voucherCount');
+
+    if (scope.through === 'voucher') {
+      const vouchers = this.knex('vouchers')
+        .where({ merchant_id: scope.businessId })
+        .where('customer_id', this.knex.ref('total.customer_id'));
+      return query.whereExists(vouchers);
+    }
+    const stays = this.#staysAt(scope.businessId);
+    if (scope.departingFrom) {
+      stays.where('departure', '>=', scope.departingFrom);
+      // This follows from the line above, and stops the scan before it reaches past guests.
+      query.where('total.last_date', '>=', scope.departingFrom);
+    }
+    return query.whereExists(stays);
+  }
+
+  #staysAt(accommodationId: string): Knex.QueryBuilder {
+    return this.knex('stays')
+      .where({ accommodation_id: accommodationId, voided: false })
+      .where('customer_id', this.knex.ref('total.customer_id'));
   }
 }

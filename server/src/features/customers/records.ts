@@ -1,10 +1,11 @@
 import type { Day } from '@ospiva/contract';
 
-import type { CustomerName } from '../profile/records';
-
 /** What one business knows of a customer. */
-export interface LinkRecord extends CustomerName {
+export interface CustomerRecord {
+  id: string;
+  name: string | null;
   phone: string | null;
+  deleted: boolean;
   lastDate: Day;
   voucherCount: number;
 }
@@ -15,4 +16,4 @@ export interface CustomerFilter {
   today: Day;
 }
 
-export type LinkKey = [lastDate: Day, id: string];
+export type CustomerKey = [lastDate: Day, id: string];

@@ -1,7 +1,8 @@
 import { searchWords, type InputOf, type Page } from '@ospiva/contract';
 import { z } from 'zod';
 
-import type { LinkKey, LinkRecord } from './records';
+import type { CustomerKey, CustomerRecord } from './records';
+import { visibleCustomers } from './visibility';
 import type { BusinessContext } from '../../context';
 import { orNotFound } from '../../errors';
 import { fetchPage, keyPart, type Ordering, type PageRequest } from '../../paging';
@@ -10,34 +11,44 @@ import type { StayRecord } from '../stays/records';
 import { newestFirst } from '../vouchers/ordering';
 import type { BusinessVoucherRecord } from '../vouchers/records';
 
-const latestFirst: Ordering<LinkRecord, LinkKey> = {
+interface CustomerHistory {
+  customer: CustomerRecord;
+  stays: StayRecord[];
+  vouchers: Page<BusinessVoucherRecord>;
+}
+
+const latestFirst: Ordering<CustomerRecord, CustomerKey> = {
   key: z.tuple([keyPart.day, keyPart.id]),
   keyOf: ({ lastDate, id }) => [lastDate, id],
 };
 
 export function listCustomers(
-  { db, business, now }: BusinessContext,
+  context: BusinessContext,
   query: InputOf<'listCustomers'>['query'],
-): Promise<Page<LinkRecord>> {
+): Promise<Page<CustomerRecord>> {
+  const { db, business, now } = context;
   const filter = {
     words: searchWords(query.q ?? ''),
     presence: query.presence,
     today: dayIn(now, business.timeZone),
   };
-  return fetchPage(query, latestFirst, (slice) => db.customers.list(business.id, filter, slice));
+  return fetchPage(query, latestFirst, (slice) =>
+    db.customers.list(visibleCustomers(context), filter, slice),
+  );
 }
 
 export async function readHistory(
-  { db, business }: BusinessContext,
+  context: BusinessContext,
   customerId: string,
   page: PageRequest,
-): Promise<{ link: LinkRecord; stays: StayRecord[]; vouchers: Page<BusinessVoucherRecord> }> {
-  const link = orNotFound(await db.customers.find(business.id, customerId));
+): Promise<CustomerHistory> {
+  const { db, business } = context;
+  const customer = orNotFound(await db.customers.find(visibleCustomers(context), customerId));
   const [stays, vouchers] = await Promise.all([
-    db.stays.listAt(business.id, customerId),
+    db.stays.listOfGuest(business.id, customerId),
     fetchPage(page, newestFirst<BusinessVoucherRecord>(), (slice) =>
-      db.customers.listVouchers(business, customerId, slice),
+      db.businessVouchers.listOfCustomer(business, customerId, slice),
     ),
   ]);
-  return { link, stays, vouchers };
+  return { customer, stays, vouchers };
 }

@@ -1,11 +1,14 @@
-import { accommodationHome, customerHome, merchantHome } from './service';
+import { can } from '@ospiva/contract';
+
+import { accommodationHome, customerHome, merchantHome, merchantStaffHome } from './service';
 import type { BusinessContext } from '../../context';
 import type { Handlers } from '../../http/handler';
 
 export const homeHandlers = {
   getHome(context) {
     if (!context.business) return customerHome(context);
-    const businessHome = context.business.type === 'merchant' ? merchantHome : accommodationHome;
-    return businessHome(context as BusinessContext);
+    const member = context as BusinessContext;
+    if (member.business.type === 'accommodation') return accommodationHome(member);
+    return can(member.user, 'viewCommission') ? merchantHome(member) : merchantStaffHome(member);
   },
 } satisfies Partial<Handlers>;

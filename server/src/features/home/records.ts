@@ -1,23 +1,30 @@
 import type { AgreementCounts } from '@ospiva/contract';
 
-import type { Owed } from '../commission/records';
+import type { UserLabelRecord } from '../profile/records';
 import type { StayRecord } from '../stays/records';
 import type { BusinessVoucherRecord, OwnVoucherRecord } from '../vouchers/records';
 
 export interface CustomerHomeRecord {
   /** Earliest departure first. */
   stays: StayRecord[];
-  held: OwnVoucherRecord | null;
-  savings: { voucherCount: number; savedCents: number };
+  /** As stored: it may have lapsed. */
+  activeVoucher: OwnVoucherRecord | null;
+  vouchersRegistered: number;
+  savedCents: number;
+  currency: string;
 }
 
 export interface AccommodationHomeRecord {
-  guests: { inHouse: number; arriving: number };
+  guestsInHouse: number;
+  arrivals: UserLabelRecord[];
+  departures: UserLabelRecord[];
   agreements: AgreementCounts;
 }
 
 export interface MerchantHomeRecord {
-  owed: Owed;
+  thisMonth: { voucherCount: number; salesCents: number; commissionCents: number };
+  balanceCents: number;
+  currency: string;
   agreements: AgreementCounts;
-  latest: BusinessVoucherRecord[];
+  latestSales: BusinessVoucherRecord[];
 }

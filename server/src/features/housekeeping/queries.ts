@@ -1,36 +1,49 @@
+import type { Day } from '@ospiva/contract';
+import type { Knex } from 'knex';
+import type { Tables } from 'knex/types/tables';
+
 import { Queries } from '../../db/queries';
 
 const BATCH = 1000;
 
-/** For each table, the rows that no request can need any more. */
-const SPENT = {
-  sign_in_codes: 'expires_at < :now',
-  tokens: 'expires_at < :now',
-  sessions: 'expires_at < :now',
-  idempotency_keys: 'expires_at < :now',
-  rate_limits: 'expire < :nowMs',
-  users: 'role is null and not exists (select from sessions where user_id = users.id)',
-};
-
-// An hour's margin leaves alone any request that found the voucher still good.
-const LAPSED = "status = 'active' and expires_at + interval '1 hour' < :now";
+const EXPIRING_TABLES = ['sign_in_codes', 'tokens', 'sessions', 'idempotency_keys'] as const;
 
 export class HousekeepingQueries extends Queries {
-  async clearSpent(now: Date): Promise<void> {
-    for (const [table, isSpent] of Object.entries(SPENT)) {
-      await this.inBatches(`delete from ${table}`, `${table} where ${isSpent}`, now);
+  async deleteExpired(now: Date): Promise<void> {
+    for (const table of EXPIRING_TABLES) {
+      await this.#inBatches(table, (rows) => rows.where('expires_at', '<', now));
     }
-    // No read depends on this. It keeps the index of active vouchers small.
-    await this.inBatches("update vouchers set status = 'expired'", `vouchers where ${LAPSED}`, now);
+    await this.#inBatches('rate_limits', (rows) => rows.where('expire', '<', now.getTime()));
+  }
+
+  async deleteAbandonedSignUps(): Promise<void> {
+    const sessions = this.knex('sessions').where('user_id', this.knex.ref('users.id'));
+    await this.#inBatches('users', (rows) => rows.whereNull('role').whereNotExists(sessions));
+  }
+
+  /** No read depends on this. It keeps the index of active vouchers small. */
+  async expireVouchersBefore(day: Day): Promise<void> {
+    await this.#inBatches(
+      'vouchers',
+      (rows) => rows.where({ status: 'active' }).where('expires_on', '<', day),
+      (batch) => batch.update({ status: 'expired' }),
+    );
   }
 
   /** Passes over locked rows, so that it never waits for a request or holds one up for long. */
-  private async inBatches(change: string, rows: string, now: Date): Promise<void> {
-    const sql = `${change} where ctid = any(array(
-      select ctid from ${rows} limit ${BATCH} for update skip locked
-    )) returning true`;
-    let changed: unknown[];
-    do changed = await this.all(sql, { now, nowMs: now.getTime() });
-    while (changed.length === BATCH);
+  async #inBatches(
+    table: keyof Tables,
+    filter: Knex.QueryCallback,
+    change = (batch: Knex.QueryBuilder): PromiseLike<number> => batch.delete(),
+  ): Promise<void> {
+    const next = this.knex(table)
+      .select('ctid')
+      .where(filter)
+      .limit(BATCH)
+      .forUpdate()
+      .skipLocked();
+    let changed: number;
+    do changed = await change(this.knex(table).whereRaw('ctid = any(array ?)', [next]));
+    while (changed === BATCH);
   }
 }

@@ -1,22 +1,30 @@
-import type { Attempt, Success } from './records';
-import { jsonOf, Queries } from '../../db/queries';
+import type { IdempotencyKey, UsedKey } from './records';
+import { Queries, type PreparedStatement } from '../../db/queries';
 
-export const INSERT_KEY =
-  'insert into idempotency_keys (user_id, key, fingerprint, expires_at, record_id)';
+/** Names the advisory lock that every write takes before it stores this key. */
+export function keyLockName({ userId, key }: IdempotencyKey): string {
+  return `${userId} ${key}`;
+}
 
-const CLAIM = `${INSERT_KEY} values (:userId, :key, :fingerprint, :expiresAt, :recordId)
-  on conflict do nothing returning true`;
-
-const FIND = `select ${jsonOf<Success>({ fingerprint: 'fingerprint', recordId: 'record_id' })}
-  from idempotency_keys where user_id = :userId and key = :key`;
+// Hand-written, to lock and insert in the one round trip that every write begins with.
+const CLAIM: PreparedStatement = {
+  name: 'claim-idempotency-key',
+  sql: `
+    insert into idempotency_keys (user_id, key, fingerprint, expires_at, record_id)
+    select :userId, :key, :fingerprint, :expiresAt, :recordId
+    from pg_advisory_xact_lock(hashtextextended(:keyLock, 0))
+    on conflict do nothing
+    returning record_id`,
+};
 
 export class IdempotencyQueries extends Queries {
   /** Takes the key, after any transaction that holds it has ended. False if that one committed. */
-  async claim(attempt: Attempt, recordId: string): Promise<boolean> {
-    return (await this.first<boolean>(CLAIM, { ...attempt, recordId })) ?? false;
+  async claim(key: IdempotencyKey, recordId: string): Promise<boolean> {
+    return (await this.run(CLAIM, { keyLock: keyLockName(key), recordId, ...key })).length > 0;
   }
 
-  find({ userId, key }: Attempt): Promise<Success | undefined> {
-    return this.first(FIND, { userId, key });
+  async find(userId: string, key: string): Promise<UsedKey | undefined> {
+    const row = await this.knex('idempotency_keys').where({ user_id: userId, key }).first();
+    return row && { fingerprint: row.fingerprint, recordId: row.record_id };
   }
 }

@@ -1,5 +1,5 @@
 /** One user action, however many times its request is sent. */
-export interface Attempt {
+export interface IdempotencyKey {
   userId: string;
   key: string;
   /** A hash of the route and its input. */
@@ -7,8 +7,8 @@ export interface Attempt {
   expiresAt: Date;
 }
 
-/** An attempt that succeeded. It holds an id and no reply, so it outlives no deleted name. */
-export interface Success {
+/** A key whose write succeeded. It holds an id and no reply, so it outlives no deleted name. */
+export interface UsedKey {
   fingerprint: string;
   recordId: string;
 }

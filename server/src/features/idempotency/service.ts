@@ -1,19 +1,16 @@
-import type { Attempt } from './records';
+import type { IdempotencyKey } from './records';
 import type { UserContext } from '../../context';
-import type { Stores } from '../../db/database';
 import { ApiError, orNotFound } from '../../errors';
+import type { Stores } from '../queries';
 
-/** The id of the record that this attempt has already written, if it has. */
-export async function earlierSuccess(
+/** The id of the record that was written with this key, if one was. */
+export async function findEarlierWrite(
   stores: Stores,
-  attempt: Attempt | null,
+  { userId, key, fingerprint }: IdempotencyKey,
 ): Promise<string | undefined> {
-  if (!attempt) return undefined;
-  const success = await stores.idempotency.find(attempt);
-  if (success && success.fingerprint !== attempt.fingerprint) {
-    throw new ApiError('idempotency_key_reused');
-  }
-  return success?.recordId;
+  const used = await stores.idempotency.find(userId, key);
+  if (used && used.fingerprint !== fingerprint) throw new ApiError('idempotency_key_reused');
+  return used?.recordId;
 }
 
 interface Write<T> {
@@ -24,14 +21,15 @@ interface Write<T> {
   read(stores: Stores, recordId: string): Promise<T | undefined>;
 }
 
-/** Runs a write in a transaction. Repeating its attempt only reads what the first one wrote. */
+/** Runs a write in a transaction. Repeating its key only reads what the first one wrote. */
 export function writeOnce<T>(
-  { db, attempt }: UserContext,
+  { db, idempotencyKey: key }: UserContext,
   { recordId, write, read }: Write<T>,
 ): Promise<T> {
   return db.transaction(async (stores) => {
-    if (attempt && !(await stores.idempotency.claim(attempt, recordId))) {
-      return orNotFound(await read(stores, orNotFound(await earlierSuccess(stores, attempt))));
+    if (key && !(await stores.idempotency.claim(key, recordId))) {
+      const earlierId = orNotFound(await findEarlierWrite(stores, key));
+      return orNotFound(await read(stores, earlierId));
     }
     return (await write(stores)) ?? orNotFound(await read(stores, recordId));
   });

@@ -2,17 +2,17 @@ import { replaceLogo } from './service';
 import { ApiError, orNotFound } from '../../errors';
 import type { Handlers } from '../../http/handler';
 import { presentBusiness } from '../businesses/present';
-import { requireOwner } from '../businesses/service';
+import { assertOwnBusiness } from '../businesses/service';
 
 export const logoHandlers = {
   async uploadLogo(context, { params }, { file }) {
-    requireOwner(context, params.id);
+    assertOwnBusiness(context, params.id);
     if (!file) throw new ApiError('logo_missing');
     return presentBusiness(context, await replaceLogo(context, file.buffer));
   },
 
   async removeLogo(context, { params }) {
-    requireOwner(context, params.id);
+    assertOwnBusiness(context, params.id);
     return presentBusiness(context, await replaceLogo(context, null));
   },
 

@@ -10,7 +10,7 @@ export class LogoQueries extends Queries {
       .update({ logo_id: logo?.id ?? null });
   }
 
-  findImage(id: string): Promise<Buffer | undefined> {
-    return this.first('select image from logos where id = :id', { id });
+  async findImage(id: string): Promise<Buffer | undefined> {
+    return (await this.knex('logos').where({ id }).first('image'))?.image;
   }
 }

@@ -3,7 +3,7 @@ import type { Language } from '@ospiva/contract';
 import { PRIVACY_TEXTS } from './texts';
 
 export function privacyPage(language: Language): string {
-  const { title, sections } = PRIVACY_TEXTS[language];
+  const { title, sections } = PRIVACY_TEXTS[language === 'it' ? 'it' : 'en'];
   const body = sections.map(
     ([heading, ...points]) =>
       `<h2>${heading}</h2><ul>${points.map((point) => `<li>${point}</li>`).join('')}</ul>`,

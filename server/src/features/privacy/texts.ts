@@ -5,7 +5,7 @@ interface PrivacyText {
   sections: [heading: string, ...points: string[]][];
 }
 
-export const PRIVACY_TEXTS: Record<Language, PrivacyText> = {
+export const PRIVACY_TEXTS: Record<Exclude<Language, 'de'>, PrivacyText> = {
   en: {
     title: 'Privacy',
     sections: [

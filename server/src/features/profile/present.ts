@@ -1,25 +1,25 @@
 import {
   DELETED_USER_NAME,
+  FORMER_STAFF_NAME,
   type CustomerLabel,
+  type MemberLabel,
   type Profile,
   type Role,
   type User,
 } from '@ospiva/contract';
 
+import type { ProfileRecord, UserLabelRecord } from './records';
 import type { Context } from '../../context';
 import { presentBusiness } from '../businesses/present';
-import { presentInstant } from '../present';
-import type { CustomerName, ProfileRecord } from './records';
 
-/** For a user who has chosen a role. A business's user goes by the business's name. */
+/** For a user who has chosen a role. An owner goes by the business's name. */
 export function presentUser({ user, business }: ProfileRecord): User {
   return {
-    ...user,
     authProviderId: user.id,
+    deleted: false,
+    ...user,
     role: user.role as Role,
     name: user.name ?? business?.name ?? '',
-    createdAt: presentInstant(user.createdAt),
-    deleted: false,
   };
 }
 
@@ -33,6 +33,22 @@ export function presentDeletedProfile(profile: ProfileRecord): Profile {
   return { user: { ...presentUser(profile), ...erased, deleted: true }, business: null };
 }
 
-export function presentCustomer({ id, name }: CustomerName): CustomerLabel {
-  return { id, name: name ?? DELETED_USER_NAME, deleted: name === null };
+export function presentCustomer({
+  id,
+  name,
+  deleted,
+}: Omit<UserLabelRecord, 'isStaff'>): CustomerLabel {
+  return { id, name: name ?? DELETED_USER_NAME, deleted };
+}
+
+/** Who recorded a stay or a sale for this business. Where none is stored, its owner did. */
+export function presentMember(
+  member: UserLabelRecord | null,
+  business: { name: string },
+): MemberLabel {
+  if (!member?.isStaff) return { name: member?.name ?? business.name, position: 'owner' };
+  return {
+    name: member.name ?? FORMER_STAFF_NAME,
+    position: member.deleted ? 'formerStaff' : 'staff',
+  };
 }

@@ -1,75 +1,90 @@
-import { foldText } from '@ospiva/contract';
+import type { ProfileRecord, UserChanges, UserLabelRecord, UserRecord } from './records';
+import { Queries, toInstant } from '../../db/queries';
+import { customerSearchText } from '../../db/search';
+import type { UserLabelRow, UserRow } from '../../db/tables/accounts';
+import type { BusinessRow } from '../../db/tables/businesses';
+import { toBusiness } from '../businesses/queries';
 
-import type { CustomerName, ProfileRecord, UserChanges, UserRecord } from './records';
-import { jsonOf, Queries } from '../../db/queries';
-import { BUSINESS } from '../businesses/queries';
-
-const USER = jsonOf<UserRecord>({
-  id: 'u.id',
-  role: 'u.role',
-  email: 'u.email',
-  name: 'u.name',
-  phone: 'u.phone',
-  customerCode: 'u.customer_code',
-  language: 'u.language',
-  createdAt: 'u.created_at',
-});
-
-export const PROFILE_FIELDS: Record<keyof ProfileRecord, string> = {
-  user: USER,
-  business: `(select ${BUSINESS} from businesses b where b.owner_id = u.id)`,
-};
-
-export function customerNamedBy(column: string): string {
-  const name = jsonOf<CustomerName>({ id: 'u.id', name: 'u.name' });
-  return `(select ${name} from users u where u.id = ${column})`;
+export interface ProfileRow {
+  account: UserRow;
+  business: BusinessRow | null;
 }
 
-const FIND_PROFILE = `select ${jsonOf(PROFILE_FIELDS)} from users u
-  where u.id = :id and not u.deleted`;
-const LOCK = `select ${USER} from users u where u.id = :id and not u.deleted for no key update`;
+function toUser(row: UserRow): UserRecord {
+  return {
+    id: row.id,
+    role: row.role,
+    isStaff: row.employer_id !== null,
+    email: row.email ?? '',
+    name: row.name,
+    phone: row.phone,
+    customerCode: row.customer_code,
+    language: row.language,
+    createdAt: toInstant(row.created_at),
+  };
+}
+
+export function toUserLabel(row: UserLabelRow): UserLabelRecord {
+  return { id: row.id, name: row.name, isStaff: row.employer_id !== null, deleted: row.deleted };
+}
+
+export function toProfile({ account, business }: ProfileRow): ProfileRecord {
+  return { user: toUser(account), business: business && toBusiness(business) };
+}
 
 export class UserQueries extends Queries {
   /** The id of the address's user, which is `id` if there was none. */
-  findOrCreate(user: { id: string; email: string; createdAt: Date }): Promise<string> {
-    return this.one(
-      `insert into users (id, email, created_at) values (:id, :email, :createdAt)
-       on conflict (email) do update set role = users.role returning id`,
-      user,
-    );
+  async findOrCreate(user: { id: string; email: string; createdAt: Date }): Promise<string> {
+    const [row] = await this.knex('users')
+      .insert({ id: user.id, email: user.email, created_at: user.createdAt })
+      // Unlike ignoring the conflict, this locks the row and returns it.
+      .onConflict('email')
+      .merge({ deleted: false })
+      .returning('id');
+    return (row as Pick<UserRow, 'id'>).id;
   }
 
-  findProfile(id: string): Promise<ProfileRecord | undefined> {
-    return this.first(FIND_PROFILE, { id });
+  async findProfile(id: string): Promise<ProfileRecord | undefined> {
+    const row = await this.knex('users as account')
+      .leftJoin('businesses as business', (join) =>
+        join.on('business.owner_id', 'account.id').orOn('business.id', 'account.employer_id'),
+      )
+      .where({ 'account.id': id, 'account.deleted': false })
+      .first<ProfileRow | undefined>(this.nested('account', 'business'));
+    return row && toProfile(row);
   }
 
   /** Holds off all other work on the user's profile, stays and activations. */
-  lock(id: string): Promise<UserRecord | undefined> {
-    return this.first(LOCK, { id });
+  async lockForUpdate(id: string): Promise<UserRecord | undefined> {
+    const row = await this.knex('users').where({ id, deleted: false }).forNoKeyUpdate().first();
+    return row && toUser(row);
   }
 
-  /** Takes the same lock by customer code, and returns the customer's id. */
-  lockByCode(code: string): Promise<string | undefined> {
-    return this.first('select id from users where customer_code = :code for no key update', {
-      code,
-    });
+  /** Takes the same lock by customer code. */
+  async lockByCode(code: string): Promise<UserRecord | undefined> {
+    const row = await this.knex('users').where({ customer_code: code }).forNoKeyUpdate().first();
+    return row && toUser(row);
   }
 
   async update(id: string, { customerCode, ...changes }: UserChanges): Promise<void> {
-    const searchName = changes.name ? foldText(changes.name) : undefined;
-    await this.knex('users')
+    const [row] = await this.knex('users')
       .where({ id })
-      .update({ id, ...changes, customer_code: customerCode, search_name: searchName });
+      .update({ id, ...changes, customer_code: customerCode }, '*');
+    await this.#setSearchText(id, customerSearchText(row as UserRow));
   }
 
   async anonymise(id: string): Promise<void> {
-    await this.knex('users').where({ id }).update({
-      deleted: true,
-      email: null,
-      name: null,
-      search_name: '',
-      phone: null,
-      customer_code: null,
-    });
+    await this.knex('users')
+      .where({ id })
+      .update({ deleted: true, email: null, name: null, phone: null, customer_code: null });
+    await this.#setSearchText(id, '');
+  }
+
+  async #setSearchText(id: string, text: string): Promise<void> {
+    await this.knex('users').where({ id }).update({ search_text: text });
+    await this.knex('customer_totals')
+      .where({ customer_id: id })
+      .whereNot({ search_text: text })
+      .update({ search_text: text });
   }
 }

@@ -6,6 +6,7 @@ export interface UserRecord {
   id: string;
   /** Null until the first profile is saved. */
   role: Role | null;
+  isStaff: boolean;
   email: string;
   name: string | null;
   phone: string | null;
@@ -14,12 +15,15 @@ export interface UserRecord {
   createdAt: string;
 }
 
-export type UserChanges = Partial<Omit<UserRecord, 'id' | 'email' | 'createdAt'>>;
+export type UserChanges = Partial<Omit<UserRecord, 'id' | 'isStaff' | 'email' | 'createdAt'>>;
 
 export interface ProfileRecord {
   user: UserRecord;
+  /** The business that they own or work for. */
   business: BusinessRecord | null;
 }
 
-/** A customer as another record names them. The name is null once they are deleted. */
-export type CustomerName = Pick<UserRecord, 'id' | 'name'>;
+/** A user as another record names them. */
+export interface UserLabelRecord extends Pick<UserRecord, 'id' | 'name' | 'isStaff'> {
+  deleted: boolean;
+}

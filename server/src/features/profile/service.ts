@@ -1,16 +1,17 @@
-import type { InputOf } from '@ospiva/contract';
+import { can, type InputOf } from '@ospiva/contract';
 
 import type { ProfileRecord, UserRecord } from './records';
 import type { UserContext } from '../../context';
-import type { Stores } from '../../db/database';
 import { ApiError } from '../../errors';
 import { newCode } from '../../secrets';
 import { closeBusiness, openBusiness } from '../businesses/service';
 import { writeOnce } from '../idempotency/service';
+import type { Stores } from '../queries';
+import { endActiveVouchers } from '../vouchers/service';
 
 /** Locks the caller, who may have been deleted since their request was authenticated. */
 export async function lockCaller(stores: Stores, { user }: UserContext): Promise<UserRecord> {
-  const locked = await stores.users.lock(user.id);
+  const locked = await stores.users.lockForUpdate(user.id);
   if (!locked) throw new ApiError('not_signed_in');
   return locked;
 }
@@ -36,7 +37,7 @@ export function createProfile(
       await stores.users.update(user.id, { ...form, customerCode: newCode('customer') });
     } else {
       await stores.users.update(user.id, { role: form.role, language: form.language });
-      await openBusiness(stores, { ...form.business, ownerId: user.id, type: form.role });
+      await openBusiness(stores, { ownerId: user.id, type: form.role }, form.business);
     }
   });
 }
@@ -52,8 +53,8 @@ export function deleteAccount(context: UserContext): Promise<void> {
   const { db, user, business, now } = context;
   return db.transaction(async (stores) => {
     await lockCaller(stores, context);
-    if (business) await closeBusiness(stores, business, now);
-    else await stores.vouchers.closeActive('customer', user.id, now);
+    if (business && can(user, 'closeBusiness')) await closeBusiness(stores, business.id, now);
+    await endActiveVouchers(stores, 'customer', user.id, now);
     await stores.auth.endSessionsOf(user.id);
     await stores.users.anonymise(user.id);
   });

@@ -1,19 +1,28 @@
-import type { Stay } from '@ospiva/contract';
+import { can, type Stay } from '@ospiva/contract';
 
-import type { Context } from '../../context';
-import { presentBusiness } from '../businesses/present';
-import { presentInstant } from '../present';
 import type { StayRecord } from './records';
-import { withStatus } from './status';
-import { presentCustomer } from '../profile/present';
+import { statusAt } from './status';
+import type { UserContext } from '../../context';
+import { endOfDay, startOfDay } from '../../zones';
+import { presentBusinessLabel } from '../businesses/present';
+import { presentCustomer, presentMember } from '../profile/present';
 
-export function presentStay(context: Context, stay: StayRecord): Stay {
+export function presentStay(context: UserContext, stay: StayRecord): Stay {
+  const { arrival, departure, timeZone, accommodation, creator } = stay;
   return {
-    ...withStatus(stay, context.now),
+    id: stay.id,
     customerId: stay.customer.id,
-    accommodationId: stay.accommodation.id,
-    createdAt: presentInstant(stay.createdAt),
+    accommodationId: accommodation.id,
+    arrival,
+    departure,
+    startsAt: startOfDay(arrival, timeZone).toISOString(),
+    endsAt: endOfDay(departure, timeZone).toISOString(),
+    status: statusAt(stay, context.now),
+    createdBy: creator.id,
+    checkedInBy: can(context.user, 'viewHistory') ? presentMember(creator, accommodation) : null,
+    createdAt: stay.createdAt,
+    hasVouchers: stay.hasVouchers,
     customer: presentCustomer(stay.customer),
-    accommodation: presentBusiness(context, stay.accommodation),
+    accommodation: presentBusinessLabel(context, accommodation),
   };
 }

@@ -1,80 +1,126 @@
-import type { Day } from '@ospiva/contract';
+import type { Day, StayDates } from '@ospiva/contract';
+import type { Knex } from 'knex';
 
-import type { LodgingRecord, NewStay, Overlap, StayRecord, StaySpan } from './records';
-import { jsonOf, Queries } from '../../db/queries';
-import { labelNamedBy } from '../businesses/queries';
-import { customerNamedBy } from '../profile/queries';
+import type { CurrentStay, NewStay, StayPeriod, StayRecord } from './records';
+import { Queries, toInstant } from '../../db/queries';
+import type { UserLabelRow } from '../../db/tables/accounts';
+import type { BusinessSummaryRow } from '../../db/tables/businesses';
+import type { StayRow } from '../../db/tables/vouchers';
+import { toBusinessLabel } from '../businesses/queries';
+import { toUserLabel } from '../profile/queries';
 
-const DATES = { arrival: 's.arrival', departure: 's.departure' };
+export interface CurrentStayRow {
+  stay: StayRow;
+  accommodation: BusinessSummaryRow;
+}
 
-export const STAY = jsonOf<StayRecord>({
-  ...DATES,
-  id: 's.id',
-  voided: 's.voided',
-  createdBy: 's.created_by',
-  createdAt: 's.created_at',
-  timeZone: '(select time_zone from businesses where id = s.accommodation_id)',
-  hasVouchers: 'exists (select from vouchers where customer_id = s.customer_id and stay_id = s.id)',
-  customer: customerNamedBy('s.customer_id'),
-  accommodation: labelNamedBy('s.accommodation_id'),
-});
+export interface JoinedStayRow extends CurrentStayRow {
+  customer: UserLabelRow;
+  creator: UserLabelRow;
+  has_vouchers: boolean;
+}
 
-/** The customer's stays that are not voided and depart on `:since` or later. */
-export const IS_CURRENT_STAY =
-  's.customer_id = :customerId and s.departure >= :since and not s.voided';
+export function toStay(row: JoinedStayRow): StayRecord {
+  const { stay, accommodation } = row;
+  return {
+    id: stay.id,
+    arrival: stay.arrival,
+    departure: stay.departure,
+    voided: stay.voided,
+    timeZone: accommodation.time_zone,
+    createdAt: toInstant(stay.created_at),
+    hasVouchers: row.has_vouchers,
+    customer: toUserLabel(row.customer),
+    accommodation: toBusinessLabel(accommodation),
+    creator: toUserLabel(row.creator),
+  };
+}
 
-export const LODGINGS = `select ${jsonOf<LodgingRecord>({
-  ...DATES,
-  id: 's.id',
-  voided: 's.voided',
-  timeZone: 'b.time_zone',
-  accommodationId: 'b.id',
-  accommodationName: 'b.name',
-  accommodationOpen: 'b.active',
-})}
-  from stays s join businesses b on b.id = s.accommodation_id
-  where ${IS_CURRENT_STAY} order by s.id`;
-
-const FIND = `select ${STAY} from stays s where s.id = :id and s.accommodation_id = :accommodationId`;
-
-const LIST = `select ${STAY} from stays s
-  where s.customer_id = :customerId and s.accommodation_id = :accommodationId
-  order by s.departure desc, s.id desc`;
-
-const INSERT = `insert into stays as s
-    (id, customer_id, accommodation_id, arrival, departure, created_by, created_at)
-  values (:id, :customerId, :accommodationId, :arrival, :departure, :createdBy, :createdAt)
-  on conflict do nothing returning ${STAY}`;
-
-const FIND_OVERLAP = `select ${jsonOf<Overlap>({ ...DATES, stayId: 's.id' })} from stays s
-  where s.customer_id = :customerId and s.accommodation_id = :accommodationId and s.id <> :id
-    and not s.voided and s.arrival <= :departure and s.departure >= :arrival
-  order by s.arrival limit 1`;
+export function toCurrentStay({ stay, accommodation }: CurrentStayRow): CurrentStay {
+  return {
+    id: stay.id,
+    arrival: stay.arrival,
+    departure: stay.departure,
+    voided: stay.voided,
+    timeZone: accommodation.time_zone,
+    accommodationId: accommodation.id,
+    accommodationName: accommodation.name,
+    accommodationOpen: accommodation.active,
+  };
+}
 
 export class StayQueries extends Queries {
-  find(id: string, accommodationId: string): Promise<StayRecord | undefined> {
-    return this.first(FIND, { id, accommodationId });
+  async find(id: string, accommodationId: string): Promise<StayRecord | undefined> {
+    const [row] = await this.#at(accommodationId).where('stay.id', id);
+    return row && toStay(row);
   }
 
-  listAt(accommodationId: string, customerId: string): Promise<StayRecord[]> {
-    return this.all(LIST, { accommodationId, customerId });
-  }
-
-  lodgingsOf(customerId: string, since: Day): Promise<LodgingRecord[]> {
-    return this.all(LODGINGS, { customerId, since });
-  }
-
-  /** Returns nothing, and stores nothing, if the stay would overlap another. */
-  insert(stay: NewStay): Promise<StayRecord | undefined> {
-    return this.first(INSERT, { ...stay });
+  async listOfGuest(accommodationId: string, customerId: string): Promise<StayRecord[]> {
+    const rows = await this.#at(accommodationId)
+      .where('stay.customer_id', customerId)
+      .orderBy('stay.departure', 'desc')
+      .orderBy('stay.id', 'desc');
+    return rows.map(toStay);
   }
 
   /** The first other stay of the same guest at the same accommodation that shares a day. */
-  findOverlap(span: StaySpan): Promise<Overlap | undefined> {
-    return this.first(FIND_OVERLAP, { ...span });
+  async findOverlap(period: StayPeriod): Promise<StayRecord | undefined> {
+    const [row] = await this.#at(period.accommodationId)
+      .where({ 'stay.customer_id': period.customerId, 'stay.voided': false })
+      .whereNot('stay.id', period.id)
+      .where('stay.arrival', '<=', period.departure)
+      .where('stay.departure', '>=', period.arrival)
+      .orderBy('stay.arrival');
+    return row && toStay(row);
   }
 
-  async update(id: string, changes: { departure: Day } | { voided: true }): Promise<void> {
+  /** The customer's stays that depart on `since` or later, at accommodations that still exist. */
+  async listCurrent(customerId: string, since: Day): Promise<CurrentStay[]> {
+    const rows = await this.knex('stays as stay')
+      .join('business_summaries as accommodation', 'accommodation.id', 'stay.accommodation_id')
+      .where({
+        'stay.customer_id': customerId,
+        'stay.voided': false,
+        'accommodation.closed': false,
+      })
+      .where('stay.departure', '>=', since)
+      .orderBy('stay.id')
+      .select<CurrentStayRow[]>(this.nested('stay', 'accommodation'));
+    return rows.map(toCurrentStay);
+  }
+
+  /** False, with nothing stored, if the stay would overlap another. */
+  async insert(stay: NewStay): Promise<boolean> {
+    const inserted = await this.knex('stays')
+      .insert({
+        id: stay.id,
+        customer_id: stay.customerId,
+        accommodation_id: stay.accommodationId,
+        arrival: stay.arrival,
+        departure: stay.departure,
+        created_by: stay.createdBy,
+        created_at: stay.createdAt,
+      })
+      .onConflict()
+      .ignore()
+      .returning('id');
+    return inserted.length > 0;
+  }
+
+  async update(id: string, changes: StayDates | { voided: true }): Promise<void> {
     await this.knex('stays').where({ id }).update(changes);
+  }
+
+  #at(accommodationId: string): Knex.QueryBuilder<object, JoinedStayRow[]> {
+    const vouchers = this.knex('vouchers')
+      .where('customer_id', this.knex.ref('stay.customer_id'))
+      .where('stay_id', this.knex.ref('stay.id'));
+    return this.knex('stays as stay')
+      .join('business_summaries as accommodation', 'accommodation.id', 'stay.accommodation_id')
+      .join('user_labels as customer', 'customer.id', 'stay.customer_id')
+      .join('user_labels as creator', 'creator.id', 'stay.created_by')
+      .where('stay.accommodation_id', accommodationId)
+      .select(this.nested('stay', 'accommodation', 'customer', 'creator'))
+      .select(this.knex.raw('exists ? as has_vouchers', [vouchers]));
   }
 }

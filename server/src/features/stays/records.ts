@@ -1,7 +1,7 @@
 import type { StayDates } from '@ospiva/contract';
 
-import type { LabelRecord } from '../businesses/records';
-import type { CustomerName } from '../profile/records';
+import type { BusinessLabelRecord } from '../businesses/records';
+import type { UserLabelRecord } from '../profile/records';
 
 /** What decides a stay's status. */
 export interface StayTiming extends StayDates {
@@ -12,28 +12,29 @@ export interface StayTiming extends StayDates {
 
 export interface StayRecord extends StayTiming {
   id: string;
-  createdBy: string;
   createdAt: string;
   hasVouchers: boolean;
-  customer: CustomerName;
-  accommodation: LabelRecord;
+  customer: UserLabelRecord;
+  accommodation: BusinessLabelRecord;
+  creator: UserLabelRecord;
 }
 
-/** A stay as a possible ground for a voucher. */
-export interface LodgingRecord extends StayTiming {
+/** A stay that may not have ended, with what an activation needs to know of its accommodation. */
+export interface CurrentStay extends StayTiming {
   id: string;
   accommodationId: string;
   accommodationName: string;
   accommodationOpen: boolean;
 }
 
-export interface NewStay extends StayDates {
+/** The days that one stay takes up. */
+export interface StayPeriod extends StayDates {
   id: string;
   customerId: string;
   accommodationId: string;
+}
+
+export interface NewStay extends StayPeriod {
   createdBy: string;
   createdAt: Date;
 }
-
-export type StaySpan = Omit<NewStay, 'createdBy' | 'createdAt'>;
-export type Overlap = StayDates & { stayId: string };

@@ -1,13 +1,8 @@
 import { stayStatus, type StayStatus } from '@ospiva/contract';
 
-import type { LodgingRecord, StayTiming } from './records';
+import type { StayTiming } from './records';
 import { dayIn } from '../../zones';
 
-export type Lodging = LodgingRecord & { status: StayStatus };
-
-export function withStatus<Stay extends StayTiming>(
-  stay: Stay,
-  now: Date,
-): Stay & { status: StayStatus } {
-  return { ...stay, status: stayStatus(stay, dayIn(now, stay.timeZone)) };
+export function statusAt(stay: StayTiming, now: Date): StayStatus {
+  return stayStatus(stay, dayIn(now, stay.timeZone));
 }

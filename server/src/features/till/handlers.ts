@@ -1,6 +1,8 @@
 import type { Handlers } from '../../http/handler';
+import { mapPage } from '../../paging';
 import { limitGuessing } from '../scanning';
-import { correctAmount, lookUpVoucher, registerVoucher } from './service';
+import { correctAmount, findSale, listSales } from './sales';
+import { lookUpVoucher, registerVoucher } from './service';
 import { presentBusinessVoucher } from '../vouchers/present';
 
 export const tillHandlers = {
@@ -16,4 +18,10 @@ export const tillHandlers = {
 
   correctAmount: async (context, { params, body }) =>
     presentBusinessVoucher(context, await correctAmount(context, params.id, body.purchaseAmount)),
+
+  listSales: async (context, { query }) =>
+    mapPage(await listSales(context, query), (sale) => presentBusinessVoucher(context, sale)),
+
+  getSale: async (context, { params }) =>
+    presentBusinessVoucher(context, await findSale(context.db, context, params.id)),
 } satisfies Partial<Handlers>;

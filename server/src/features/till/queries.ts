@@ -1,45 +1,86 @@
 import type { Registration } from './records';
-import { Queries } from '../../db/queries';
-import { INSERT_KEY } from '../idempotency/queries';
-import { BUSINESS_VOUCHER, IS_GOOD } from '../vouchers/queries';
+import { Queries, type PreparedStatement } from '../../db/queries';
+import { keyLockName } from '../idempotency/queries';
 import type { BusinessVoucherRecord } from '../vouchers/records';
+import { toBusinessVoucher, type BusinessVoucherRow } from '../vouchers/rows';
 
 const UNIQUE_VIOLATION = '23505';
 
-const FIND_BY_CODE = `select ${BUSINESS_VOUCHER} from vouchers v where v.code = :code`;
-const FIND = `select ${BUSINESS_VOUCHER} from vouchers v
-  where v.id = :id and v.merchant_id = :merchantId`;
+// Hand-written and prepared, because there is a queue at the till.
+const FIND_BY_CODE: PreparedStatement = {
+  name: 'find-voucher-by-code',
+  sql: `
+    select to_json(voucher) as voucher, to_json(customer) as customer,
+      to_json(merchant) as merchant, to_json(accommodation) as accommodation,
+      to_json(cashier) as cashier, (select currency from settings)
+    from vouchers voucher
+    join user_labels customer on customer.id = voucher.customer_id
+    join business_labels merchant on merchant.id = voucher.merchant_id
+    join business_labels accommodation on accommodation.id = voucher.accommodation_id
+    left join user_labels cashier on cashier.id = voucher.registered_by
+    where voucher.code = :code`,
+};
 
-const UPDATE = `update vouchers v set
-    status = 'registered', registered_at = :now, registered_local = :local,
-    purchase_cents = :purchaseCents,
-    discount_cents = (cast(:discounts as integer[]))[v.discount_percent],
-    commission_cents = (select commission_cents from settings)
-  where v.id = :id and v.code = :code and v.merchant_id = :merchantId and ${IS_GOOD}`;
-
-const REGISTER = `${UPDATE} returning ${BUSINESS_VOUCHER}`;
-const REGISTER_WITH_KEY = `with v as (${UPDATE} returning v.*),
-  attempt as (${INSERT_KEY} select :userId, :key, :fingerprint, :expiresAt, id from v)
-  select ${BUSINESS_VOUCHER} from v`;
+// The busiest write is one prepared statement, with no transaction around it to wait for.
+// Each step needs the row of the one before it, so the locks go key, cashier, voucher.
+// A key that is already stored fails the insert, which undoes the whole statement.
+//
+// "is true" keeps PostgreSQL on the primary key. Without it, statistics from the off-season make
+// the index of all active vouchers look empty, and each sale would read through it.
+const REGISTER: PreparedStatement = {
+  name: 'register-voucher',
+  sql: `
+    with key_lock as materialized (
+      select pg_advisory_xact_lock(hashtextextended(:keyLock, 0))
+    ), cashier as materialized (
+      select * from user_labels
+      where exists (select from key_lock) and id = :cashierId and not deleted
+      for share
+    ), voucher as (
+      update vouchers set
+        status = 'registered', registered_at = :now, registered_local = :local,
+        registered_by = :cashierId, purchase_cents = :purchaseCents,
+        discount_cents = (cast(:discountsByPercent as integer[]))[discount_percent],
+        commission_cents = (select commission_cents from settings)
+      where exists (select from cashier) and id = :id and code = :code and merchant_id = :merchantId
+        and (status = 'active' and expires_at >= :now) is true
+      returning *
+    ), stored_key as (
+      insert into idempotency_keys (user_id, key, fingerprint, expires_at, record_id)
+      select registered_by, :key, :fingerprint, :keyExpiresAt, id from voucher where :hasKey
+    )
+    select to_json(voucher) as voucher, to_json(customer) as customer,
+      to_json(merchant) as merchant, to_json(accommodation) as accommodation,
+      to_json(cashier) as cashier, (select currency from settings)
+    from voucher
+    join user_labels customer on customer.id = voucher.customer_id
+    join business_labels merchant on merchant.id = voucher.merchant_id
+    join business_labels accommodation on accommodation.id = voucher.accommodation_id
+    cross join cashier`,
+};
 
 export class TillQueries extends Queries {
-  findByCode(code: string): Promise<BusinessVoucherRecord | undefined> {
-    return this.first(FIND_BY_CODE, { code });
-  }
-
-  find(id: string, merchantId: string): Promise<BusinessVoucherRecord | undefined> {
-    return this.first(FIND, { id, merchantId });
+  async findByCode(code: string): Promise<BusinessVoucherRecord | undefined> {
+    const [row] = await this.run<BusinessVoucherRow>(FIND_BY_CODE, { code });
+    return row && toBusinessVoucher(row);
   }
 
   /**
-   * Registers a good voucher and records the attempt, in one statement.
-   * Changes and returns nothing if the voucher is not good, or the attempt's key is taken.
+   * Changes and returns nothing if the voucher cannot be redeemed, the cashier's account is gone,
+   * or the idempotency key has been used.
    */
-  async register(registration: Registration): Promise<BusinessVoucherRecord | undefined> {
-    const { attempt, discountsByPercent, ...sale } = registration;
-    const bindings = { ...sale, ...attempt, discounts: `{${discountsByPercent.join()}}` };
+  async register(sale: Registration): Promise<BusinessVoucherRecord | undefined> {
+    const { idempotencyKey: key, ...bindings } = sale;
     try {
-      return await this.first(attempt ? REGISTER_WITH_KEY : REGISTER, bindings);
+      const [row] = await this.run<BusinessVoucherRow>(REGISTER, {
+        hasKey: key !== null,
+        keyLock: key && keyLockName(key),
+        key: key && key.key,
+        fingerprint: key && key.fingerprint,
+        keyExpiresAt: key && key.expiresAt,
+        ...bindings,
+      });
+      return row && toBusinessVoucher(row);
     } catch (error) {
       if ((error as { code?: string }).code === UNIQUE_VIOLATION) return undefined;
       throw error;

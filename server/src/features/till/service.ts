@@ -1,9 +1,9 @@
-import { validateCorrection, discountCents, LIMITS, readCode } from '@ospiva/contract';
+import { discountCents, LIMITS, readCode } from '@ospiva/contract';
 
 import type { BusinessContext } from '../../context';
 import { ApiError, orNotFound, throwIfError, unwrap } from '../../errors';
 import { wallClock } from '../../zones';
-import { earlierSuccess, writeOnce } from '../idempotency/service';
+import { findEarlierWrite } from '../idempotency/service';
 import type { BusinessVoucherRecord } from '../vouchers/records';
 import { validateVoucherActive } from '../vouchers/service';
 
@@ -16,51 +16,39 @@ export async function lookUpVoucher(
   expectedId?: string,
 ): Promise<BusinessVoucherRecord> {
   const voucher = await db.till.findByCode(unwrap(readCode(scanned, 'voucher')));
-  if (!voucher || (expectedId && voucher.id !== expectedId))
+  if (!voucher || (expectedId && voucher.id !== expectedId)) {
     throw new ApiError('unknown_voucher_code');
+  }
   if (voucher.merchantId !== business.id) throw new ApiError('voucher_of_another_merchant');
   throwIfError(validateVoucherActive(voucher, now));
   return voucher;
 }
 
-/** Tries the write first, as the queue at a till deserves, and asks why only if it changed nothing. */
+/** Tries the write first, which nearly always succeeds, and asks why only if it changed nothing. */
 export async function registerVoucher(
   context: BusinessContext,
   id: string,
   sale: { code: string; purchaseAmount: number },
 ): Promise<BusinessVoucherRecord> {
-  const { db, business, attempt, now } = context;
+  const { db, user, business, idempotencyKey, now } = context;
   const registered = await db.till.register({
     id,
     code: unwrap(readCode(sale.code, 'voucher')),
     merchantId: business.id,
+    cashierId: user.id,
     now,
     local: wallClock(now, business.timeZone),
     purchaseCents: sale.purchaseAmount,
     discountsByPercent: PERCENTS.map((percent) => discountCents(sale.purchaseAmount, percent)),
-    attempt,
+    idempotencyKey,
   });
   if (registered) return registered;
 
-  if (await earlierSuccess(db, attempt)) return orNotFound(await db.till.find(id, business.id));
+  if (!(await db.users.findProfile(user.id))) throw new ApiError('not_signed_in');
+  if (idempotencyKey && (await findEarlierWrite(db, idempotencyKey))) {
+    return orNotFound(await db.businessVouchers.find(id, business));
+  }
   await lookUpVoucher(context, sale.code, id);
   // Good now and not a moment ago: its expiry was moved in between.
   throw new ApiError('voucher_expired');
-}
-
-export function correctAmount(
-  context: BusinessContext,
-  id: string,
-  purchaseCents: number,
-): Promise<BusinessVoucherRecord> {
-  const { business, now } = context;
-  return writeOnce(context, {
-    recordId: id,
-    read: ({ till }) => till.find(id, business.id),
-    async write({ till }) {
-      const { registeredAt, discountPercent } = orNotFound(await till.find(id, business.id));
-      throwIfError(validateCorrection(registeredAt ? new Date(registeredAt) : null, now));
-      await till.correct(id, purchaseCents, discountCents(purchaseCents, discountPercent));
-    },
-  });
 }

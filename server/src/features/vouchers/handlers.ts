@@ -1,7 +1,8 @@
+import { activateVoucher } from './activation';
 import { newestFirst } from './ordering';
 import { presentOwnVoucher } from './present';
 import type { OwnVoucherRecord } from './records';
-import { activateVoucher, cancelVoucher } from './service';
+import { cancelVoucher } from './service';
 import { orNotFound } from '../../errors';
 import type { Handlers } from '../../http/handler';
 import { fetchPage, mapPage } from '../../paging';

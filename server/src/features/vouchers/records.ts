@@ -1,21 +1,23 @@
 import type { Day, VoucherStatus } from '@ospiva/contract';
 
+import type { OpenAgreement } from '../agreements/records';
 import type {
+  BusinessLabelRecord,
   BusinessRecord,
-  LabelRecord,
-  OpenAgreement,
-  SummaryRecord,
+  BusinessSummaryRecord,
 } from '../businesses/records';
-import type { CustomerName } from '../profile/records';
-import type { LodgingRecord } from '../stays/records';
+import type { UserLabelRecord } from '../profile/records';
+import type { CurrentStay } from '../stays/records';
 
 export interface VoucherRecord {
   id: string;
+  code: string;
   customerId: string;
   merchantId: string;
   accommodationId: string;
   stayId: string;
   discountPercent: number;
+  conditions: string | null;
   /** As stored: an active voucher may have lapsed since. */
   status: VoucherStatus;
   createdAt: string;
@@ -25,18 +27,21 @@ export interface VoucherRecord {
   registeredLocal: string | null;
   purchaseCents: number | null;
   discountCents: number | null;
+  commissionCents: number | null;
 }
 
 export interface OwnVoucherRecord extends VoucherRecord {
-  code: string;
-  merchant: SummaryRecord;
+  currency: string;
+  merchant: BusinessSummaryRecord;
 }
 
 export interface BusinessVoucherRecord extends VoucherRecord {
-  commissionCents: number | null;
-  customer: CustomerName;
-  merchant: LabelRecord;
-  accommodation: LabelRecord;
+  currency: string;
+  customer: UserLabelRecord;
+  merchant: BusinessLabelRecord;
+  accommodation: BusinessLabelRecord;
+  /** Who registered it, where that is stored. */
+  cashier: UserLabelRecord | null;
 }
 
 export interface NewVoucher {
@@ -48,6 +53,7 @@ export interface NewVoucher {
   stayId: string;
   agreementId: string;
   discountPercent: number;
+  conditions: string | null;
   createdAt: Date;
   /** The day at the merchant. */
   createdOn: Day;
@@ -55,13 +61,17 @@ export interface NewVoucher {
   expiresOn: Day;
 }
 
-/** All that an activation is decided on. */
-export interface ActivationFacts {
-  merchant: Pick<BusinessRecord, 'active' | 'discountPercent' | 'timeZone'> | null;
-  stays: LodgingRecord[];
+/** What an activation is decided on. */
+export interface ActivationState {
+  merchant: BusinessRecord;
+  stays: CurrentStay[];
   agreements: OpenAgreement[];
-  /** The voucher stored as active, which may have lapsed. */
-  held: OwnVoucherRecord | null;
 }
 
-export type VoucherExpiry = Pick<VoucherRecord, 'id' | 'stayId' | 'expiresOn'>;
+export interface SaleFilter {
+  month: string;
+  since?: Date;
+  cashierId?: string;
+}
+
+export type SaleKey = [registeredAt: string, id: string];

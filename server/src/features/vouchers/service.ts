@@ -1,91 +1,43 @@
 import {
   INACTIVE_VOUCHER_ERRORS,
   voucherStatus,
-  type InputOf,
   type ErrorInfo,
+  type Role,
 } from '@ospiva/contract';
-import { v7 as newId } from 'uuid';
 
-import { entitlementAt } from './entitlement';
 import type { OwnVoucherRecord, VoucherRecord } from './records';
 import type { UserContext } from '../../context';
-import type { Stores } from '../../db/database';
-import { ApiError, orNotFound, throwIfError, unwrap } from '../../errors';
-import { newCode } from '../../secrets';
-import { dayIn, earliestToday, endOfDay } from '../../zones';
+import { orNotFound, throwIfError } from '../../errors';
 import { writeOnce } from '../idempotency/service';
-import { presentInstant } from '../present';
-import { lockCaller } from '../profile/service';
-import { withStatus } from '../stays/status';
+import type { Stores } from '../queries';
 
 /** Why a voucher can no longer be registered or cancelled, if it cannot. */
 export function validateVoucherActive(voucher: VoucherRecord, now: Date): ErrorInfo | null {
   const status = voucherStatus(voucher, now);
   if (status === 'active') return null;
-  const { registeredAt, registeredLocal } = voucher;
+  const { id: voucherId, registeredAt, registeredLocal } = voucher;
   return {
     code: INACTIVE_VOUCHER_ERRORS[status],
     details:
-      registeredAt && registeredLocal
-        ? { registeredAt: presentInstant(registeredAt), registeredLocal }
-        : undefined,
+      registeredAt && registeredLocal ? { voucherId, registeredAt, registeredLocal } : undefined,
   };
 }
 
-/** Frees the customer's one place for a voucher, unless a good one that they did not name is in it. */
-async function makeRoom(
-  stores: Stores,
-  { user, now }: UserContext,
-  held: OwnVoucherRecord | null,
-  replacesId?: string | null,
-): Promise<void> {
-  if (replacesId && replacesId !== held?.id)
-    orNotFound(await stores.vouchers.find(replacesId, user.id));
-  if (!held) return;
-  if (held.id !== replacesId && voucherStatus(held, now) === 'active') {
-    throw new ApiError('another_voucher_active', {
-      merchant: held.merchant.name,
-      voucherId: held.id,
-    });
-  }
-  await stores.vouchers.closeActive('customer', user.id, now);
+/** Cancels a locked voucher that is stored as active, or marks it as expired if it has lapsed. */
+export function endVoucher(stores: Stores, voucher: VoucherRecord, now: Date): Promise<void> {
+  const isGood = voucherStatus(voucher, now) === 'active';
+  return stores.vouchers.setStatus(voucher.id, isGood ? 'cancelled' : 'expired');
 }
 
-export function activateVoucher(
-  context: UserContext,
-  { merchantId, replacesVoucherId }: InputOf<'activateVoucher'>['body'],
-): Promise<OwnVoucherRecord> {
-  const { user, now } = context;
-  const id = newId();
-  return writeOnce(context, {
-    recordId: id,
-    read: (stores, voucherId) => stores.vouchers.find(voucherId, user.id),
-    async write(stores) {
-      await lockCaller(stores, context);
-      const facts = await stores.vouchers.holdFacts(user.id, merchantId, earliestToday(now));
-      const { merchant } = facts;
-      // Only a merchant that has not closed has a discount.
-      if (!merchant?.discountPercent) throw new ApiError('not_found');
-      const stays = facts.stays.map((stay) => withStatus(stay, now));
-      const { stay, agreementId } = unwrap(entitlementAt(merchant, stays, facts.agreements));
-
-      await makeRoom(stores, context, facts.held, replacesVoucherId);
-      return stores.vouchers.insert({
-        id,
-        code: newCode('voucher'),
-        customerId: user.id,
-        merchantId,
-        accommodationId: stay.accommodationId,
-        stayId: stay.id,
-        agreementId,
-        discountPercent: merchant.discountPercent,
-        createdAt: now,
-        createdOn: dayIn(now, merchant.timeZone),
-        expiresAt: endOfDay(stay.departure, stay.timeZone),
-        expiresOn: stay.departure,
-      });
-    },
-  });
+export async function endActiveVouchers(
+  stores: Stores,
+  party: Role,
+  partyId: string,
+  now: Date,
+): Promise<void> {
+  for (const voucher of await stores.vouchers.lockActive(party, partyId)) {
+    await endVoucher(stores, voucher, now);
+  }
 }
 
 export function cancelVoucher(context: UserContext, id: string): Promise<OwnVoucherRecord> {
@@ -93,8 +45,12 @@ export function cancelVoucher(context: UserContext, id: string): Promise<OwnVouc
   return writeOnce(context, {
     recordId: id,
     read: ({ vouchers }) => vouchers.find(id, user.id),
-    write: async ({ vouchers }) =>
-      (await vouchers.cancel(id, user.id, now)) ??
-      throwIfError(validateVoucherActive(orNotFound(await vouchers.find(id, user.id)), now)),
+    async write({ vouchers }) {
+      await vouchers.lockActive('customer', user.id);
+      const voucher = orNotFound(await vouchers.find(id, user.id));
+      throwIfError(validateVoucherActive(voucher, now));
+      await vouchers.setStatus(id, 'cancelled');
+      return { ...voucher, status: 'cancelled' as const };
+    },
   });
 }

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+import { LANGUAGES } from '../vocabulary';
+import { accommodationForm, merchantForm } from './businesses';
+import * as field from './fields';
+
+const language = z.enum(LANGUAGES).optional();
+
+export const emailForm = z.object({ email: field.email, language });
+
+const customerFields = z.object({
+  name: field.line(LIMITS.nameLength),
+  phone: field.phone().optional(),
+});
+
+/** The customer's form on a phone set to `region`, which fills in a missing country code. */
+export function customerForm(region: string | null): typeof customerFields {
+  return customerFields.extend({ phone: field.phone(region).optional() });
+}
+
+export const firstProfile = z.discriminatedUnion('role', [
+  customerFields.extend({ role: z.literal('customer'), language }),
+  z.object({ role: z.literal('accommodation'), business: accommodationForm, language }),
+  z.object({ role: z.literal('merchant'), business: merchantForm, language }),
+]);
+
+export const userChanges = customerFields.partial().extend({ language });

@@ -1,0 +1,24 @@
+import type { AgreementStatus, BusinessRole } from '@ospiva/contract';
+
+import type { Timestamp } from './columns';
+
+export interface AgreementRow {
+  id: string;
+  accommodation_id: string;
+  merchant_id: string;
+  status: AgreementStatus;
+  message: string | null;
+  email_sent: boolean;
+  /** While this is in the future, a request is sending the email. */
+  email_sending_until: Timestamp | null;
+  created_at: Timestamp;
+  responded_at: Timestamp | null;
+  ended_at: Timestamp | null;
+  ended_by: BusinessRole | null;
+}
+
+declare module 'knex/types/tables' {
+  interface Tables {
+    agreements: AgreementRow;
+  }
+}

@@ -1,0 +1,29 @@
+import type { AgreementRecord } from './records';
+import { translator } from '../../i18n';
+import type { Mail } from '../../mail/mailer';
+import { renderEmail, type Block } from '../../mail/template';
+import type { UserRecord } from '../profile/records';
+import type { PlatformSettings } from '../settings/records';
+
+export function invitationEmail(
+  { email, language }: UserRecord,
+  { accommodation: host, merchant, message }: AgreementRecord,
+  { commissionCents, currency }: PlatformSettings,
+): Mail {
+  const t = translator(language);
+  const rate = (commissionCents / 100).toLocaleString(language, { style: 'currency', currency });
+  const quote: Block[] = message ? [['quote', message]] : [];
+  const { name, address, city } = host;
+  return renderEmail(email, language, {
+    subject: t('invitationEmail.subject', { name }),
+    blocks: [
+      ['heading', t('invitationEmail.heading', { name })],
+      ['paragraph', t('invitationEmail.greeting', { name: merchant.name })],
+      ['paragraph', t('invitationEmail.invites', { name, address, city })],
+      ...quote,
+      ['paragraph', t('invitationEmail.terms', { percent: merchant.discountPercent, rate })],
+      ['paragraph', t('invitationEmail.answer')],
+      ['note', t('invitationEmail.note')],
+    ],
+  });
+}

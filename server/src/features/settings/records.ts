@@ -1,0 +1,4 @@
+export interface PlatformSettings {
+  commissionCents: number;
+  currency: string;
+}

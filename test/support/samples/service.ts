@@ -1,0 +1,4 @@
+export const serviceSamples = {
+  checkHealth: () => ({}),
+  getPrivacyPage: () => ({}),
+};
