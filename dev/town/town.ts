@@ -28,7 +28,7 @@ export class Town {
     this.world.now = new Date(Math.min(midnight + hour * 3_600_000, this.realNow.getTime()));
   }
 
-  async open(place: Place | Shop): Promise<Resident> {
+  async open({ logo, ...place }: Place | Shop): Promise<Resident> {
     const index = this.businesses++;
     const reach = place.city ? 0.03 : 0.001 + index * 0.0004;
     const site = {
@@ -44,7 +44,8 @@ export class Town {
         ? { role: 'merchant', business: { ...site, ...place } }
         : { role: 'accommodation', business: { ...site, ...place } },
     );
-    await owner.call('uploadLogo', { params: { id: owner.businessId } }, await drawLogo(index));
+    if (logo)
+      await owner.call('uploadLogo', { params: { id: owner.businessId } }, await drawLogo(logo));
     return owner;
   }
 

@@ -2,6 +2,7 @@ import { ERRORS } from '@ospiva/contract';
 import { describe, expect, test } from 'vitest';
 
 import { de, en, it } from '../../mobile/i18n/catalogues';
+import * as server from '../../server/src/i18n/catalogues';
 
 const app = { en, it, de };
 
@@ -57,4 +58,11 @@ describe('every key, placeholder and plural form', () => {
   test.each(['it', 'de'])("is in the app's errors: %s", (language) => {
     expectComplete(language, app[language].errors, englishErrors);
   });
+
+  test.each([
+    ['en', server.en, server.en],
+    ['it', server.it, server.en],
+    // The back office has no German.
+    ['de', server.de, { ...server.en, office: {} }],
+  ])("is in the server's catalogue: %s", expectComplete);
 });
