@@ -30,17 +30,17 @@ test('a server that accepts gets text and HTML, and no header smuggled in a subj
 
 test('a server that refuses fails the sending', async () => {
   const onRcptTo = (_address, _session, done) => done(new Error('No such mailbox'));
-  await expect(sendThrough({ onRcptTo })).rejects.toThrow('No such mailbox');
+  await expect(sendThrough({ onRcptTo })).rejects.toMatchObject({ outcome: 'rejected' });
 });
 
 test('a server that hangs meets the deadline', async () => {
-  await expect(sendThrough({ onConnect: () => undefined })).rejects.toThrow('timed out after 8000');
+  await expect(sendThrough({ onConnect: () => undefined })).rejects.toThrow('Timed out after 8 s');
 });
 
 test('so does one that is only slow at every step', async () => {
   const dawdle = (...args) => setTimeout(args.at(-1), 3500);
   const hooks = { onConnect: dawdle, onMailFrom: dawdle, onRcptTo: dawdle };
-  await expect(sendThrough(hooks)).rejects.toThrow('timed out after 8000');
+  await expect(sendThrough(hooks)).rejects.toThrow('Timed out after 8 s');
 });
 
 test('TLS is required of every host but loopback', () => {

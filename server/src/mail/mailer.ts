@@ -5,6 +5,10 @@ export interface Mail {
   subject: string;
   text: string;
   html: string;
+  /** Text files. The type of each follows from its name. */
+  attachments?: { filename: string; content: string }[];
+  /** Someone is waiting for it, as for a code, so it goes ahead of other mail. */
+  urgent?: boolean;
 }
 
 export interface Mailer {
@@ -12,18 +16,37 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
-/** Sends a message and says whether it went. */
-export async function trySending(
+/** `rejected` means that the mail server refused the address itself, so a retry will not help. */
+export type MailOutcome = 'sent' | 'rejected' | 'failed';
+
+/** Why a message did not go. It is logged, so it never quotes an address. */
+export class MailError extends Error {
+  constructor(
+    readonly outcome: Exclude<MailOutcome, 'sent'>,
+    reason: string,
+  ) {
+    super(reason);
+  }
+}
+
+/** Sends a message and says how that ended. It never throws. */
+export async function sendMail(
   { mailer, log }: { mailer: Mailer; log: Logger },
   mail: Mail,
-): Promise<boolean> {
+): Promise<MailOutcome> {
   try {
     await mailer.send(mail);
-    return true;
+    return 'sent';
   } catch (error) {
-    // Only the codes: a mail server's own words usually quote the recipient.
-    const { code, responseCode } = error as { code?: string; responseCode?: number };
-    log.warn({ reason: code, responseCode }, 'email not sent');
-    return false;
+    log.warn({ reason: (error as Error).message }, 'email not sent');
+    return error instanceof MailError ? error.outcome : 'failed';
   }
+}
+
+/** Sends a message and says whether it went. */
+export async function trySending(
+  context: { mailer: Mailer; log: Logger },
+  mail: Mail,
+): Promise<boolean> {
+  return (await sendMail(context, mail)) === 'sent';
 }
