@@ -43,6 +43,18 @@ export function businessStores(t: Tables) {
       },
     },
 
+    pictures: {
+      async replace(businessId, kind, picture) {
+        t.pictures = without(t.pictures ?? [], { businessId, kind });
+        if (picture) t.pictures.push({ ...picture, businessId, kind });
+        find(t.businesses, { id: businessId })[`${kind}Id`] = picture?.id ?? null;
+      },
+      async findImage(kind, id) {
+        const picture = find(t.pictures ?? [], { id, kind });
+        return picture && Buffer.from(picture.image);
+      },
+    },
+
     logos: {
       async replace(businessId, logo) {
         t.logos = without(t.logos, { businessId }).concat(logo ? { ...logo, businessId } : []);

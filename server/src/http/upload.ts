@@ -4,6 +4,7 @@ import type { Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
 
 import { ApiError } from '../errors';
+import { digest } from '../secrets';
 
 const MEGABYTES = 10;
 
@@ -24,4 +25,8 @@ export function uploadReader(
   const read = promisify<Request, Response>(multer({ limits }).single(field));
   return (request, response) =>
     read(request, response).catch((error: Error) => Promise.reject(toApiError(error)));
+}
+
+export function uploadDigest(request: Request): string | undefined {
+  return request.file && digest(request.file.buffer);
 }

@@ -1,4 +1,4 @@
-import type { BusinessRole, Category, Day } from '@ospiva/contract';
+import type { BusinessRole, Category, Day, PictureKind } from '@ospiva/contract';
 
 /** The columns that follow from what an owner enters. Closing the business blanks them all. */
 export interface BusinessProfileColumns {
@@ -56,6 +56,7 @@ declare module 'knex/types/tables' {
     businesses: BusinessRow;
     business_labels: BusinessLabelRow;
     business_summaries: BusinessSummaryRow;
+    pictures: { id: string; business_id: string; kind: PictureKind; image: Buffer };
     logos: { id: string; business_id: string; image: Buffer };
   }
 }

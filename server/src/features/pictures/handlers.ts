@@ -1,0 +1,1 @@
+export { logoHandlers as pictureHandlers } from '../logos/handlers';
