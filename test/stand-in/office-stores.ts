@@ -1,7 +1,26 @@
-import type { Tables } from './tables';
+import { find, type Tables } from './tables';
+
+const NO_OPERATOR = {
+  name: null,
+  address: null,
+  email: null,
+  phone: null,
+  appStoreUrl: null,
+  playStoreUrl: null,
+};
 
 export function officeStores(t: Tables) {
+  t.reports ??= [];
   return {
-    settings: { get: async () => ({ ...t.settings }) },
+    settings: {
+      get: async () => ({ howToPay: null, taxNote: null, ...t.settings }),
+      getOperator: async () => NO_OPERATOR,
+      getTerms: async () => ({}),
+    },
+    reports: {
+      insert: async (report) => void t.reports.push(report),
+      isInvitation: async (id, accommodationId, merchantId) =>
+        Boolean(find(t.agreements, { id, accommodationId, merchantId })),
+    },
   };
 }
