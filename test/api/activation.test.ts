@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { startApi } from '../support/api';
-import { ok, outcome } from '../support/client';
+import { ok, outcome, withKey } from '../support/client';
 
 const { api, town } = await startApi();
 
@@ -126,4 +126,35 @@ test('a suspended business is unlisted and starts nothing new; issued vouchers s
   await expect(town.checkIn(host, await town.customer())).rejects.toThrow('business_suspended');
   await expect(town.invite(host, await town.merchant())).rejects.toThrow('business_suspended');
   expect((await town.register(shop, voucher)).status).toBe('registered');
+});
+
+test('a guest never gets less than the page showed', async () => {
+  const { guest, shop, voucher } = await town.sceneWithVoucher();
+  const activateAt = async (discountPercent) => {
+    await ok(shop.patch(`/businesses/${shop.id}`, { discountPercent }));
+    return guest.post('/vouchers', {
+      merchantId: shop.id,
+      replacesVoucherId: voucher.id,
+      discountPercent: 10,
+    });
+  };
+  expect((await activateAt(5)).body).toMatchObject({
+    code: 'discount_reduced',
+    message: 'The discount here is now 5%',
+  });
+  expect((await guest.read('/home')).activeVoucher.id).toBe(voucher.id);
+  expect((await ok(activateAt(15))).discountPercent).toBe(15);
+});
+
+test('a read tells whether a write went through, to the user who sent it only', async () => {
+  const { guest, host, shop } = await town.scene();
+  const key = 'first try/1';
+  const statusFor = (person) => person.read(`/writes/${encodeURIComponent(key)}`);
+  const activateAt = ({ id }) => guest.post('/vouchers', { merchantId: id }, withKey(key));
+
+  expect(await outcome(activateAt(host))).toBe('404 not_found');
+  expect(await statusFor(guest)).toEqual({ recordId: null });
+  const { id } = await ok(activateAt(shop));
+  expect(await statusFor(guest)).toEqual({ recordId: id });
+  expect(await statusFor(host)).toEqual({ recordId: null });
 });

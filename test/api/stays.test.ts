@@ -53,7 +53,7 @@ test('stays at one accommodation that share a day overlap; at two they do not', 
   const { host, guest, stay } = await town.scene();
   const { status, body } = await tryCheckIn(host, guest.code, '2027-08-15', '2027-08-18');
   expect(status).toBe(409);
-  expect(body.message).toContain('from 2027-08-12 to 2027-08-15');
+  expect(body.message).toBe('Anna Keller already has a stay here from 2027-08-12 to 2027-08-15');
   expect(body.details.stayId).toBe(stay.id);
   await town.checkIn(await town.host(), guest, '2027-08-15', '2027-08-18');
 
@@ -120,4 +120,80 @@ test('a business may try 20 unknown codes in 10 minutes, and good ones without l
   expect(await guess()).toEqual(['429 too_many_unknown_codes', '429 too_many_unknown_codes']);
   expect(await outcome(tryCheckIn(host, (await town.customer()).code))).toBe('201');
   expect((await town.register(shop, voucher)).status).toBe('registered');
+});
+
+test('the arrival of an upcoming stay can move, and that of one that has begun cannot', async () => {
+  const [host, guest] = await Promise.all([town.host(), town.customer()]);
+  const { id } = await town.checkIn(host, guest, '2027-08-14', '2027-08-16');
+  const change = (dates) => host.patch(`/stays/${id}`, dates);
+
+  expect(await outcome(change({ arrival: '2027-08-10' }))).toBe('422 arrival_too_early');
+  expect(await outcome(change({ arrival: '2027-08-17' }))).toBe('422 departure_before_arrival');
+  expect(await ok(change({ arrival: '2027-08-12' }))).toMatchObject({
+    status: 'active',
+    departure: '2027-08-16',
+    startsAt: '2027-08-11T22:00:00.000Z',
+    endsAt: '2027-08-16T21:59:59.999Z',
+  });
+  expect((await host.read('/home')).guestsInHouse).toBe(1);
+  expect(await outcome(change({ arrival: '2027-08-13' }))).toBe('409 stay_already_started');
+});
+
+test("a host's Home names today's arrivals and departures", async () => {
+  const host = await town.host();
+  const checkIn = async (name, from, to) =>
+    town.checkIn(host, await town.customer({ name }), town.day(from), town.day(to));
+  await Promise.all([
+    checkIn('Zoe', 0, 2),
+    checkIn('Ada', 0, 0),
+    checkIn('Max', -1, 0),
+    checkIn('Ugo', -1, 1),
+  ]);
+  expect(await host.read('/home')).toMatchObject({
+    guestsInHouse: 4,
+    arrivals: [{ name: 'Ada' }, { name: 'Zoe' }],
+    departures: [{ name: 'Ada' }, { name: 'Max' }],
+  });
+});
+
+test('a deleted guest is no longer in house, and their stay cannot change', async () => {
+  const { host, guest, stay } = await town.scene();
+  await ok(guest.delete('/me'));
+
+  expect(await host.read('/home')).toMatchObject({
+    guestsInHouse: 0,
+    arrivalsToday: 0,
+    arrivals: [],
+  });
+  for (const presence of ['inHouse', 'arriving']) {
+    expect((await host.read(`/customers?presence=${presence}`)).items).toEqual([]);
+  }
+  expect(await outcome(host.patch(`/stays/${stay.id}`, { departure: town.day(9) }))).toBe(
+    '409 guest_deleted',
+  );
+  expect(await outcome(host.post(`/stays/${stay.id}/void`))).toBe('409 guest_deleted');
+});
+
+test("a deleted host's stays leave the guest's Home, and the voucher remains", async () => {
+  const { host, guest, voucher } = await town.sceneWithVoucher();
+  await town.checkIn(host, guest, town.day(10), town.day(12));
+  await ok(host.delete('/me'));
+  expect(await guest.read('/home')).toMatchObject({
+    activeStays: [],
+    nextStay: null,
+    latestCheckIn: null,
+    activeVoucher: { id: voucher.id },
+  });
+});
+
+test('a time zone that is changed and changed back leaves the voucher as it was', async () => {
+  const { host, guest, voucher } = await town.sceneWithVoucher();
+  await api.travel('2027-08-15T18:00:00Z', host, guest);
+  const moveTo = async (timeZone) => {
+    await ok(host.patch(`/businesses/${host.id}`, { timeZone }));
+    await api.cleanUp(api.now());
+    return guest.read(`/vouchers/${voucher.id}`);
+  };
+  expect((await moveTo('Pacific/Kiritimati')).status).toBe('expired');
+  expect(await moveTo('Europe/Rome')).toEqual(voucher);
 });

@@ -7,6 +7,7 @@ import { sampleCall, sendCall } from '../support/sample-calls';
 
 const { api, town } = await startApi();
 
+const id = crypto.randomUUID();
 const NUL = 'a\0b';
 const WRONG_ANYWHERE = [{ a: 1 }, ['x'], true, NUL, '\ud800', 'x'.repeat(1001), 1e21];
 const IMPOSSIBLE_DAYS = [
@@ -27,11 +28,10 @@ const WRONG_FOR = {
   email: ['anna', 'a@b.it\nBcc: c@d.it', 'a@b.it, c@d.it'],
   discountPercent: [0, 51, 9.5],
   purchaseAmount: [0, -1, 10_000.01, 0.001, 'NaN', null],
-  merchantId: ['42', crypto.randomUUID()],
+  merchantId: ['42', id],
   timeZone: ['Rome', '+02:00'],
 };
 
-const id = crypto.randomUUID();
 const cursors = [
   {},
   [],
@@ -49,43 +49,74 @@ const WRONG_IN_QUERY = {
   q: ['q'.repeat(101)],
 };
 
-/** The route's sample request, spoiled in one way at a time: a description, the call, its headers. */
-function* spoilings(name, call) {
-  const { params, query, body, method, access } = ROUTES[name];
-  for (const wrong of params && name !== 'getWriteStatus'
-    ? ['42', 'null', '%00', '%E0%A4%A', `${call.id}0`, id]
-    : []) {
-    yield [`id ${wrong}`, { ...call, id: wrong }];
-  }
-  for (const field of Object.keys(query?.shape ?? {})) {
+const MALFORMED = '400 malformed_request';
+const invalid = (field) => `400 invalid_input ${field}`;
+
+/** Values of the right type, which only the service behind the route can find wrong. */
+function expectedFor(name, field, wrong) {
+  if (typeof wrong !== 'string') return invalid(field);
+  const isScanned = ['checkIn', 'lookUpVoucher', 'registerVoucher'].includes(name);
+  if (isScanned && /code$/i.test(field)) return '422 not_an_ospiva_code';
+  if (field === 'refreshToken') return '401 not_signed_in';
+  if (wrong === 'Rome') return '400 invalid_time_zone timeZone';
+  return wrong === id ? '404 not_found' : invalid(field);
+}
+
+function* spoiledPaths(name, call) {
+  if (!ROUTES[name].params) return;
+  const withId = (wrong, expected) => [`id ${wrong}`, expected, { ...call, id: wrong }];
+  yield withId('%00', invalid('id'));
+  yield withId('%E0%A4%A', MALFORMED);
+  // Its id is an idempotency key, which can be any printable text.
+  if (name === 'getWriteStatus') return;
+  for (const wrong of ['42', 'null', `${call.id}0`]) yield withId(wrong, invalid('id'));
+  yield withId(id, name === 'registerVoucher' ? '404 unknown_voucher_code' : '404 not_found');
+}
+
+function* spoiledQueries(name, call) {
+  for (const field of Object.keys(ROUTES[name].query?.shape ?? {})) {
+    const expected = field === 'cursor' ? '400 invalid_cursor' : invalid(field);
     for (const wrong of [NUL, ...(WRONG_IN_QUERY[field] ?? [])]) {
-      yield [`?${field}=${wrong}`, { ...call, query: { ...call.query, [field]: wrong } }];
+      yield [`?${field}=${wrong}`, expected, { ...call, query: { ...call.query, [field]: wrong } }];
     }
-    yield [`?${field} twice`, { ...call, query: `${field}=1&${field}=2` }];
+    const query = `${new URLSearchParams(call.query)}&${field}=1&${field}=2`;
+    yield [`?${field} twice`, invalid(field), { ...call, query }];
   }
-  if (body) {
-    for (const field of Object.keys(call.body)) {
-      for (const wrong of [...WRONG_ANYWHERE, ...(WRONG_FOR[field] ?? [])]) {
-        yield [
-          `${field}: ${JSON.stringify(wrong)}`,
-          { ...call, body: { ...call.body, [field]: wrong } },
-        ];
-      }
-    }
-    for (const text of ['{"a":', '[]', 'null', '"text"'])
-      yield [`body ${text}`, { ...call, body: text }];
-    yield ['65 KB', { ...call, body: { ...call.body, padding: 'x'.repeat(65 * 1024) } }];
-    yield ['bad gzip', call, { 'Content-Encoding': 'gzip' }];
-    yield ['not declared as JSON', call, { 'Content-Type': 'text/plain' }];
-  }
+}
+
+function* spoiledBodies(name, call) {
   if (ROUTES[name].upload) {
-    yield [
-      'cut-off upload',
-      { ...call, body: '--x\r\n' },
-      { 'Content-Type': 'multipart/form-data; boundary=x' },
-    ];
+    const headers = { 'Content-Type': 'multipart/form-data; boundary=x' };
+    yield ['cut-off upload', MALFORMED, { ...call, body: '--x\r\n' }, headers];
   }
-  if (method !== 'get' && access !== 'anyone') yield ['long key', call, withKey('k'.repeat(256))];
+  if (!ROUTES[name].body) return;
+  const withField = (field, value) => ({ ...call, body: { ...call.body, [field]: value } });
+  for (const field of Object.keys(call.body)) {
+    // A flag is the one thing that `true` is right for.
+    const wrongs = WRONG_ANYWHERE.filter(
+      (wrong) => wrong !== true || typeof call.body[field] !== 'boolean',
+    );
+    for (const wrong of [...wrongs, ...(WRONG_FOR[field] ?? [])]) {
+      const how = `${field}: ${JSON.stringify(wrong)}`;
+      yield [how, expectedFor(name, field, wrong), withField(field, wrong)];
+    }
+  }
+  for (const body of ['{"a":', 'null', '"text"'])
+    yield [`body ${body}`, MALFORMED, { ...call, body }];
+  yield ['body []', invalid('body'), { ...call, body: '[]' }];
+  yield ['65 KB', '413 body_too_large', withField('padding', 'x'.repeat(65 * 1024))];
+  yield ['bad gzip', MALFORMED, call, { 'Content-Encoding': 'gzip' }];
+  yield ['not declared as JSON', MALFORMED, call, { 'Content-Type': 'text/plain' }];
+}
+
+/** A request spoiled in one way at a time: how, the error that it must get, the call, its headers. */
+function* spoilings(name, call) {
+  yield* spoiledPaths(name, call);
+  yield* spoiledQueries(name, call);
+  yield* spoiledBodies(name, call);
+  if (ROUTES[name].method !== 'get' && ROUTES[name].access !== 'anyone') {
+    yield ['long key', '400 invalid_idempotency_key', call, withKey('k'.repeat(256))];
+  }
 }
 
 /** The dump's rows, without the count of unknown codes and the lines that pg_dump varies. */
@@ -100,10 +131,10 @@ test.each(withInput)(
     const sample = await sampleCall(town, name);
     const before = storedRows();
     const mishandled = [];
-    for (const [how, call, headers] of spoilings(name, sample)) {
+    for (const [how, expected, call, headers] of spoilings(name, sample)) {
       const { status, body } = await sendCall(call.by ?? api.anyone, name, call, headers);
-      if (status < 400 || status > 499 || !body.code || !body.message)
-        mishandled.push(`${how.slice(0, 60)} → ${status}`);
+      const got = [status, body.code, ...Object.keys(body.fields ?? {})].join(' ');
+      if (got !== expected || !body.message) mishandled.push(`${how.slice(0, 60)} → ${got}`);
     }
     expect(mishandled).toEqual([]);
     expect(storedRows()).toBe(before);

@@ -9,6 +9,7 @@ import { townOn } from './town';
 import { createScratchDatabase } from '../../dev/server/database';
 import { createApp } from '../../server/src/app';
 import { connectForRequests, withMigratedDatabase } from '../../server/src/db/connection';
+import { cleanUp } from '../../server/src/features/housekeeping/service';
 import { setBusinessActive } from '../../server/src/features/moderation/service';
 import { postgresDatabase } from '../../server/src/features/queries';
 import { setCommissionRate } from '../../server/src/features/settings/service';
@@ -25,10 +26,12 @@ const BACKENDS = {
     const administrator = { db: database, now: new Date(), administrator: null };
     return {
       database,
+      administrator,
       databaseUrl: url,
       knex,
       setCommission: (cents) => setCommissionRate(administrator, cents),
       setActive: (id, active) => setBusinessActive(administrator, id, active),
+      cleanUp: (now) => cleanUp(database, now),
       everythingStored: () => execFileSync('pg_dump', ['--data-only', url], { encoding: 'utf8' }),
       close: () => knex.destroy().then(drop),
     };
@@ -40,6 +43,7 @@ const BACKENDS = {
       database: memoryDatabase(tables),
       setCommission: (cents) => (tables.settings.commissionCents = cents),
       setActive: (id, active) => (find(tables.businesses, { id }).active = active),
+      cleanUp: () => undefined,
       everythingStored: () => JSON.stringify(tables),
     };
   },
