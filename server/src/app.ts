@@ -22,7 +22,7 @@ export interface AppParts {
 
 export function createApp({ database, mailer, clock, config, log }: AppParts): Express {
   const rateLimiter = new RateLimiter(database.rateLimiter);
-  const { publicUrl, trustProxy = 0 } = config;
+  const { publicUrl, trustProxy = 'loopback' } = config;
   const newContext = (): Context => ({
     db: database,
     mailer,

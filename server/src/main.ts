@@ -7,6 +7,7 @@ import { connectForRequests, withMigratedDatabase } from './db/connection';
 import { fail } from './fail';
 import { startHousekeeping } from './features/housekeeping/service';
 import { postgresDatabase } from './features/queries';
+import { createHttpServer } from './http/server';
 import { createLog } from './log';
 import { smtpMailer } from './mail/smtp';
 import { readSettings, serverSettings } from './settings';
@@ -18,13 +19,15 @@ async function serve(): Promise<void> {
 
   const knex = connectForRequests(settings.DATABASE_URL);
   const database = postgresDatabase(knex);
-  const server = createApp({
+  const mailer = smtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
+  const app = createApp({
     database,
-    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    mailer,
     clock: () => new Date(),
     config: { publicUrl: settings.PUBLIC_URL, trustProxy: settings.TRUST_PROXY },
     log,
-  }).listen(settings.PORT, settings.HOST);
+  });
+  const server = createHttpServer(app).listen(settings.PORT, settings.HOST);
   const terminator = createHttpTerminator({ server, gracefulTerminationTimeout: 15_000 });
   const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   await once(server, 'listening').catch((error: Error) => {
@@ -35,6 +38,7 @@ async function serve(): Promise<void> {
 
   await stopSignal;
   await terminator.terminate();
+  mailer.close();
   await stopHousekeeping();
   await knex.destroy();
   log.info('stopped');

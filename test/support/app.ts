@@ -13,6 +13,7 @@ import { cleanUp } from '../../server/src/features/housekeeping/service';
 import { setBusinessActive } from '../../server/src/features/moderation/service';
 import { postgresDatabase } from '../../server/src/features/queries';
 import { setCommissionRate } from '../../server/src/features/settings/service';
+import { MailError } from '../../server/src/mail/mailer';
 import { memoryDatabase } from '../stand-in/database';
 import { emptyTables, find } from '../stand-in/tables';
 
@@ -32,7 +33,12 @@ const BACKENDS = {
       setCommission: (cents) => setCommissionRate(administrator, cents),
       setActive: (id, active) => setBusinessActive(administrator, id, active),
       cleanUp: (now) => cleanUp(database, now),
-      everythingStored: () => execFileSync('pg_dump', ['--data-only', url], { encoding: 'utf8' }),
+      everythingStored: () =>
+        execFileSync('pg_dump', ['--data-only', url], {
+          encoding: 'utf8',
+          stdio: 'pipe',
+          maxBuffer: Infinity,
+        }),
       close: () => knex.destroy().then(drop),
     };
   },
@@ -53,6 +59,8 @@ const BACKENDS = {
 export async function runApp(backend, { files = undefined, dump = undefined } = {}) {
   const outer = express();
   const listener = outer.listen(0, '127.0.0.1');
+  // A test that runs a command blocks this process, and must not find its connections timed out.
+  listener.keepAliveTimeout = 0;
   await once(listener, 'listening');
   const url = `http://127.0.0.1:${listener.address().port}`;
 
@@ -85,6 +93,7 @@ export async function runApp(backend, { files = undefined, dump = undefined } = 
 
   const send = async (mail) => {
     if (!app.mailWorks) throw new Error('The mail server is down');
+    if (mail.to.endsWith('.invalid')) throw new MailError('rejected', 'No such domain');
     app.mails.push(mail);
   };
   if (files) outer.use(express.static(files));
