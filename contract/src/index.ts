@@ -1,5 +1,6 @@
-export * from './limits';
+export * from './category-names';
 export * from './errors';
+export * from './limits';
 export * from './permissions';
 export * from './vocabulary';
 
@@ -8,21 +9,25 @@ export * from './rules/codes';
 export * from './rules/days';
 export * from './rules/money';
 export * from './rules/phones';
+export * from './rules/pictures';
 export * from './rules/search';
 export * from './rules/stays';
+export * from './rules/text';
 export * from './rules/vouchers';
 
 export * from './inputs/accounts';
 export * from './inputs/agreements';
 export * from './inputs/businesses';
-export { errorFromIssue } from './inputs/issues';
+export * as fields from './inputs/fields';
+export { byRule, errorFromIssue } from './inputs/issues';
+export * from './inputs/office';
 
 export type * from './records/agreement';
 export type * from './records/business';
 export type * from './records/commission';
 export type * from './records/customer';
-export type * from './records/home';
 export * from './records/error-response';
+export type * from './records/home';
 export type * from './records/stay';
 export type * from './records/user';
 export type { Page } from './records/values';

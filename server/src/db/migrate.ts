@@ -1,5 +1,7 @@
 import type { Knex } from 'knex';
 
+import { picturesAndSearch } from './migrations/005-pictures-and-search';
+import { backOffice } from './migrations/008-back-office';
 import { schema } from './migrations/001-schema';
 import { runningTotals } from './migrations/002-running-totals';
 import { staffListingsTotals } from './migrations/003-staff-listings-totals';
@@ -12,6 +14,8 @@ const MIGRATIONS: Migration[] = [
   ['001-schema', schema],
   ['002-running-totals', runningTotals],
   ['003-staff-listings-totals', staffListingsTotals],
+  ['005-pictures-and-search', picturesAndSearch],
+  ['008-back-office', backOffice],
 ];
 
 const migrationSource: Knex.MigrationSource<Migration> = {

@@ -1,4 +1,5 @@
 import type { Handlers } from '../http/handler';
+import { pictureHandlers } from './pictures/handlers';
 import { agreementHandlers } from './agreements/handlers';
 import { authHandlers } from './auth/handlers';
 import { businessHandlers } from './businesses/handlers';
@@ -7,7 +8,6 @@ import { customerHandlers } from './customers/handlers';
 import { directoryHandlers } from './directory/handlers';
 import { homeHandlers } from './home/handlers';
 import { idempotencyHandlers } from './idempotency/handlers';
-import { logoHandlers } from './logos/handlers';
 import { privacyHandlers } from './privacy/handlers';
 import { profileHandlers } from './profile/handlers';
 import { stayHandlers } from './stays/handlers';
@@ -25,7 +25,7 @@ export const handlers: Handlers = {
   ...directoryHandlers,
   ...homeHandlers,
   ...idempotencyHandlers,
-  ...logoHandlers,
+  ...pictureHandlers,
   ...privacyHandlers,
   ...profileHandlers,
   ...stayHandlers,

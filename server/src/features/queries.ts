@@ -5,6 +5,11 @@ import {
   type RateLimiterAbstract,
 } from 'rate-limiter-flexible';
 
+import { OverviewQueries } from './overview/queries';
+import { AuditQueries } from './audit/queries';
+import { AdministratorQueries } from './administrators/queries';
+import { ReportQueries, ReportAdminQueries } from './reports/queries';
+import { PictureQueries } from './pictures/queries';
 import { AgreementQueries } from './agreements/queries';
 import { AuthQueries } from './auth/queries';
 import { BusinessQueries } from './businesses/queries';
@@ -39,6 +44,8 @@ export const APP_QUERIES = {
   home: HomeQueries,
   idempotency: IdempotencyQueries,
   logos: LogoQueries,
+  pictures: PictureQueries,
+  reports: ReportQueries,
   settings: SettingsQueries,
   stays: StayQueries,
   till: TillQueries,
@@ -48,8 +55,12 @@ export const APP_QUERIES = {
 
 /** What only the back office and housekeeping use. */
 const ADMIN_QUERIES = {
+  administrators: AdministratorQueries,
+  audit: AuditQueries,
   housekeeping: HousekeepingQueries,
   moderation: ModerationQueries,
+  overview: OverviewQueries,
+  reportsAdmin: ReportAdminQueries,
   settingsAdmin: SettingsAdminQueries,
   statements: StatementQueries,
   totals: TotalsQueries,

@@ -5,6 +5,7 @@ import { ApiError } from '../errors';
 import type { IdempotencyKey } from '../features/idempotency/records';
 import { digest } from '../secrets';
 import type { Input } from './input';
+import { uploadDigest } from './upload';
 
 /** An unanswered sale can wait on a phone for as long as its voucher could have lasted. */
 const KEPT_FOR_MS = LIMITS.stayDays * 24 * 60 * 60 * 1000;
@@ -20,7 +21,7 @@ export function readIdempotencyKey(
     throw new ApiError('invalid_idempotency_key', { limit: LIMITS.idempotencyKeyLength });
   }
 
-  const file = request.file && digest(request.file.buffer);
+  const file = uploadDigest(request);
   return {
     userId: call.userId,
     key,
