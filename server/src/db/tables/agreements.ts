@@ -17,8 +17,24 @@ export interface AgreementRow {
   ended_by: BusinessRole | null;
 }
 
+interface InvitationBlockRow {
+  accommodation_id: string;
+  merchant_id: string;
+}
+
+interface PartnershipTotalRow {
+  agreement_id: string;
+  /** False where it comes from an earlier agreement between the same two businesses. */
+  is_own: boolean;
+  month: string;
+  voucher_count: number;
+  saved_cents: number;
+}
+
 declare module 'knex/types/tables' {
   interface Tables {
     agreements: AgreementRow;
+    invitation_blocks: InvitationBlockRow;
+    partnership_totals: PartnershipTotalRow;
   }
 }

@@ -1,4 +1,4 @@
-import type { Agreement, AgreementStatus } from '@ospiva/contract';
+import type { Agreement, AgreementStatus, Category } from '@ospiva/contract';
 
 import type { BusinessRecord, BusinessSummaryRecord } from '../businesses/records';
 
@@ -40,3 +40,12 @@ export interface AgreementFilter {
 }
 
 export type AgreementKey = [urgency: number, id: string];
+
+export type Pair = Pick<Agreement, 'accommodationId' | 'merchantId'>;
+
+export interface InvitableFilter {
+  category?: Category;
+  /** A town's folded name. */
+  town?: string;
+  words: string[];
+}
