@@ -2,7 +2,7 @@ import { joins } from './joins';
 import { find, update, without, type Tables } from './tables';
 import type { Stores } from '../../server/src/features/queries';
 
-export function accountStores(t: Tables): Pick<Stores, 'auth' | 'users'> {
+export function accountStores(t: Tables): Pick<Stores, 'auth' | 'codes' | 'staff' | 'users'> {
   const join = joins(t);
   const businessOf = ({ id, employerId }) =>
     find(t.businesses, employerId ? { id: employerId } : { ownerId: id });
@@ -30,6 +30,8 @@ export function accountStores(t: Tables): Pick<Stores, 'auth' | 'users'> {
       },
     },
 
+    codes: {},
+    staff: {},
     auth: {
       async saveCode(code) {
         t.codes = [...without(t.codes, { emailHash: code.emailHash }), { ...code, tries: 0 }];

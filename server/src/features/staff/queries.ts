@@ -1,0 +1,3 @@
+import { Queries } from '../../db/queries';
+
+export class StaffQueries extends Queries {}
