@@ -32,6 +32,7 @@ const BACKENDS = {
       knex,
       setCommission: (cents) => setCommissionRate(administrator, cents),
       setActive: (id, active) => setBusinessActive(administrator, id, active),
+      setVerified: (id, verified) => knex('businesses').where({ id }).update({ verified }),
       cleanUp: (now) => cleanUp(database, now),
       everythingStored: () =>
         execFileSync('pg_dump', ['--data-only', url], {
@@ -49,6 +50,7 @@ const BACKENDS = {
       database: memoryDatabase(tables),
       setCommission: (cents) => (tables.settings.commissionCents = cents),
       setActive: (id, active) => (find(tables.businesses, { id }).active = active),
+      setVerified: (id, verified) => (find(tables.businesses, { id }).verified = verified),
       cleanUp: () => undefined,
       everythingStored: () => JSON.stringify(tables),
     };

@@ -5,6 +5,9 @@ import {
   type RateLimiterAbstract,
 } from 'rate-limiter-flexible';
 
+import { WelcomeQueries } from './welcome/queries';
+import { InvitationQueries } from './agreements/invitation-queries';
+import { AgreementListQueries } from './agreements/list-queries';
 import { OverviewQueries } from './overview/queries';
 import { AuditQueries } from './audit/queries';
 import { AdministratorQueries } from './administrators/queries';
@@ -34,6 +37,7 @@ import { VoucherQueries } from './vouchers/queries';
 /** What the app's routes use. Each has a twin over arrays in the tests' stand-in. */
 export const APP_QUERIES = {
   activation: ActivationQueries,
+  agreementList: AgreementListQueries,
   agreements: AgreementQueries,
   auth: AuthQueries,
   businesses: BusinessQueries,
@@ -43,6 +47,7 @@ export const APP_QUERIES = {
   directory: DirectoryQueries,
   home: HomeQueries,
   idempotency: IdempotencyQueries,
+  invitations: InvitationQueries,
   logos: LogoQueries,
   pictures: PictureQueries,
   reports: ReportQueries,
@@ -51,6 +56,7 @@ export const APP_QUERIES = {
   till: TillQueries,
   users: UserQueries,
   vouchers: VoucherQueries,
+  welcome: WelcomeQueries,
 };
 
 /** What only the back office and housekeeping use. */
