@@ -17,6 +17,8 @@ export const LIMITS = {
   correctionMinutes: 15,
   signInCodeDigits: 6,
   signInCodeMinutes: 10,
+  staffMembers: 30,
+  staffInvitationDays: 7,
   logoSidePixels: 512,
   defaultPageSize: 20,
   maxPageSize: 1000,

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { staffRoutes } from './staff';
 import { accountRoutes } from './accounts';
 import { agreementRoutes } from './agreements';
 import { businessRoutes } from './businesses';
@@ -21,6 +22,7 @@ export const ROUTES = {
   ...customerRoutes,
   ...commissionRoutes,
   ...writeRoutes,
+  ...staffRoutes,
 } as const;
 
 export type Routes = typeof ROUTES;

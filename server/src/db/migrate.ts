@@ -3,6 +3,7 @@ import type { Knex } from 'knex';
 import { picturesAndSearch } from './migrations/005-pictures-and-search';
 import { backOffice } from './migrations/008-back-office';
 import { blocksAndWelcome } from './migrations/006-blocks-and-welcome';
+import { accounts } from './migrations/004-accounts';
 import { schema } from './migrations/001-schema';
 import { runningTotals } from './migrations/002-running-totals';
 import { staffListingsTotals } from './migrations/003-staff-listings-totals';
@@ -15,6 +16,7 @@ const MIGRATIONS: Migration[] = [
   ['001-schema', schema],
   ['002-running-totals', runningTotals],
   ['003-staff-listings-totals', staffListingsTotals],
+  ['004-accounts', accounts],
   ['005-pictures-and-search', picturesAndSearch],
   ['006-blocks-and-welcome', blocksAndWelcome],
   ['008-back-office', backOffice],

@@ -1,4 +1,5 @@
 import type { Handlers } from '../http/handler';
+import { staffHandlers } from './staff/handlers';
 import { pictureHandlers } from './pictures/handlers';
 import { agreementHandlers } from './agreements/handlers';
 import { authHandlers } from './auth/handlers';
@@ -28,6 +29,7 @@ export const handlers: Handlers = {
   ...pictureHandlers,
   ...privacyHandlers,
   ...profileHandlers,
+  ...staffHandlers,
   ...stayHandlers,
   ...tillHandlers,
   ...voucherHandlers,

@@ -5,6 +5,8 @@ import {
   type RateLimiterAbstract,
 } from 'rate-limiter-flexible';
 
+import { StaffQueries } from './staff/queries';
+import { CodeQueries } from './auth/code-queries';
 import { WelcomeQueries } from './welcome/queries';
 import { InvitationQueries } from './agreements/invitation-queries';
 import { AgreementListQueries } from './agreements/list-queries';
@@ -42,6 +44,7 @@ export const APP_QUERIES = {
   auth: AuthQueries,
   businesses: BusinessQueries,
   businessVouchers: BusinessVoucherQueries,
+  codes: CodeQueries,
   commission: CommissionQueries,
   customers: CustomerQueries,
   directory: DirectoryQueries,
@@ -52,6 +55,7 @@ export const APP_QUERIES = {
   pictures: PictureQueries,
   reports: ReportQueries,
   settings: SettingsQueries,
+  staff: StaffQueries,
   stays: StayQueries,
   till: TillQueries,
   users: UserQueries,

@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 import { isOutage } from '../db/connection';
 import { ApiError, toErrorResponse } from '../errors';
 
-function toApiError(error: unknown, log: Logger): ApiError {
+export function toApiError(error: unknown, log: Logger): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof URIError) {
     return new ApiError('malformed_request', { reason: 'the path is not correctly encoded' });
