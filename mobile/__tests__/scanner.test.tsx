@@ -39,6 +39,28 @@ test('a burst of frames makes one check-in, with a haptic, in three taps', async
   expect(camera()).toBeNull();
 });
 
+test('"Another guest" ignores the last QR, and the camera stops while a remedy is offered', async () => {
+  permitCamera({ granted: true });
+  const [host, anna, jonas] = [
+    await town.host(),
+    await town.customer(),
+    await town.customer({ name: 'Jonas Keller' }),
+  ];
+  await town.checkIn(host, jonas, town.day(1), town.day(2));
+  launch(deviceOf(host));
+  for (const button of ['New check-in', 'Review dates', 'Confirm and scan']) await tap(button);
+  const film = (...guests) =>
+    act(() => guests.forEach(({ code }) => camera().props.onBarcodeScanned({ data: code })));
+
+  film(anna);
+  await tap('Another guest, same dates');
+  film(anna, jonas);
+  await see(/^Jonas Keller already has a stay here/);
+  expect(camera()).toBeNull();
+  await tap('Scan again');
+  expect(camera()).not.toBeNull();
+});
+
 test('a refused QR is not sent again until "Scan again"', async () => {
   permitCamera({ granted: true });
   const { voucher } = await town.sceneWithVoucher();

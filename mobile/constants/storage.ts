@@ -1,8 +1,8 @@
 /** What the app keeps on the phone. To change a stored shape, raise its version and migrate. */
 export const STORAGE_KEYS = {
-  user: 'ospiva.v1.user',
-  cache: 'ospiva.v1.cache',
-  writes: 'ospiva.v1.writes',
-  clockOffset: 'ospiva.v1.clockOffset',
+  user: 'ospiva.v2.user',
+  cache: 'ospiva.v2.cache',
+  writes: 'ospiva.v2.writes',
+  clockOffset: 'ospiva.v2.clockOffset',
   language: 'ospiva.v1.language',
 } as const;

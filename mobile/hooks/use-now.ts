@@ -1,14 +1,20 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/store/runtime';
 
-/** The phone's time, read again at an interval. */
+/** The phone's time, read again at an interval and when the app returns to the foreground. */
 export function useNow(everyMs: number): Date {
   const [now, setNow] = useState(() => new Date());
   useEffect(() => {
-    const timer = setInterval(() => setNow(new Date()), everyMs);
-    return () => clearInterval(timer);
+    const tick = (): void => setNow(new Date());
+    const timer = setInterval(tick, everyMs);
+    const stopFollowingFocus = focusManager.subscribe(tick);
+    return () => {
+      clearInterval(timer);
+      stopFollowingFocus();
+    };
   }, [everyMs]);
   return now;
 }

@@ -1,3 +1,4 @@
+import { can } from '@ospiva/contract';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
@@ -5,6 +6,8 @@ import { CheckInDatesScreen } from '@/screens/accommodation/check-in-dates-scree
 import { CheckInReviewScreen } from '@/screens/accommodation/check-in-review-screen';
 import { CheckInScanScreen } from '@/screens/accommodation/check-in-scan-screen';
 import { AccommodationHomeScreen } from '@/screens/accommodation/home-screen';
+import { AccommodationStaffHomeScreen } from '@/screens/accommodation/staff-home-screen';
+import { useUser } from '@/store/runtime';
 
 import { BusinessTabNavigator } from './business-tabs';
 import { invitationScreens } from './groups/agreement-screens';
@@ -15,20 +18,20 @@ import { useStackOptions } from './stack-options';
 const Stack = createNativeStackNavigator<AccommodationRoutes>();
 
 function TabNavigator(): ReactNode {
-  return (
-    <BusinessTabNavigator of="accommodation" Home={AccommodationHomeScreen} action="CheckInDates" />
-  );
+  const Home = useUser().isStaff ? AccommodationStaffHomeScreen : AccommodationHomeScreen;
+  return <BusinessTabNavigator of="accommodation" Home={Home} action="CheckInDates" />;
 }
 
 export function AccommodationNavigator(): ReactNode {
+  const user = useUser();
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="CheckInDates" component={CheckInDatesScreen} />
       <Stack.Screen name="CheckInReview" component={CheckInReviewScreen} />
       <Stack.Screen name="CheckInScan" component={CheckInScanScreen} />
-      {invitationScreens}
-      {businessScreens}
+      {can(user, 'inviteMerchants') && invitationScreens}
+      {businessScreens(user)}
     </Stack.Navigator>
   );
 }

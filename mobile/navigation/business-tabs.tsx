@@ -1,4 +1,4 @@
-import type { BusinessRole } from '@ospiva/contract';
+import { can, type BusinessRole } from '@ospiva/contract';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AgreementsScreen } from '@/screens/shared/agreements-screen';
 import { CustomersScreen } from '@/screens/shared/customers-screen';
 import { useHome } from '@/store/home';
+import { useUser } from '@/store/runtime';
 
 import { FloatingTabs, type MainAction } from './floating-tabs';
 import type { BusinessTabs } from './routes';
@@ -21,7 +22,9 @@ interface Props {
 
 export function BusinessTabNavigator({ of, Home, action }: Props): ReactNode {
   const { t } = useTranslation();
-  const counts = useHome<BusinessRole>().data?.agreements;
+  const user = useUser();
+  const { data: home } = useHome();
+  const counts = home && 'agreements' in home ? home.agreements : undefined;
   const needingAction = of === 'merchant' ? counts?.pending : counts?.unsent;
   return (
     <Tabs.Navigator
@@ -30,16 +33,20 @@ export function BusinessTabNavigator({ of, Home, action }: Props): ReactNode {
       tabBar={(props) => <FloatingTabs {...props} action={action} />}
     >
       <Tabs.Screen name="Home" component={Home} options={{ title: t('home.title') }} />
-      <Tabs.Screen
-        name="Customers"
-        component={CustomersScreen}
-        options={{ title: t(`customers.${of}.title`) }}
-      />
-      <Tabs.Screen
-        name="Agreements"
-        component={AgreementsScreen}
-        options={{ title: t('agreements.title'), tabBarBadge: needingAction || undefined }}
-      />
+      {can(user, 'viewCustomers') && (
+        <Tabs.Screen
+          name="Customers"
+          component={CustomersScreen}
+          options={{ title: t(`customers.${of}.title`) }}
+        />
+      )}
+      {can(user, 'manageAgreements') && (
+        <Tabs.Screen
+          name="Agreements"
+          component={AgreementsScreen}
+          options={{ title: t('agreements.title'), tabBarBadge: needingAction || undefined }}
+        />
+      )}
     </Tabs.Navigator>
   );
 }

@@ -36,10 +36,12 @@ export type BusinessRoutes = EveryoneRoutes &
     Customer: { id: string };
   };
 
+/** A check-in that was waiting on the phone has its code already. */
+type KnownGuest = { customerCode?: string };
 export type AccommodationRoutes = BusinessRoutes & {
-  CheckInDates: undefined;
-  CheckInReview: StayDates;
-  CheckInScan: StayDates;
+  CheckInDates: KnownGuest | undefined;
+  CheckInReview: StayDates & KnownGuest;
+  CheckInScan: StayDates & KnownGuest;
 };
 
 export type MerchantRoutes = BusinessRoutes &

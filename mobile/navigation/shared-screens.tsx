@@ -1,4 +1,6 @@
+import { can, type User } from '@ospiva/contract';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 
 import { CustomerScreen } from '@/screens/shared/customer-screen';
 
@@ -16,10 +18,12 @@ export const everyoneScreens = (
   </>
 );
 
-export const businessScreens = (
-  <>
-    <Screen name="Customer" component={CustomerScreen} />
-    {agreementScreens}
-    {everyoneScreens}
-  </>
-);
+export function businessScreens(user: User): ReactNode {
+  return (
+    <>
+      {can(user, 'viewCustomers') && <Screen name="Customer" component={CustomerScreen} />}
+      {can(user, 'manageAgreements') && agreementScreens}
+      {everyoneScreens}
+    </>
+  );
+}

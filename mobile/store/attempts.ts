@@ -17,7 +17,7 @@ export interface Attempt<Name extends RouteName = RouteName, Context = unknown> 
   request: WriteRequest<Name>;
   /** What a screen needs, besides the request, to show it again. */
   context: Context;
-  stored: WriteDefinition<Name>['stored'];
+  stored?: WriteDefinition<Name>['stored'];
   status: 'sending' | 'done' | ApiError['outcome'];
   /** When it was last sent or failed, by the phone's clock. */
   triedAt: number;

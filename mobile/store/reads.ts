@@ -6,6 +6,7 @@ import {
   useQuery,
   type DataTag,
   type InfiniteData,
+  type QueryClient,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryOptions,
@@ -67,4 +68,28 @@ export function usePages<Name extends PagedRoute>(
 
 export function itemsOf<Item>({ data }: Pages<{ items: Item[] }>): Item[] | undefined {
   return data?.pages.flatMap((page) => page.items);
+}
+
+function withRecord(data: unknown, record: { id: string }): unknown {
+  if (Array.isArray(data)) return data.map((item) => withRecord(item, record));
+  if (typeof data !== 'object' || data === null) return data;
+  if ('id' in data && data.id === record.id) return { ...data, ...record };
+  return Object.fromEntries(
+    Object.entries(data).map(([name, value]) => [name, withRecord(value, record)]),
+  );
+}
+
+/** Puts a changed record wherever these reads hold it, so that no screen shows the old one again. */
+export function updateRecord(
+  client: QueryClient,
+  reads: RouteName[],
+  record: { id: string },
+): void {
+  for (const name of reads) {
+    for (const { queryKey, state } of client.getQueryCache().findAll({ queryKey: [name] })) {
+      client.setQueryData(queryKey, withRecord(state.data, record), {
+        updatedAt: state.dataUpdatedAt,
+      });
+    }
+  }
 }

@@ -12,6 +12,7 @@ import type { Device } from '@/services/device/types';
 import { ServerClock } from '@/services/server-clock';
 
 import { Attempts } from './attempts';
+import { migrateStorage } from './migrate-storage';
 import { OfflineCache } from './offline-cache';
 import { Session, type Identity } from './session';
 
@@ -73,8 +74,10 @@ export function createRuntime({ apiUrl, device }: AppProps): Runtime {
       stopStoring();
     };
   };
-  const restore = (): Promise<unknown> =>
-    Promise.all([restoreLanguage(device.cacheStorage), clock.restore(), session.restore()]);
+  const restore = async (): Promise<void> => {
+    await migrateStorage(device);
+    await Promise.all([restoreLanguage(device.cacheStorage), clock.restore(), session.restore()]);
+  };
 
   return { apiUrl, device, api, queryClient, clock, attempts, session, restore, follow };
 }

@@ -12,7 +12,7 @@ import { Writer } from './writer';
 const SETTLE_POLL_MS = 2000;
 
 /** What WriteButton, WriteNotice and ConfirmDialog need to show a write's outcome. */
-export interface WriteState extends Pick<Attempt, 'error' | 'wasUnconfirmed'> {
+export interface WriteState extends Pick<Attempt, 'error' | 'wasUnconfirmed' | 'stored'> {
   status: Attempt['status'] | 'idle';
   /** A form's entries have changed since the ones that were saved. */
   editedSince?: boolean;

@@ -1,59 +1,137 @@
-import { voucherStatus, type CustomerHome, type OwnVoucher } from '@ospiva/contract';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { validateCorrection, type CustomerHome, type OwnVoucher } from '@ospiva/contract';
+import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
-import { useNow } from '@/hooks/use-now';
+import { useServerNow } from '@/hooks/use-now';
+import type { ApiClient } from '@/services/api/client';
+import { agedVoucher } from '@/utils/ageing';
 
-import { updateHome } from './home';
+import { isUnconfirmed } from './attempts';
+import { defineWrite } from './define-write';
+import { updateHome, useKnownHome } from './home';
 import { HOME_KEY } from './offline-cache';
-import { SCAN_POLL_MS, useRead } from './reads';
+import { itemsOf, SCAN_POLL_MS, updateRecord, usePages, useRead, type Pages } from './reads';
 import { useRuntime } from './runtime';
-import { useWrite, type Write } from './writes';
+import { useWrite, type OnDone, type Write } from './use-write';
 
-/** One of the guest's vouchers, watched while it is active. It opens at once from the stored Home. */
-export function useVoucher(id: string): UseQueryResult<OwnVoucher> {
+const EXPIRY_CHECK_MS = 5000;
+
+/** A guest has one voucher, so every screen follows the same activation and cancellation. */
+const subject = 'voucher';
+
+/** Home is what the phone stores, so it takes any later word on the active voucher. */
+function tellHome(client: QueryClient, voucher: OwnVoucher, readAt: number): void {
+  const home = client.getQueryState<CustomerHome>(HOME_KEY);
+  const known = home?.data?.activeVoucher;
+  if (!home || readAt <= home.dataUpdatedAt) return;
+  if (voucher.status === 'active') updateHome<'customer'>(client, { activeVoucher: voucher });
+  else if (known && known.id <= voucher.id) updateHome<'customer'>(client, { activeVoucher: null });
+}
+
+function useTellHome(voucher: OwnVoucher | undefined, readAt: number): void {
   const { queryClient } = useRuntime();
+  const tell = useEffectEvent(() => voucher && tellHome(queryClient, voucher, readAt));
+  useEffect(() => tell(), [voucher]);
+}
+
+/**
+ * One of the guest's vouchers. It opens at once from the stored Home, and is watched for as long
+ * as the till can register it or correct its amount.
+ */
+export function useVoucher(id: string): {
+  voucher: OwnVoucher | undefined;
+  source: UseQueryResult;
+} {
+  const { queryClient, clock } = useRuntime();
+  const now = useServerNow(EXPIRY_CHECK_MS);
   const home = queryClient.getQueryState<CustomerHome>(HOME_KEY);
-  const stored = home?.data?.activeVoucher?.id === id ? home.data.activeVoucher : undefined;
-  const voucher = useRead(
+  const mayChange = ({ status, registeredAt }: OwnVoucher): boolean =>
+    registeredAt ? !validateCorrection(new Date(registeredAt), clock.now()) : status === 'active';
+  const source = useRead(
     'getVoucher',
     { params: { id } },
     {
-      initialData: stored,
+      initialData: home?.data?.activeVoucher?.id === id ? home.data.activeVoucher : undefined,
       initialDataUpdatedAt: home?.dataUpdatedAt,
       gcTime: 0,
-      refetchInterval: ({ state }) => state.data?.status === 'active' && SCAN_POLL_MS,
+      refetchInterval: ({ state }) =>
+        state.data !== undefined && mayChange(state.data) && SCAN_POLL_MS,
     },
   );
-
-  const homeIsBehind = stored !== undefined && voucher.data?.status !== 'active';
-  useEffect(() => {
-    if (homeIsBehind) updateHome<'customer'>(queryClient, { activeVoucher: null });
-  }, [homeIsBehind, queryClient]);
-  return voucher;
+  useTellHome(source.data, source.dataUpdatedAt);
+  return { voucher: source.data && agedVoucher(source.data, now), source };
 }
 
-/** A voucher as it stands now, though it was read at `readAt`, perhaps days ago. */
-export function useAgedVoucher(voucher: OwnVoucher, readAt: number): OwnVoucher {
-  const now = useNow(5000);
-  // If the server called it active at a time when the phone would not have, the phone's clock is wrong.
-  const clockAgrees = voucherStatus(voucher, new Date(readAt)) === voucher.status;
-  return clockAgrees ? { ...voucher, status: voucherStatus(voucher, now) } : voucher;
-}
+/** The guest's vouchers, newest first. The one that Home has stored is there offline too. */
+export function useVouchers(): { vouchers: OwnVoucher[] | undefined; source: Pages<unknown> } {
+  const now = useServerNow(EXPIRY_CHECK_MS);
+  const source = usePages('listVouchers', { query: {} });
+  const listed = itemsOf(source);
+  const stored = useKnownHome<'customer'>()?.activeVoucher;
+  useTellHome(listed?.[0], source.dataUpdatedAt);
 
-export function useActivateVoucher(
-  onActive: (voucher: OwnVoucher) => void,
-): Write<'activateVoucher'> {
-  const { queryClient } = useRuntime();
-  return useWrite('activateVoucher', (activeVoucher) => {
-    updateHome<'customer'>(queryClient, { activeVoucher });
-    onActive(activeVoucher);
-  });
-}
-
-export function useCancelVoucher(): Write<'cancelVoucher'> {
-  const { queryClient } = useRuntime();
-  return useWrite('cancelVoucher', () =>
-    updateHome<'customer'>(queryClient, { activeVoucher: null }),
+  // Only Home's can be active. Any other that the list calls so has ended since the list was read.
+  const earlier = listed?.filter(
+    ({ id, status }) => id !== stored?.id && (status !== 'active' || stored === undefined),
   );
+  const vouchers = stored ? [stored, ...(earlier ?? [])] : earlier;
+  return { vouchers: vouchers?.map((voucher) => agedVoucher(voucher, now)), source };
+}
+
+const readVoucher = (api: ApiClient, id: string): Promise<OwnVoucher> =>
+  api.call('getVoucher', { params: { id } });
+
+const activateVoucher = defineWrite({
+  route: 'activateVoucher',
+  changes: ['getHome', 'listVouchers', 'getVoucher', 'getBusiness'],
+  stored: 'whileUnconfirmed',
+  readResult: readVoucher,
+  onSuccess: (voucher, { queryClient }) => tellHome(queryClient, voucher, Infinity),
+});
+
+const cancelVoucher = defineWrite({
+  route: 'cancelVoucher',
+  changes: ['getHome', 'listVouchers', 'getVoucher'],
+  stored: 'whileUnconfirmed',
+  readResult: readVoucher,
+  onSuccess(voucher, { queryClient }) {
+    tellHome(queryClient, voucher, Infinity);
+    updateRecord(queryClient, ['listVouchers', 'getVoucher'], voucher);
+  },
+});
+
+type Activation = Write<'activateVoucher', { merchantName: string }>;
+
+export function useActivateVoucher(onDone?: OnDone<'activateVoucher'>): Activation {
+  return useWrite(activateVoucher, { subject, onDone });
+}
+
+export function useCancelVoucher(onDone?: OnDone<'cancelVoucher'>): Write<'cancelVoucher'> {
+  return useWrite(cancelVoucher, { subject, onDone });
+}
+
+export interface VoucherChange {
+  kind: 'cancel' | 'switch' | 'activate';
+  write: Activation | Write<'cancelVoucher'>;
+  /** The voucher that may have been cancelled. */
+  cancelledId?: string | null;
+  /** Where one may have been activated. */
+  merchantName?: string;
+}
+
+/** The cancellation, switch or activation that may or may not have happened. */
+export function useUnconfirmedChange(): VoucherChange | null {
+  const activation = useActivateVoucher();
+  const cancellation = useCancelVoucher();
+  if (isUnconfirmed(cancellation)) {
+    return { kind: 'cancel', write: cancellation, cancelledId: cancellation.request?.params.id };
+  }
+  if (!isUnconfirmed(activation)) return null;
+  const cancelledId = activation.request?.body.replacesVoucherId;
+  return {
+    kind: cancelledId ? 'switch' : 'activate',
+    write: activation,
+    cancelledId,
+    ...activation.context,
+  };
 }

@@ -75,9 +75,7 @@ export class Writer<Name extends RouteName> {
     const { definition } = this;
     const { api } = this.runtime;
     if ('verify' in definition) return definition.verify ? definition.verify(api, request) : null;
-    const { recordId } = (await api.call('getWriteStatus' as 'getVoucher', {
-      params: { id: key },
-    })) as unknown as { recordId: string | null };
+    const { recordId } = await api.call('getWriteStatus', { params: { id: key } });
     return recordId === null ? null : definition.readResult(api, recordId, request);
   }
 

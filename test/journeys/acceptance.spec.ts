@@ -146,10 +146,7 @@ test('10. Already used', async ({ town, phoneOf }) => {
 test('11. Offline', async ({ server, town, phoneOf }) => {
   const { guest, voucher } = await town.sceneWithVoucher();
   const phone = await phoneOf(guest);
-  await phone.page.waitForFunction(
-    (code) => JSON.stringify(sessionStorage).includes(code),
-    voucher.code,
-  );
+  await phone.hasStored(voucher.code);
 
   await server.travel('2027-08-14T18:00:00Z');
   await phone.relaunchOffline();

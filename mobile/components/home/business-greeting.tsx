@@ -1,7 +1,7 @@
 import type { Business } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 
-import { Column, Notice, Text } from '@/components/ui';
+import { Banner, Notice } from '@/components/ui';
 import { errorText } from '@/i18n/errors';
 
 export function BusinessGreeting({
@@ -13,14 +13,7 @@ export function BusinessGreeting({
 }): ReactNode {
   return (
     <>
-      <Column>
-        <Text variant="title" role="heading" numberOfLines={2}>
-          {business.name}
-        </Text>
-        <Text variant="detail" ink="neutral">
-          {date}
-        </Text>
-      </Column>
+      <Banner title={business.name} detail={date} />
       {!business.active && (
         <Notice tone="warning" icon="alert" title={errorText({ code: 'business_suspended' })} />
       )}

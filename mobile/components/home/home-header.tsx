@@ -11,12 +11,12 @@ import { useUser } from '@/store/runtime';
 export function HomeHeader(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStack<EveryoneRoutes>();
-  const { name } = useUser();
-  const logoUrl = useKnownHome()?.business?.logoUrl;
+  const { name, isStaff } = useUser();
+  const business = useKnownHome()?.business;
   return (
     <TabHeader title={<Wordmark />}>
       <Touchable label={t('profile.title')} onPress={() => navigation.navigate('Profile')}>
-        <Avatar name={name} logoUrl={logoUrl} size={sizes.target} />
+        <Avatar {...(!isStaff && business)} name={name} size={sizes.target} />
       </Touchable>
     </TabHeader>
   );

@@ -1,58 +1,87 @@
-import { CODE_LENGTHS, type CodeKind } from '@ospiva/contract';
-import { useState, type ReactNode } from 'react';
+import { CODE_LENGTHS } from '@ospiva/contract';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Body, Button, FailureNotice, Field, Footer, Notice, Text } from '@/components/ui';
+import {
+  Body,
+  Button,
+  Field,
+  Footer,
+  Notice,
+  Text,
+  WriteButton,
+  WriteNotice,
+} from '@/components/ui';
+import { errorText } from '@/i18n/errors';
+import { isUnconfirmed } from '@/store/attempts';
 import { useRuntime } from '@/store/runtime';
 
 import { useCameraAccess } from './use-camera-access';
-import { useScan } from './use-scan';
+import type { Scan } from './use-scan';
 import { Viewfinder } from './viewfinder';
 
 interface ScannerProps {
-  kind: CodeKind;
-  /** Gets a well-formed code, once. If it rejects, the reason is shown in place. */
-  onCode(code: string): Promise<unknown>;
-  /** A way out of a particular refusal. */
-  remedyFor?(error: Error): ReactNode;
+  scan: Scan;
+  /** Takes the place of the plain reason, for a refusal that has more to say. */
+  refusal?: ReactNode;
+  /** The refusal asks something of the user, and no other code is taken until "Scan again". */
+  paused?: boolean;
   children?: ReactNode;
 }
 
 /** Reads a guest's or a voucher's code from the camera or the keyboard. It fills a screen. */
-export function Scanner({ kind, onCode, remedyFor, children }: ScannerProps): ReactNode {
+export function Scanner({ scan, refusal, paused, children }: ScannerProps): ReactNode {
   const { t } = useTranslation();
   const { device } = useRuntime();
   const [access, askAgain] = useCameraAccess();
-  const [prefersTyping, setPrefersTyping] = useState(false);
-  const [typed, setTyped] = useState('');
-  const scan = useScan(kind, (code) => onCode(code).then(() => setTyped('')));
+  const { kind, state, invalid, typed } = scan;
 
   const noCamera = access === 'denied' || access === 'blocked';
-  const failure = scan.error && (
-    <>
-      <FailureNotice error={scan.error} />
-      {remedyFor?.(scan.error)}
-    </>
+  const typing = noCamera || scan.typing;
+  const refused = state.status === 'refused';
+  const reason = invalid ? (
+    <Notice urgent tone="failure" icon="alert" title={errorText(invalid)} />
+  ) : (
+    refused && (refusal ?? <WriteNotice write={state} />)
   );
 
-  if (noCamera || prefersTyping) {
+  if (paused) {
+    return (
+      <>
+        <Body>
+          {children}
+          {refusal}
+        </Body>
+        <Footer>
+          <Button
+            variant="text"
+            icon="retry"
+            label={t(typing ? 'scanner.anotherCode' : 'scanner.scanAgain')}
+            onPress={scan.reset}
+          />
+        </Footer>
+      </>
+    );
+  }
+
+  if (typing) {
     return (
       <>
         <Body>
           {children}
           <Field
             label={t(`scanner.${kind}.field`)}
-            hint={t('scanner.hint', { length: CODE_LENGTHS[kind] })}
+            hint={t(`scanner.${kind}.hint`, { length: CODE_LENGTHS[kind] })}
             value={typed}
-            onChangeText={setTyped}
+            onChangeText={scan.setTyped}
             onSubmitEditing={() => scan.submit(typed)}
-            autoFocus={prefersTyping}
+            autoFocus={scan.typing && typed === ''}
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}
             enterKeyHint="go"
           />
-          {failure}
+          {reason}
           {noCamera ? (
             <Notice
               tone="neutral"
@@ -72,14 +101,14 @@ export function Scanner({ kind, onCode, remedyFor, children }: ScannerProps): Re
               variant="text"
               icon="camera"
               label={t('scanner.useCamera')}
-              onPress={() => setPrefersTyping(false)}
+              onPress={() => scan.setTyping(false)}
             />
           )}
         </Body>
         <Footer>
-          <Button
+          <WriteButton
+            write={refused ? { ...state, error: undefined } : state}
             label={t(`scanner.${kind}.submit`)}
-            busy={scan.busy}
             onPress={() => scan.submit(typed)}
           />
         </Footer>
@@ -91,27 +120,32 @@ export function Scanner({ kind, onCode, remedyFor, children }: ScannerProps): Re
     <>
       <Body>
         {children}
-        {failure ?? <Text centered>{t(`scanner.${kind}.prompt`)}</Text>}
+        {reason || <Text centered>{t(`scanner.${kind}.prompt`)}</Text>}
         <Viewfinder
           allowed={access === 'granted'}
-          busy={scan.busy}
+          busy={state.status === 'sending'}
           onSeen={scan.see}
-          onBroken={() => setPrefersTyping(true)}
+          onBroken={() => scan.setTyping(true)}
         />
       </Body>
       <Footer>
-        {scan.error && (
-          <Button
-            label={t(scan.retry ? 'common.tryAgain' : 'scanner.scanAgain')}
-            icon="retry"
-            onPress={scan.retry ?? scan.rearm}
-          />
+        {reason ? (
+          <Button label={t('scanner.scanAgain')} icon="retry" onPress={scan.reset} />
+        ) : (
+          (state.status === 'unsent' || isUnconfirmed(state)) && (
+            <WriteButton
+              write={state}
+              icon="retry"
+              label={t('common.tryAgain')}
+              onPress={state.retry}
+            />
+          )
         )}
         <Button
           variant="text"
           icon="keyboard"
           label={t('scanner.typeCode')}
-          onPress={() => setPrefersTyping(true)}
+          onPress={() => scan.setTyping(true)}
         />
       </Footer>
     </>

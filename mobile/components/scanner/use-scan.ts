@@ -1,65 +1,64 @@
-import { readCode, errorMessage, type CodeKind } from '@ospiva/contract';
+import { readCode, type CodeKind, type ErrorInfo } from '@ospiva/contract';
 import { useFocusEffect } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { ApiError, wasRefused } from '@/services/api/failure';
 import { haptic } from '@/services/haptics';
+import type { WriteState } from '@/store/use-write';
 
-interface Scan {
+export interface Scan {
+  kind: CodeKind;
+  /** How the last well-formed code fared. */
+  state: WriteState;
+  /** Why the last text was no such code. */
+  invalid?: ErrorInfo;
+  typing: boolean;
+  setTyping(typing: boolean): void;
+  typed: string;
+  setTyped(text: string): void;
   /** For the camera, which reports one QR many times a second. */
   see(text: string): void;
   submit(text: string): void;
-  /** Clears the failure, and lets the camera read the same QR again. */
-  rearm(): void;
-  /** Sends the last code again. Set only when the server gave no answer to it. */
-  retry?(): void;
-  busy: boolean;
-  error: Error | null;
+  /** Clears a refusal, and lets the camera read the same QR again. */
+  reset(): void;
 }
 
-export function useScan(kind: CodeKind, onCode: (code: string) => Promise<unknown>): Scan {
+/** A scanner's state. The screen holds it, so that it outlasts a result shown in between. */
+export function useScan(
+  kind: CodeKind,
+  state: WriteState,
+  onCode: (code: string) => Promise<unknown>,
+  knownCode = '',
+): Scan {
+  const [typing, setTyping] = useState(knownCode !== '');
+  const [typed, setTyped] = useState(knownCode);
+  const [invalid, setInvalid] = useState<ErrorInfo>();
   // Refs, because frames arrive faster than state is drawn.
   const sending = useRef(false);
-  const lastSeen = useRef<string>(null);
-
-  const {
-    mutate,
-    reset,
-    variables = '',
-    isPending,
-    error,
-  } = useMutation({
-    async mutationFn(text: string) {
-      const { value: code, error } = readCode(text, kind);
-      if (error) throw new ApiError({ ...error, message: errorMessage(error) }, 'refused');
-      await onCode(code);
-    },
-    onSettled(_result, failure) {
-      sending.current = false;
-      haptic(failure ? 'error' : 'success');
-    },
-  });
+  const lastText = useRef('');
 
   const submit = (text: string): void => {
     if (sending.current) return;
+    lastText.current = text;
+    const { value: code, error } = readCode(text, kind);
+    setInvalid(error);
+    if (error) return;
     sending.current = true;
-    lastSeen.current = text;
-    mutate(text);
+    void onCode(code).finally(() => (sending.current = false));
   };
-  const rearm = useCallback(() => {
-    lastSeen.current = null;
-    reset();
-  }, [reset]);
-  useFocusEffect(rearm);
+  const reset = (): void => {
+    lastText.current = '';
+    setInvalid(undefined);
+    if (state.status === 'refused') state.dismiss();
+  };
+  useFocusEffect(useCallback(() => void (lastText.current = ''), []));
 
-  const unanswered = error && !wasRefused(error);
+  const failure = invalid ?? state.error;
+  useEffect(() => {
+    if (failure) haptic('error');
+  }, [failure]);
+
   return {
-    see: (text) => text !== lastSeen.current && submit(text),
-    submit,
-    rearm,
-    retry: unanswered ? () => submit(variables) : undefined,
-    busy: isPending,
-    error,
+    ...{ kind, state, invalid, typing, setTyping, typed, setTyped, submit, reset },
+    see: (text) => text !== lastText.current && submit(text),
   };
 }

@@ -6,6 +6,8 @@ import { Avatar, Badge, Card, Column, Row, Text } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 
+import { MadeBy } from './made-by';
+
 const TONES: Record<StayStatus, Tone> = {
   upcoming: 'primary',
   active: 'success',
@@ -27,7 +29,7 @@ export function StayCard({ stay, named, children }: Props): ReactNode {
   return (
     <Card tone={TONES[stay.status]}>
       <Row>
-        {named && <Avatar name={name} logoUrl={stay.accommodation.logoUrl} size={56} />}
+        {named && <Avatar {...stay.accommodation} name={name} size={56} />}
         <Column fill gap="xs">
           {named && (
             <Text variant="strong" numberOfLines={2}>
@@ -43,6 +45,7 @@ export function StayCard({ stay, named, children }: Props): ReactNode {
           </Row>
         </Column>
       </Row>
+      <MadeBy label={t('stay.checkedInBy')} author={stay.checkedInBy} />
       {children}
     </Card>
   );

@@ -12,16 +12,26 @@ import { StyleSheet } from 'react-native';
 
 import { FormField, Text } from '@/components/ui';
 import { typography } from '@/constants/theme';
-import { useSchemaForm, type SchemaForm } from '@/hooks/use-schema-form';
+import { useWriteForm, type WriteForm } from '@/hooks/use-write-form';
+import type { Write } from '@/store/use-write';
 
 import { AmountDue } from './amount-due';
 
-type AmountForm = SchemaForm<{ purchaseAmount: string | number }, { purchaseAmount: number }>;
+type AmountForm = WriteForm<{ purchaseAmount: string | number }, { purchaseAmount: number }>;
 
-export function useAmountForm(save: (purchaseAmount: string) => Promise<unknown>): AmountForm {
-  return useSchemaForm(ROUTES.correctAmount.body, { purchaseAmount: '' }, ({ purchaseAmount }) =>
-    save(formatCents(purchaseAmount)),
-  );
+/** The form for a bill. It starts from the amount of a write that is still waiting. */
+export function useAmountForm(
+  write: Omit<Write<'correctAmount'>, 'send' | 'context'>,
+  send: (purchaseAmount: string) => unknown,
+  onSaved?: () => void,
+): AmountForm {
+  return useWriteForm({
+    schema: ROUTES.correctAmount.body,
+    defaultValues: { purchaseAmount: write.request?.body.purchaseAmount ?? '' },
+    write,
+    send: ({ purchaseAmount }) => send(formatCents(purchaseAmount)),
+    onSaved,
+  });
 }
 
 interface Props {

@@ -2,47 +2,51 @@ import type { BusinessVoucher } from '@ospiva/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FailureNotice, Sheet, toast } from '@/components/ui';
-import { useNow } from '@/hooks/use-now';
-import { useWrite } from '@/store/writes';
+import { Button, Sheet, Text, toast, WriteButton, WriteNotice } from '@/components/ui';
+import { useServerNow } from '@/hooks/use-now';
+import { useFormat } from '@/i18n/format';
+import { isInDoubt } from '@/store/attempts';
+import { isCorrectable, useCorrectAmount } from '@/store/till';
 
 import { AmountEntry, useAmountForm } from './amount-entry';
 
-interface Props {
-  voucher: BusinessVoucher;
-  onCorrected?(voucher: BusinessVoucher): void;
-}
-
-function CorrectionSheet({
-  voucher,
-  onCorrected,
-  onClose,
-}: Props & { onClose(): void }): ReactNode {
+function CorrectionSheet({ voucher, onClose }: { voucher: BusinessVoucher; onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const correction = useWrite('correctAmount', (corrected) => {
-    toast(t('till.corrected'));
-    onCorrected?.(corrected);
-    onClose();
-  });
-  const amount = useAmountForm((purchaseAmount) =>
-    correction.mutateAsync({ params: { id: voucher.id }, body: { purchaseAmount } }),
+  const format = useFormat();
+  const write = useCorrectAmount(voucher.id);
+  const amount = useAmountForm(
+    write,
+    (purchaseAmount) => write.send({ params: { id: voucher.id }, body: { purchaseAmount } }),
+    () => {
+      toast(t('till.corrected'));
+      onClose();
+    },
   );
   return (
     <Sheet title={t('till.correct')} onClose={onClose}>
+      <Text variant="detail" ink="neutral">
+        {t('till.correcting', {
+          name: format.name(voucher.customer),
+          amount: format.money(voucher.purchaseAmount, voucher.currency),
+        })}
+      </Text>
       <AmountEntry amount={amount} voucher={voucher} />
-      <FailureNotice error={amount.failure} />
-      <Button label={t('common.save')} busy={correction.isPending} onPress={amount.submit} />
+      <WriteButton write={amount.state} label={t('common.save')} onPress={amount.submit} />
     </Sheet>
   );
 }
 
-/** Offers to correct a registered amount, for as long as that is allowed. */
-export function Correction(props: Props): ReactNode {
+/** Offers to correct a registered amount for as long as that is allowed, and says how that went. */
+export function Correction({ voucher }: { voucher: BusinessVoucher }): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const [open, setOpen] = useState(false);
-  const allowed = useNow(10_000) < new Date(props.voucher.correctableUntil ?? 0);
+  const write = useCorrectAmount(voucher.id);
+  const allowed = isCorrectable(voucher, useServerNow(10_000)) && !isInDoubt(write);
+  const amount = format.money(String(write.request?.body.purchaseAmount), voucher.currency);
   return (
     <>
+      {!open && <WriteNotice write={write} doubt={t('till.correctionDoubt', { amount })} />}
       {allowed && (
         <Button
           variant="text"
@@ -51,7 +55,7 @@ export function Correction(props: Props): ReactNode {
           onPress={() => setOpen(true)}
         />
       )}
-      {open && <CorrectionSheet {...props} onClose={() => setOpen(false)} />}
+      {open && <CorrectionSheet voucher={voucher} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -71,7 +71,12 @@ function Outcome({
   if (write.editedSince) {
     return <Notice urgent tone="primary" icon="info" title={t('write.editedSince')} />;
   }
-  if (!isUnconfirmed(write)) return <FailureNotice error={write.error} />;
+  if (!isUnconfirmed(write)) {
+    const waits = write.status === 'unsent' && write.stored === 'untilDismissed';
+    return (
+      <FailureNotice error={write.error} detail={waits ? t('write.waitsOnHome') : undefined} />
+    );
+  }
 
   const cause = t(failedWith(write.error, 'offline') ? 'write.offline' : 'write.noAnswer');
   return (

@@ -1,62 +1,72 @@
 import type { Listing } from '@ospiva/contract';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FailureNotice, Notice, useConfirm } from '@/components/ui';
+import { Button, ConfirmDialog, Notice, WriteButton } from '@/components/ui';
 import { errorText } from '@/i18n/errors';
 import { useStack, type CustomerRoutes } from '@/navigation/routes';
 import { failedWith } from '@/services/api/failure';
-import { useKnownHome } from '@/store/home';
-import { useActivateVoucher } from '@/store/vouchers';
+import { useHome } from '@/store/home';
+import { SCAN_POLL_MS } from '@/store/reads';
+import { useActivateVoucher, useUnconfirmedChange } from '@/store/vouchers';
+
+import { UnconfirmedChange } from './unconfirmed-change';
 
 /** Activate, switch or show the voucher at a merchant, or say why there can be none. */
 export function ActivationBar({ merchant }: { merchant: Listing }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStack<CustomerRoutes>();
-  const confirm = useConfirm();
-  const held = useKnownHome<'customer'>()?.activeVoucher;
-  const show = ({ id }: { id: string }): void => navigation.navigate('Voucher', { id });
+  const [toReplace, setToReplace] = useState<string>();
+  const stored = useHome<'customer'>(toReplace ? SCAN_POLL_MS : undefined).data?.activeVoucher;
+  const active = stored?.status === 'active' ? stored : undefined;
+  const show = ({ id }: { id: string }): void => {
+    if (navigation.isFocused()) navigation.navigate('Voucher', { id });
+  };
   const activation = useActivateVoucher(show);
-  const switching = useActivateVoucher(show);
+  const change = useUnconfirmedChange();
 
-  if (held?.merchantId === merchant.id) {
-    return <Button icon="qr" label={t('voucher.show')} onPress={() => show(held)} />;
-  }
-
-  // The server is asked first, so the question names the voucher that is really active.
-  const offerSwitch = (error: Error): void => {
-    if (!failedWith(error, 'another_voucher_active')) return;
-    const { merchant: other, voucherId } = error.info.details ?? {};
-    activation.reset();
-    confirm({
-      icon: 'voucher',
-      tone: 'primary',
-      title: t('voucher.switchQuestion', { merchant: other }),
-      message: t('voucher.switchExplanation'),
-      confirmLabel: t('voucher.switch'),
-      cancelLabel: t('voucher.keep'),
-      action: () =>
-        switching.mutateAsync({
-          body: { merchantId: merchant.id, replacesVoucherId: String(voucherId) },
-        }),
-    });
+  const activate = async (replacesVoucherId?: string): Promise<void> => {
+    const discountPercent = merchant.discountPercent ?? undefined;
+    const { error } = await activation.send(
+      { body: { merchantId: merchant.id, discountPercent, replacesVoucherId } },
+      { merchantName: merchant.name },
+    );
+    // The server is asked first, so the question names the voucher that is really active.
+    if (failedWith(error, 'another_voucher_active'))
+      setToReplace(String(error.info.details?.voucherId));
   };
 
+  if (active?.merchantId === merchant.id && change?.cancelledId !== active.id) {
+    return <Button icon="qr" label={t('voucher.show')} onPress={() => show(active)} />;
+  }
+
+  const asking = active !== undefined && active.id === toReplace;
+  const button = { icon: 'voucher', label: t('voucher.activate'), onPress: activate } as const;
   return (
     <>
       {merchant.activationRefusal && (
         <Notice tone="warning" icon="info" title={errorText(merchant.activationRefusal)} />
       )}
-      {merchant.canActivate && <FailureNotice error={activation.error} />}
-      <Button
-        icon="voucher"
-        label={t('voucher.activate')}
-        disabled={!merchant.canActivate}
-        busy={activation.isPending}
-        onPress={() =>
-          activation.mutate({ body: { merchantId: merchant.id } }, { onError: offerSwitch })
-        }
-      />
+      {asking || !merchant.canActivate ? (
+        <Button {...button} disabled />
+      ) : change ? (
+        <UnconfirmedChange change={change} />
+      ) : (
+        <WriteButton {...button} write={activation} />
+      )}
+      {asking && (
+        <ConfirmDialog
+          icon="voucher"
+          tone="primary"
+          title={t('voucher.switchQuestion', { merchant: active.merchant.name })}
+          message={t('voucher.switchExplanation')}
+          confirmLabel={t('voucher.switch')}
+          cancelLabel={t('voucher.keep')}
+          write={activation}
+          onConfirm={() => activate(active.id)}
+          onClose={() => setToReplace(undefined)}
+        />
+      )}
     </>
   );
 }

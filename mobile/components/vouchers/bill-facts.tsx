@@ -19,7 +19,8 @@ export function BillFacts({ voucher }: { voucher: OwnVoucher | BusinessVoucher }
         value={money(voucher.discountAmount)}
         ink="success"
       />
-      {commission && <FactRow label={t('commission.title')} value={money(commission)} />}
+      <FactRow label={t('bill.toPay')} value={money(voucher.amountToPay)} ink="primary" />
+      {commission && <FactRow label={t('bill.commission')} value={money(commission)} />}
     </>
   );
 }

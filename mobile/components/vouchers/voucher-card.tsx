@@ -19,26 +19,33 @@ interface Props {
   voucher: OwnVoucher | BusinessVoucher;
   /** Whom the card is headed by: the party that the reader does not know already. */
   party: BusinessVoucher['customer' | 'merchant'];
+  /** It may have been cancelled, so its status is not to be trusted. */
+  unconfirmed?: boolean;
   onPress?(): void;
+  /** The foot of a registered voucher, where that is more than its amounts. */
   children?: ReactNode;
 }
 
 /** A voucher in any list. */
-export function VoucherCard({ voucher, party, onPress, children }: Props): ReactNode {
+export function VoucherCard({ voucher, party, unconfirmed, onPress, children }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { status, registeredLocal, createdAt } = voucher;
+  const tone = unconfirmed ? 'warning' : TONES[status];
   const name = format.name(party);
   return (
-    <Card tone={TONES[status]} onPress={onPress}>
+    <Card tone={tone} onPress={onPress}>
       <Row>
-        <Avatar name={name} logoUrl={'logoUrl' in party ? party.logoUrl : undefined} />
+        <Avatar {...party} name={name} />
         <Column fill gap="xs">
           <Text variant="strong" numberOfLines={2}>
             {name}
           </Text>
           <Row gap="sm" wrap>
-            <Badge tone={TONES[status]} label={t(`voucher.status.${status}`)} />
+            <Badge
+              tone={tone}
+              label={t(`voucher.status.${unconfirmed ? 'unconfirmed' : status}`)}
+            />
             <Text variant="caption" ink="neutral">
               {registeredLocal ? format.clock(registeredLocal) : format.shortDay(createdAt)}
             </Text>
@@ -46,10 +53,7 @@ export function VoucherCard({ voucher, party, onPress, children }: Props): React
         </Column>
       </Row>
       {status === 'registered' && (
-        <CardFoot>
-          <BillFacts voucher={voucher} />
-          {children}
-        </CardFoot>
+        <CardFoot>{children ?? <BillFacts voucher={voucher} />}</CardFoot>
       )}
     </Card>
   );

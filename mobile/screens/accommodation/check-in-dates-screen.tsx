@@ -4,25 +4,58 @@ import { useTranslation } from 'react-i18next';
 
 import { DayField } from '@/components/stays/day-field';
 import { Steps } from '@/components/stays/steps';
-import { AwaitingBody, Body, Button, Chip, Footer, Labelled, Row, Screen } from '@/components/ui';
+import {
+  AwaitingBody,
+  Body,
+  Button,
+  Chip,
+  Footer,
+  Labelled,
+  Row,
+  Screen,
+  useConfirm,
+} from '@/components/ui';
 import { StaleNotice, type Source } from '@/components/ui/load-states';
 import { errorText } from '@/i18n/errors';
-import { useStack, type AccommodationRoutes } from '@/navigation/routes';
-import { useHome } from '@/store/home';
+import { useFormat } from '@/i18n/format';
+import type { AccommodationRoutes, ScreenProps } from '@/navigation/routes';
+import { useToday } from '@/store/home';
+import { isOverAYearAhead } from '@/utils/stay-dates';
 
 const QUICK_NIGHTS = [1, 2, 3, 4, 5, 7];
 
-function DatesForm({ today, source }: { today: Day; source: Source }): ReactNode {
+interface FormProps {
+  today: Day;
+  source: Source;
+  onReview(dates: StayDates): void;
+}
+
+function DatesForm({ today, source, onReview }: FormProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useStack<AccommodationRoutes>();
+  const format = useFormat();
+  const confirm = useConfirm();
   const [arrival = today, setArrival] = useState<Day>();
   // A number of nights follows the arrival; a departure that was picked stays where it is.
   const [end, setEnd] = useState<number | Day>(1);
 
   const departure = typeof end === 'number' ? addDays(arrival, end) : end;
-  const problem = validateNewStay({ arrival, departure }, today);
+  const invalid = validateNewStay({ arrival, departure }, today);
   const errorAt = (field: keyof StayDates): string | undefined =>
-    problem?.field === field ? errorText(problem) : undefined;
+    invalid?.field === field ? errorText(invalid) : undefined;
+
+  const review = (): void => {
+    const action = (): void => onReview({ arrival, departure });
+    if (!isOverAYearAhead(arrival, today)) return action();
+    confirm({
+      icon: 'calendar',
+      tone: 'primary',
+      title: t('checkIn.farAheadQuestion'),
+      message: t('checkIn.farAheadExplanation', { day: format.day(arrival) }),
+      confirmLabel: t('checkIn.farAheadConfirm'),
+      cancelLabel: t('checkIn.changeDates'),
+      action,
+    });
+  };
 
   return (
     <>
@@ -57,23 +90,26 @@ function DatesForm({ today, source }: { today: Day; source: Source }): ReactNode
         />
       </Body>
       <Footer>
-        <Button
-          label={t('checkIn.review')}
-          disabled={problem !== null}
-          onPress={() => navigation.navigate('CheckInReview', { arrival, departure })}
-        />
+        <Button label={t('checkIn.review')} disabled={invalid !== null} onPress={review} />
       </Footer>
     </>
   );
 }
 
-export function CheckInDatesScreen(): ReactNode {
+export function CheckInDatesScreen({
+  navigation,
+  route,
+}: ScreenProps<AccommodationRoutes, 'CheckInDates'>): ReactNode {
   const { t } = useTranslation();
-  const home = useHome<'accommodation'>();
+  const { today, home } = useToday();
   return (
     <Screen title={t('checkIn.title')}>
-      {home.data ? (
-        <DatesForm today={home.data.today} source={home} />
+      {today ? (
+        <DatesForm
+          today={today}
+          source={home}
+          onReview={(dates) => navigation.navigate('CheckInReview', { ...dates, ...route.params })}
+        />
       ) : (
         <AwaitingBody source={home} />
       )}

@@ -1,49 +1,18 @@
-import type { Day, ErrorDetails } from '@ospiva/contract';
+import { groupCode, type Stay, type StayDates } from '@ospiva/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Scanner } from '@/components/scanner/scanner';
-import { DepartureSheet } from '@/components/stays/departure-sheet';
+import { useScan } from '@/components/scanner/use-scan';
+import { Overlap } from '@/components/stays/overlap';
 import { StaySpan } from '@/components/stays/stay-span';
 import { Steps } from '@/components/stays/steps';
-import { Body, Button, Footer, Message, Screen } from '@/components/ui';
+import { Body, Button, FailureNotice, Footer, Message, Screen } from '@/components/ui';
+import { useWriteResult } from '@/hooks/use-write-result';
 import { useFormat } from '@/i18n/format';
-import { useStack, type AccommodationRoutes, type ScreenProps } from '@/navigation/routes';
+import type { AccommodationRoutes, ScreenProps } from '@/navigation/routes';
 import { failedWith } from '@/services/api/failure';
-import { useWrite } from '@/store/writes';
-
-/** A guest who is checked in twice usually means to stay longer. */
-function OverlapRemedy({
-  details = {},
-  departure,
-}: {
-  details?: ErrorDetails;
-  departure: Day;
-}): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useStack<AccommodationRoutes>();
-  const [open, setOpen] = useState(false);
-  const { stayId: id, ...dates } = details as Record<'stayId' | 'arrival' | 'departure', string>;
-  return (
-    <>
-      <Button
-        compact
-        variant="outline"
-        icon="calendar"
-        label={t('stay.changeDeparture')}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <DepartureSheet
-          stay={{ id, ...dates }}
-          suggested={departure}
-          onClose={() => setOpen(false)}
-          onChanged={() => navigation.popToTop()}
-        />
-      )}
-    </>
-  );
-}
+import { useCheckIns } from '@/store/stays';
 
 export function CheckInScanScreen({
   navigation,
@@ -51,10 +20,31 @@ export function CheckInScanScreen({
 }: ScreenProps<AccommodationRoutes, 'CheckInScan'>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { data: stay, mutateAsync: checkIn, reset } = useWrite('checkIn');
-  const dates = route.params;
+  const { customerCode: waitingCode = '', ...dates } = route.params;
+  const [code, setCode] = useState(waitingCode);
+  const checkIns = useCheckIns();
+  const write = checkIns.of(code);
+  const [recorded, clearRecorded] = useWriteResult(write);
+  const [extended, setExtended] = useState<Stay>();
 
+  const checkIn = (
+    customerCode: string,
+    { arrival, departure }: StayDates = dates,
+  ): Promise<unknown> => {
+    if (write.status === 'refused') write.dismiss();
+    setCode(customerCode);
+    return checkIns.of(customerCode).send({ body: { customerCode, arrival, departure } });
+  };
+  const scan = useScan('customer', write, checkIn, groupCode(waitingCode));
+
+  const stay = recorded?.reply ?? extended;
   if (stay) {
+    const takeNextGuest = (): void => {
+      write.dismiss();
+      clearRecorded();
+      setExtended(undefined);
+      scan.setTyped('');
+    };
     return (
       <Screen title={t('checkIn.title')}>
         <Body>
@@ -62,30 +52,50 @@ export function CheckInScanScreen({
             urgent
             icon="done"
             tone="success"
-            title={t('checkIn.recorded')}
+            title={t(extended ? 'checkIn.extended' : 'checkIn.recorded')}
             detail={stay.customer.name}
           />
           <StaySpan dates={stay} />
         </Body>
         <Footer>
           <Button label={t('common.done')} onPress={() => navigation.popToTop()} />
-          <Button variant="text" icon="checkIn" label={t('checkIn.another')} onPress={reset} />
+          <Button
+            variant="text"
+            icon="checkIn"
+            label={t('checkIn.another')}
+            onPress={takeNextGuest}
+          />
         </Footer>
       </Screen>
     );
   }
 
+  const overlap = failedWith(write.error, 'stay_overlaps') && (
+    <Overlap
+      error={write.error}
+      requested={dates}
+      onExtended={setExtended}
+      onCheckIn={(later) => {
+        navigation.setParams(later);
+        void checkIn(code, later);
+      }}
+    />
+  );
+  // A check-in can wait on the phone until its arrival is too long ago.
+  const tooLate = failedWith(write.error, 'arrival_too_early') && (
+    <>
+      <FailureNotice error={write.error} />
+      <Button
+        variant="outline"
+        icon="calendar"
+        label={t('checkIn.changeDates')}
+        onPress={() => navigation.popTo('CheckInDates', { customerCode: code })}
+      />
+    </>
+  );
   return (
     <Screen title={t('checkIn.title')}>
-      <Scanner
-        kind="customer"
-        onCode={(customerCode) => checkIn({ body: { customerCode, ...dates } })}
-        remedyFor={(error) =>
-          failedWith(error, 'stay_overlaps') && (
-            <OverlapRemedy details={error.info.details} departure={dates.departure} />
-          )
-        }
-      >
+      <Scanner scan={scan} refusal={overlap || tooLate || undefined} paused={overlap !== false}>
         <Steps number={3} name={format.days(dates)} />
       </Scanner>
     </Screen>

@@ -1,29 +1,47 @@
-import type { CustomerHome } from '@ospiva/contract';
+import type { BusinessRole, CustomerHome } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RolePicture } from '@/components/brand/pictures';
 import { HomeHeader } from '@/components/home/home-header';
 import { StayCard } from '@/components/stays/stay-card';
-import { Button, Card, Column, LoadedBody, MenuRow, Row, Screen, Text } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  LoadedBody,
+  MenuRow,
+  Row,
+  Screen,
+  Text,
+} from '@/components/ui';
 import type { ButtonProps } from '@/components/ui/button';
-import { HeldVoucher } from '@/components/vouchers/held-voucher';
+import { ActiveVoucherCard } from '@/components/vouchers/active-voucher-card';
+import { UnconfirmedChange } from '@/components/vouchers/unconfirmed-change';
+import { VoucherCard } from '@/components/vouchers/voucher-card';
 import { useFormat } from '@/i18n/format';
 import { useStack, type CustomerRoutes } from '@/navigation/routes';
+import { useOpenTab } from '@/navigation/use-open-tab';
 import { useHome } from '@/store/home';
+import { useUnconfirmedChange } from '@/store/vouchers';
 
-const PICTURES = { noStay: 'accommodation', noVoucher: 'merchant' } as const;
+interface NextStepProps {
+  picture: BusinessRole;
+  title: string;
+  detail: string;
+  action: ButtonProps;
+}
 
-function NextStep({ gap, action }: { gap: keyof typeof PICTURES; action: ButtonProps }): ReactNode {
-  const { t } = useTranslation();
+function NextStep({ picture, title, detail, action }: NextStepProps): ReactNode {
   return (
     <Card>
       <Row>
-        <RolePicture of={PICTURES[gap]} />
+        <RolePicture of={picture} />
         <Column fill gap="xs">
-          <Text variant="strong">{t(`home.${gap}.title`)}</Text>
+          <Text variant="strong">{title}</Text>
           <Text variant="detail" ink="neutral">
-            {t(`home.${gap}.detail`)}
+            {detail}
           </Text>
         </Column>
       </Row>
@@ -32,68 +50,94 @@ function NextStep({ gap, action }: { gap: keyof typeof PICTURES; action: ButtonP
   );
 }
 
-function Overview({ home, readAt }: { home: CustomerHome; readAt: number }): ReactNode {
+function CurrentVoucher({ home }: { home: CustomerHome }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useStack<CustomerRoutes>();
-  const { user, activeStays, nextStay, activeVoucher: voucher } = home;
+  const openTab = useOpenTab();
+  const change = useUnconfirmedChange();
+  const { activeVoucher: voucher, activeStays, nextStay } = home;
+
+  const doubt = change && <UnconfirmedChange change={change} />;
+  if (voucher && voucher.id !== change?.cancelledId) {
+    const open = (): void => navigation.navigate('Voucher', { id: voucher.id });
+    return (
+      <>
+        {doubt}
+        {voucher.status === 'active' ? (
+          <ActiveVoucherCard voucher={voucher} onPress={open} />
+        ) : (
+          <VoucherCard voucher={voucher} party={voucher.merchant} onPress={open} />
+        )}
+      </>
+    );
+  }
+
   const staying = activeStays.length > 0;
+  const beforeStay = nextStay
+    ? t('home.noVoucher.fromArrival', { day: format.day(nextStay.arrival) })
+    : t('home.noVoucher.afterCheckIn');
+  return (
+    doubt ?? (
+      <NextStep
+        picture="merchant"
+        title={t('home.noVoucher.title')}
+        detail={staying ? t('home.noVoucher.detail') : beforeStay}
+        action={{
+          icon: 'shop',
+          variant: staying ? 'solid' : 'outline',
+          label: t('voucher.chooseMerchant'),
+          onPress: () => openTab('Directory'),
+        }}
+      />
+    )
+  );
+}
+
+function Overview({ home }: { home: CustomerHome }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useStack<CustomerRoutes>();
+  const openTab = useOpenTab();
+  const { user, activeStays, nextStay } = home;
 
   return (
     <>
-      <Text variant="title" role="heading" numberOfLines={2}>
-        {t('home.greeting', { name: user.name })}
-      </Text>
+      <Banner title={t('home.greeting', { name: user.name })} />
       {activeStays.map((stay) => (
         <StayCard key={stay.id} stay={stay} named />
       ))}
-      {!staying && (
+      {activeStays.length === 0 && (
         <NextStep
-          gap="noStay"
+          picture="accommodation"
+          title={t('home.noStay.title')}
+          detail={t(nextStay ? 'home.noStay.checkedInAhead' : 'home.noStay.detail')}
           action={{
             icon: 'qr',
+            variant: nextStay ? 'outline' : 'solid',
             label: t('myQr.title'),
             onPress: () => navigation.navigate('MyQr'),
           }}
         />
       )}
       {nextStay && <StayCard stay={nextStay} named />}
-      {voucher ? (
-        <HeldVoucher
-          voucher={voucher}
-          readAt={readAt}
-          onPress={() => navigation.navigate('Voucher', { id: voucher.id })}
-        />
-      ) : (
-        <NextStep
-          gap="noVoucher"
-          action={{
-            icon: 'shop',
-            variant: staying ? 'solid' : 'outline',
-            label: t('voucher.chooseMerchant'),
-            onPress: () => navigation.navigate('Tabs', { screen: 'Directory' }),
-          }}
-        />
-      )}
+      <CurrentVoucher home={home} />
       <MenuRow
         icon="wallet"
         tone="success"
         title={t('home.saved', { amount: format.money(home.saved, home.currency) })}
         detail={t('home.vouchersUsed', { count: home.vouchersRegistered })}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Vouchers' })}
+        onPress={() => openTab('Vouchers')}
       />
     </>
   );
 }
 
 export function CustomerHomeScreen(): ReactNode {
-  const query = useHome<'customer'>();
   return (
     <Screen>
       <HomeHeader />
-      <LoadedBody query={query}>
-        {(home) => <Overview home={home} readAt={query.dataUpdatedAt} />}
-      </LoadedBody>
+      <LoadedBody query={useHome<'customer'>()}>{(home) => <Overview home={home} />}</LoadedBody>
     </Screen>
   );
 }

@@ -2,35 +2,41 @@ import type { OwnVoucher } from '@ospiva/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AwaitingBody, Screen } from '@/components/ui';
+import { AwaitingBody, Screen, toast } from '@/components/ui';
 import type { Source } from '@/components/ui/load-states';
-import { SpentVoucher } from '@/components/vouchers/spent-voucher';
-import { VoucherToShow } from '@/components/vouchers/voucher-to-show';
+import { ActiveVoucher } from '@/components/vouchers/active-voucher';
+import { InactiveVoucher } from '@/components/vouchers/inactive-voucher';
 import type { CustomerRoutes, ScreenProps } from '@/navigation/routes';
+import { useOpenTab } from '@/navigation/use-open-tab';
 import { haptic } from '@/services/haptics';
-import { useAgedVoucher, useVoucher } from '@/store/vouchers';
+import { useCancelVoucher, useVoucher } from '@/store/vouchers';
 
-function LoadedVoucher({ stored, source }: { stored: OwnVoucher; source: Source }): ReactNode {
-  const voucher = useAgedVoucher(stored, source.dataUpdatedAt);
+function LoadedVoucher({ voucher, source }: { voucher: OwnVoucher; source: Source }): ReactNode {
   const [statusAtOpening] = useState(voucher.status);
   const justScanned = statusAtOpening === 'active' && voucher.status === 'registered';
   useEffect(() => {
     if (justScanned) haptic('success');
   }, [justScanned]);
 
-  const View = voucher.status === 'active' ? VoucherToShow : SpentVoucher;
+  const View = voucher.status === 'active' ? ActiveVoucher : InactiveVoucher;
   return <View voucher={voucher} source={source} />;
 }
 
 export function VoucherScreen({ route }: ScreenProps<CustomerRoutes, 'Voucher'>): ReactNode {
   const { t } = useTranslation();
-  const query = useVoucher(route.params.id);
+  const openTab = useOpenTab();
+  const { voucher, source } = useVoucher(route.params.id);
+  useCancelVoucher(({ id }) => {
+    if (id !== route.params.id) return;
+    toast(t('voucher.cancelled'));
+    openTab('Directory');
+  });
   return (
     <Screen title={t('voucher.title')}>
-      {query.data ? (
-        <LoadedVoucher stored={query.data} source={query} />
+      {voucher ? (
+        <LoadedVoucher voucher={voucher} source={source} />
       ) : (
-        <AwaitingBody source={query} />
+        <AwaitingBody source={source} />
       )}
     </Screen>
   );

@@ -2,24 +2,30 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { List, Screen, TabHeader } from '@/components/ui';
+import { UnconfirmedChange } from '@/components/vouchers/unconfirmed-change';
 import { VoucherCard } from '@/components/vouchers/voucher-card';
 import { useStack, type CustomerRoutes } from '@/navigation/routes';
-import { itemsOf, usePages } from '@/store/reads';
+import { useOpenTab } from '@/navigation/use-open-tab';
+import { useUnconfirmedChange, useVouchers } from '@/store/vouchers';
 
 export function VouchersScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStack<CustomerRoutes>();
-  const vouchers = usePages('listVouchers', { query: {} });
+  const openTab = useOpenTab();
+  const { vouchers, source } = useVouchers();
+  const change = useUnconfirmedChange();
   return (
     <Screen>
       <TabHeader title={t('voucher.listTitle')} />
       <List
-        source={vouchers}
-        items={itemsOf(vouchers)}
+        source={source}
+        items={vouchers}
+        header={change && <UnconfirmedChange change={change} />}
         renderItem={(voucher) => (
           <VoucherCard
             voucher={voucher}
             party={voucher.merchant}
+            unconfirmed={voucher.status === 'active' && voucher.id === change?.cancelledId}
             onPress={() => navigation.navigate('Voucher', { id: voucher.id })}
           />
         )}
@@ -30,7 +36,7 @@ export function VouchersScreen(): ReactNode {
           action: {
             icon: 'shop',
             label: t('voucher.chooseMerchant'),
-            onPress: () => navigation.navigate('Tabs', { screen: 'Directory' }),
+            onPress: () => openTab('Directory'),
           },
         }}
       />

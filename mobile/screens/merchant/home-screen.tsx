@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { BusinessGreeting } from '@/components/home/business-greeting';
 import { HomeHeader } from '@/components/home/home-header';
-import { Correction } from '@/components/till/correction';
+import { SaleCard } from '@/components/till/sale-card';
+import { WaitingSales } from '@/components/till/waiting-sales';
 import {
   Button,
   HeroFigure,
@@ -14,19 +15,22 @@ import {
   Screen,
   SectionTitle,
 } from '@/components/ui';
-import { VoucherCard } from '@/components/vouchers/voucher-card';
 import { useFormat } from '@/i18n/format';
 import { useStack, type MerchantRoutes } from '@/navigation/routes';
+import { useOpenTab } from '@/navigation/use-open-tab';
 import { useHome } from '@/store/home';
 
 function Overview({ home }: { home: MerchantHome }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useStack<MerchantRoutes>();
+  const openTab = useOpenTab();
   const { agreements, latestVouchers } = home;
+  const withoutPartner = agreements.pending > 0 ? 'home.awaitPartners' : 'home.awaitInvitation';
   return (
     <>
       <BusinessGreeting business={home.business} date={format.month(home.month)} />
+      <WaitingSales />
       <HeroFigure
         label={t('commission.owed')}
         figure={format.money(home.commissionOwed, home.currency)}
@@ -43,7 +47,7 @@ function Overview({ home }: { home: MerchantHome }): ReactNode {
           icon="mail"
           tone="warning"
           title={t('home.invitationsWaiting', { count: agreements.pending })}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Agreements' })}
+          onPress={() => openTab('Agreements')}
         />
       )}
       {latestVouchers.length > 0 ? (
@@ -52,13 +56,11 @@ function Overview({ home }: { home: MerchantHome }): ReactNode {
         <Message
           icon="noVouchers"
           title={t('customers.merchant.empty')}
-          detail={t(agreements.active > 0 ? 'home.awaitGuests' : 'home.awaitPartners')}
+          detail={t(agreements.active > 0 ? 'home.awaitGuests' : withoutPartner)}
         />
       )}
       {latestVouchers.map((voucher) => (
-        <VoucherCard key={voucher.id} voucher={voucher} party={voucher.customer}>
-          <Correction voucher={voucher} />
-        </VoucherCard>
+        <SaleCard key={voucher.id} sale={voucher} />
       ))}
     </>
   );

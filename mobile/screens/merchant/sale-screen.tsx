@@ -1,5 +1,5 @@
 import type { BusinessVoucher } from '@ospiva/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountEntry, useAmountForm } from '@/components/till/amount-entry';
@@ -7,24 +7,24 @@ import { SaleResult } from '@/components/till/sale-result';
 import {
   Avatar,
   Body,
-  Button,
+  DiscountTag,
   Column,
-  FailureNotice,
   Footer,
-  Notice,
   Row,
   Screen,
   Text,
+  WriteButton,
 } from '@/components/ui';
+import { Conditions } from '@/components/vouchers/conditions';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useWriteResult } from '@/hooks/use-write-result';
 import { useFormat } from '@/i18n/format';
 import type { MerchantRoutes, ScreenProps } from '@/navigation/routes';
 import { wasRefused } from '@/services/api/failure';
-import { haptic } from '@/services/haptics';
-import { useWrite } from '@/store/writes';
+import { isInDoubt } from '@/store/attempts';
+import { useRegisterVoucher } from '@/store/till';
 
-function Bearer({ voucher }: { voucher: BusinessVoucher }): ReactNode {
-  const { t } = useTranslation();
+function Customer({ voucher }: { voucher: BusinessVoucher }): ReactNode {
   const format = useFormat();
   return (
     <Row>
@@ -37,9 +37,7 @@ function Bearer({ voucher }: { voucher: BusinessVoucher }): ReactNode {
           {format.name(voucher.accommodation)}
         </Text>
       </Column>
-      <Text variant="title" ink="primary">
-        {t('common.minusPercent', { percent: voucher.discountPercent })}
-      </Text>
+      <DiscountTag percent={voucher.discountPercent} />
     </Row>
   );
 }
@@ -47,54 +45,40 @@ function Bearer({ voucher }: { voucher: BusinessVoucher }): ReactNode {
 export function SaleScreen({ navigation, route }: ScreenProps<MerchantRoutes, 'Sale'>): ReactNode {
   const { t } = useTranslation();
   const { voucher, code } = route.params;
-  const [registered, setRegistered] = useState<BusinessVoucher>();
-  const { mutateAsync: register, unconfirmed } = useWrite('registerVoucher', (reply) => {
-    haptic('success');
-    setRegistered(reply);
-  });
-  const amount = useAmountForm((purchaseAmount) =>
-    register({ params: { id: voucher.id }, body: { code, purchaseAmount } }),
+  const sale = useRegisterVoucher(voucher.id);
+  const [result] = useWriteResult(sale);
+  const amount = useAmountForm(sale, (purchaseAmount) =>
+    sale.send({ params: { id: voucher.id }, body: { code, purchaseAmount } }, voucher),
   );
-  const undecided = !registered && (unconfirmed || amount.saving);
-  useLeaveGuard(undecided);
-
-  if (registered) {
-    return (
-      <Screen title={t('till.saleTitle')}>
-        <SaleResult voucher={registered} onCorrected={setRegistered} />
-      </Screen>
-    );
-  }
+  // From Confirm on, the sale waits on Home.
+  useLeaveGuard(amount.dirty && sale.status === 'idle' && !result);
 
   return (
     <Screen title={t('till.saleTitle')}>
-      <Body>
-        <Bearer voucher={voucher} />
-        {/* A retry must be the very same request, so the amount is fixed until the server answers. */}
-        <AmountEntry amount={amount} voucher={voucher} locked={undecided} />
-      </Body>
-      <Footer>
-        {unconfirmed ? (
-          <Notice
-            urgent
-            tone="warning"
-            icon="offline"
-            title={t('till.unconfirmed')}
-            detail={t('till.unconfirmedHint')}
-          />
-        ) : (
-          <FailureNotice error={amount.failure} />
-        )}
-        {wasRefused(amount.failure) ? (
-          <Button icon="scan" label={t('till.scanNext')} onPress={navigation.goBack} />
-        ) : (
-          <Button
-            label={t(unconfirmed ? 'till.retry' : 'till.confirm')}
-            busy={amount.saving}
-            onPress={amount.submit}
-          />
-        )}
-      </Footer>
+      {result ? (
+        <SaleResult {...result} />
+      ) : (
+        <>
+          <Body>
+            <Customer voucher={voucher} />
+            <Conditions voucher={voucher} />
+            {/* The guest may have been charged this amount, so it is fixed until that is known. */}
+            <AmountEntry amount={amount} voucher={voucher} locked={isInDoubt(sale)} />
+          </Body>
+          <Footer>
+            {wasRefused(amount.state.error) ? (
+              <WriteButton
+                write={sale}
+                icon="scan"
+                label={t('till.scanNext')}
+                onPress={() => navigation.popTo('ScanVoucher')}
+              />
+            ) : (
+              <WriteButton write={amount.state} label={t('till.confirm')} onPress={amount.submit} />
+            )}
+          </Footer>
+        </>
+      )}
     </Screen>
   );
 }

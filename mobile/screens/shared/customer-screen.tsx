@@ -1,25 +1,28 @@
-import { formatPhone, type CustomerHistory } from '@ospiva/contract';
-import type { ReactNode } from 'react';
+import { can, formatPhone, isOpenStay, type CustomerHistory } from '@ospiva/contract';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { StayActions } from '@/components/stays/stay-actions';
 import { StayCard } from '@/components/stays/stay-card';
-import { Correction } from '@/components/till/correction';
+import { VoidDialog } from '@/components/stays/void-dialog';
+import { SaleCard } from '@/components/till/sale-card';
 import { Button, List, Portrait, Screen, SectionTitle } from '@/components/ui';
 import { VoucherCard } from '@/components/vouchers/voucher-card';
 import { useFormat } from '@/i18n/format';
-import { useStack, type BusinessRoutes, type ScreenProps } from '@/navigation/routes';
-import { usePages } from '@/store/reads';
+import type { BusinessRoutes, ScreenProps } from '@/navigation/routes';
+import { useCustomer } from '@/store/customers';
 import { useUser } from '@/store/runtime';
 
-function Particulars({ customer }: { customer: CustomerHistory }): ReactNode {
+interface DetailsProps {
+  customer: CustomerHistory;
+  onVoid(stayId: string): void;
+}
+
+function Details({ customer, onVoid }: DetailsProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useStack<BusinessRoutes>();
   const name = useFormat().name(customer);
   const { phone, stays } = customer;
-  // Voiding a guest's only stay ends the host's access to them.
-  const isOnlyStay = stays.filter(({ status }) => status !== 'voided').length === 1;
   return (
     <>
       <Portrait name={name}>
@@ -36,7 +39,7 @@ function Particulars({ customer }: { customer: CustomerHistory }): ReactNode {
       {stays.length > 0 && <SectionTitle>{t('customers.stays')}</SectionTitle>}
       {stays.map((stay) => (
         <StayCard key={stay.id} stay={stay}>
-          <StayActions stay={stay} onVoided={() => isOnlyStay && navigation.goBack()} />
+          <StayActions stay={stay} onVoid={() => onVoid(stay.id)} />
         </StayCard>
       ))}
       <SectionTitle>{t('voucher.listTitle')}</SectionTitle>
@@ -44,24 +47,45 @@ function Particulars({ customer }: { customer: CustomerHistory }): ReactNode {
   );
 }
 
-export function CustomerScreen({ route }: ScreenProps<BusinessRoutes, 'Customer'>): ReactNode {
+export function CustomerScreen({
+  navigation,
+  route,
+}: ScreenProps<BusinessRoutes, 'Customer'>): ReactNode {
   const { t } = useTranslation();
-  const isHost = useUser().role === 'accommodation';
-  const history = usePages('getCustomer', { params: route.params, query: {} });
+  const user = useUser();
+  const isHost = user.role === 'accommodation';
+  const history = useCustomer(route.params.id);
   const customer = history.data?.pages[0];
+  const [toVoid, setToVoid] = useState<string>();
+
+  // Voiding the last stay that links a guest to the viewer ends the viewer's access to them.
+  const staysLinked = customer?.stays.some(
+    ({ id, status }) =>
+      id !== toVoid && (can(user, 'viewHistory') ? status !== 'voided' : isOpenStay(status)),
+  );
   return (
     <Screen title={t(isHost ? 'customers.accommodation.one' : 'customers.merchant.one')}>
       <List
         source={history}
         items={history.data?.pages.flatMap((page) => page.vouchers)}
-        renderItem={(voucher) => (
-          <VoucherCard voucher={voucher} party={isHost ? voucher.merchant : voucher.accommodation}>
-            <Correction key={voucher.id} voucher={voucher} />
-          </VoucherCard>
-        )}
-        header={customer && <Particulars customer={customer} />}
-        empty={{ icon: 'noVouchers', title: t('customers.merchant.empty') }}
+        renderItem={(voucher) =>
+          isHost ? (
+            <VoucherCard voucher={voucher} party={voucher.merchant} />
+          ) : (
+            <SaleCard sale={voucher} party={voucher.accommodation} />
+          )
+        }
+        header={customer && <Details customer={customer} onVoid={setToVoid} />}
+        empty={{ icon: 'noVouchers', title: t('voucher.noneYet') }}
       />
+      {toVoid && (
+        <VoidDialog
+          id={toVoid}
+          stay={customer?.stays.find(({ id }) => id === toVoid)}
+          onVoided={() => staysLinked || navigation.goBack()}
+          onClose={() => setToVoid(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
-import type { BusinessRole, LinkedCustomer } from '@ospiva/contract';
+import { can, type BusinessRole, type LinkedCustomer } from '@ospiva/contract';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -19,7 +19,8 @@ import {
 import { useSearch } from '@/hooks/use-search';
 import { useFormat } from '@/i18n/format';
 import { useStack, type BusinessRoutes, type BusinessTabs } from '@/navigation/routes';
-import { itemsOf, usePages } from '@/store/reads';
+import { useCustomers } from '@/store/customers';
+import { itemsOf } from '@/store/reads';
 import { useUser } from '@/store/runtime';
 
 const PRESENCES = [undefined, 'inHouse', 'arriving'] as const;
@@ -55,14 +56,15 @@ function CustomerRow({
 }
 
 export function CustomersScreen({
-  navigation,
   route,
 }: BottomTabScreenProps<BusinessTabs, 'Customers'>): ReactNode {
   const { t } = useTranslation();
-  const role = useUser().role as BusinessRole;
+  const user = useUser();
+  const role = user.role as BusinessRole;
   const search = useSearch();
-  const presence = route.params?.presence;
-  const customers = usePages('listCustomers', { query: { q: search.q, presence } });
+  const [presence, setPresence] = useState(route.params?.presence);
+  const customers = useCustomers({ q: search.q, presence });
+  const shown = presence ?? (can(user, 'viewHistory') ? role : 'staff');
 
   const filters = (
     <Row gap="sm" wrap role="radiogroup" aria-label={t('customers.show')}>
@@ -72,7 +74,7 @@ export function CustomersScreen({
           role="radio"
           label={t(`customers.presence.${each ?? 'all'}`)}
           selected={each === presence}
-          onPress={() => navigation.setParams({ presence: each })}
+          onPress={() => setPresence(each)}
         />
       ))}
     </Row>
@@ -87,11 +89,12 @@ export function CustomersScreen({
         items={itemsOf(customers)}
         renderItem={(customer) => <CustomerRow customer={customer} seenBy={role} />}
         header={role === 'accommodation' && filters}
-        filters={[search.q, presence]}
+        search={search.q}
+        filters={[presence]}
         empty={{
           icon: 'noPeople',
-          title: t(`customers.${role}.empty`),
-          detail: t(`customers.${role}.emptyHint`),
+          title: t(`customers.${shown}.empty`),
+          detail: t(`customers.${shown}.emptyHint`),
         }}
       />
     </Screen>

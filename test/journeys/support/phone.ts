@@ -57,6 +57,8 @@ export async function openPhone(browser, server, person, { camera = true, ...opt
     /** The pixels of the QR on show. */
     qr: () => control(/QR/, 'img').screenshot(),
     film: (png) => page.evaluate((data) => window.holdUp(data), png?.toString('base64')),
+    hasStored: (words) =>
+      page.waitForFunction((part) => JSON.stringify(sessionStorage).includes(part), words),
     sent: (method, path) =>
       requests.filter(
         (each) => each.method() === method && new URL(each.url()).pathname.match(path),

@@ -2,15 +2,15 @@ import type { OwnVoucher } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Body, Button, FactRow, Footer, Message } from '@/components/ui';
+import { Body, Button, Footer, Message } from '@/components/ui';
 import { StaleLine, type Source } from '@/components/ui/load-states';
 import { useFormat } from '@/i18n/format';
-import { useStack, type CustomerRoutes } from '@/navigation/routes';
+import { useOpenTab } from '@/navigation/use-open-tab';
 
 import { VoucherCard } from './voucher-card';
 
 /** What became of a voucher that was used, was cancelled or ran out. */
-export function SpentVoucher({
+export function InactiveVoucher({
   voucher,
   source,
 }: {
@@ -19,7 +19,7 @@ export function SpentVoucher({
 }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const navigation = useStack<CustomerRoutes>();
+  const openTab = useOpenTab();
   const { status, currency } = voucher;
   return (
     <>
@@ -29,7 +29,7 @@ export function SpentVoucher({
             urgent
             icon="done"
             tone="success"
-            title={t('voucher.spent.saved', {
+            title={t('voucher.saved', {
               amount: format.money(voucher.discountAmount, currency),
             })}
           />
@@ -38,7 +38,7 @@ export function SpentVoucher({
             urgent
             icon="noVouchers"
             tone="neutral"
-            title={t(status === 'expired' ? 'voucher.spent.expired' : 'voucher.spent.cancelled')}
+            title={t(status === 'expired' ? 'voucher.expired' : 'voucher.cancelled')}
             detail={
               status === 'expired'
                 ? t('voucher.validUntil', { day: format.day(voucher.expiresOn) })
@@ -46,16 +46,14 @@ export function SpentVoucher({
             }
           />
         )}
-        <VoucherCard voucher={voucher} party={voucher.merchant}>
-          <FactRow label={t('bill.toPay')} value={format.money(voucher.amountToPay, currency)} />
-        </VoucherCard>
+        <VoucherCard voucher={voucher} party={voucher.merchant} />
         <StaleLine source={source} />
       </Body>
       <Footer>
         <Button
           icon="shop"
           label={t('voucher.chooseMerchant')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Directory' })}
+          onPress={() => openTab('Directory')}
         />
       </Footer>
     </>

@@ -7,25 +7,17 @@ import Svg, { Line } from 'react-native-svg';
 import { Avatar, Column, HeroCard, Icon, Row, Text } from '@/components/ui';
 import { colors, radii } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
-import { useAgedVoucher } from '@/store/vouchers';
-
-import { VoucherCard } from './voucher-card';
 
 interface Props {
   voucher: OwnVoucher;
-  readAt: number;
   onPress(): void;
 }
 
 /** The active voucher on the guest's Home, drawn as a ticket. */
-export function HeldVoucher({ voucher: stored, readAt, onPress }: Props): ReactNode {
+export function ActiveVoucherCard({ voucher, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const voucher = useAgedVoucher(stored, readAt);
   const { merchant } = voucher;
-  if (voucher.status !== 'active')
-    return <VoucherCard voucher={voucher} party={merchant} onPress={onPress} />;
-
   return (
     <HeroCard onPress={onPress}>
       <Row>
@@ -40,7 +32,7 @@ export function HeldVoucher({ voucher: stored, readAt, onPress }: Props): ReactN
             {merchant.name}
           </Text>
         </Column>
-        <Avatar name={merchant.name} logoUrl={merchant.logoUrl} size={56} />
+        <Avatar {...merchant} size={56} />
       </Row>
       <View aria-hidden style={styles.perforation}>
         <View style={styles.notch} />
