@@ -44,14 +44,6 @@ export function validateStayChange(
   return validateNewStay(dates, today);
 }
 
-export function validateDepartureChange(
-  stay: ExistingStay,
-  departure: Day,
-  today: Day,
-): ErrorInfo | null {
-  return validateStayChange(stay, { arrival: stay.arrival, departure }, today);
-}
-
 export function validateVoid(stay: ExistingStay & { hasVouchers: boolean }): ErrorInfo | null {
   if (stay.customer?.deleted) return { code: 'guest_deleted' };
   if (stay.status === 'voided') return { code: 'stay_closed' };
