@@ -1,11 +1,6 @@
 import { addDays, type Day } from '@ospiva/contract';
-import dayjs from 'dayjs';
-import timezone from 'dayjs/plugin/timezone.js';
-import utc from 'dayjs/plugin/utc.js';
 import { LRUCache } from 'lru-cache';
-
-dayjs.extend(utc);
-dayjs.extend(timezone);
+import { Temporal } from 'temporal-polyfill';
 
 // Swedish writes dates and times in ISO order: "2027-08-14 20:45".
 const clocks = new LRUCache<string, Intl.DateTimeFormat>({
@@ -41,12 +36,12 @@ export function earliestToday(now: Date): Day {
 }
 
 const dayEnds = new LRUCache<string, number, { day: Day; zone: string }>({
-  max: 1000,
+  max: 10_000,
   memoMethod: (_key, _stale, { context: { day, zone } }) => {
-    // Where clocks change at midnight, one of these two readings is skipped or happens twice.
-    const nextMidnight = dayjs.tz(addDays(day, 1), zone).valueOf();
-    const isBoundary = dayIn(nextMidnight - 1, zone) === day && dayIn(nextMidnight, zone) > day;
-    return isBoundary ? nextMidnight - 1 : dayjs.tz(`${day} 23:59`, zone).valueOf() + 59_999;
+    // Intl also knows abbreviations such as PST, for which Temporal needs the full name.
+    const { timeZone } = clocks.memo(zone).resolvedOptions();
+    const nextDay = Temporal.PlainDate.from(day).add({ days: 1 });
+    return nextDay.toZonedDateTime(timeZone).epochMilliseconds - 1;
   },
 });
 

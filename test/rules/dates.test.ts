@@ -1,14 +1,13 @@
 import { addDays, daysBetween, validateNewStay, stayStatus } from '@ospiva/contract';
 import * as fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { dayIn, earliestToday, endOfDay, knownZone } from '../../server/src/zones';
 
 const days = fc.integer({ min: 0, max: 1500 }).map((offset) => addDays('2027-01-01', offset));
 const zones = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));
 
-function expectLastInstant(day, zone) {
-  const end = endOfDay(day, zone).getTime();
+function expectLastInstant(day, zone, end = endOfDay(day, zone).getTime()) {
   expect([zone, dayIn(end, zone)]).toEqual([zone, day]);
   expect([zone, dayIn(end + 1, zone)]).toEqual([zone, addDays(day, 1)]);
 }
@@ -32,6 +31,31 @@ test.each(['America/Santiago', 'America/Havana', 'America/Nuuk', 'Atlantic/Azore
       expectLastInstant(addDays('2027-01-01', offset), zone);
   },
 );
+
+test.each(['Europe/London', 'America/New_York', 'America/Santiago', 'Australia/Lord_Howe', 'UTC'])(
+  "and when the server's own zone is %s",
+  async (serverZone) => {
+    vi.stubEnv('TZ', serverZone);
+    onTestFinished(vi.unstubAllEnvs);
+    expect(Intl.DateTimeFormat().resolvedOptions().timeZone).toBe(serverZone);
+    // A copy with nothing in its caches.
+    vi.resetModules();
+    const fresh = await import('../../server/src/zones');
+    const check = (day, zone) => expectLastInstant(day, zone, fresh.endOfDay(day, zone).getTime());
+
+    expect(fresh.endOfDay('2027-10-30', 'America/New_York').toISOString()).toBe(
+      '2027-10-31T03:59:59.999Z',
+    );
+    fc.assert(fc.property(days, zones, check));
+    for (let offset = 0; offset < 365; offset++)
+      for (const zone of ['America/New_York', 'Europe/Rome', 'Pacific/Auckland'])
+        check(addDays('2027-01-01', offset), zone);
+  },
+);
+
+test.each(['PST', 'CET', 'US/Eastern', 'europe/kyiv'])('and in the zone typed as %s', (typed) => {
+  expectLastInstant('2027-08-15', knownZone(typed));
+});
 
 test('no zone is behind the earliest today', () => {
   const instants = fc.integer({ min: 1.8e12, max: 1.9e12 }).map((ms) => new Date(ms));
