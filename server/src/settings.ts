@@ -2,6 +2,16 @@ import { config as loadEnvFile } from 'dotenv';
 import express from 'express';
 import { z } from 'zod';
 
+const ENCODING_HINT = 'with / # ? and % in the password percent-encoded (%2F %23 %3F %25)';
+
+/** An unencoded / # or ? ends the password early, and what is left may still parse. */
+function hasWholePassword(url: string): boolean {
+  const withoutOptions = url.replace(/\?[\w.]+=.*/, '');
+  // pg lets the host be empty, for a socket that is named in the options.
+  const withHost = url.replace('@/', '@localhost/');
+  return URL.canParse(withHost) && !/:\/\/.*[/#?].*@/.test(withoutOptions);
+}
+
 function isProxyList(value: string): boolean {
   try {
     express().set('trust proxy', value);
@@ -15,21 +25,26 @@ export const databaseSettings = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(?:ql)?:\/\/./)
-    .describe('an address such as postgres://user:password@host:5432/ospiva'),
+    .refine(hasWholePassword)
+    .describe(`an address such as postgres://user:password@host:5432/ospiva, ${ENCODING_HINT}`),
 });
 
 export const serverSettings = databaseSettings.extend({
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, hostname: /./ })
-    .describe('an address such as smtp://user:password@mail.example.com:587'),
+    .refine(hasWholePassword)
+    .describe(`an address such as smtp://user:password@mail.example.com:587, ${ENCODING_HINT}`),
   MAIL_FROM: z
     .string()
     .regex(/^(?:[^<>\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/)
     .describe('a sender such as "Ospiva <hello@example.com>"'),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/ })
+    .regex(/^[^#?\s]*$/)
     .transform((url) => url.replace(/\/+$/, ''))
-    .describe('the address that phones reach, such as https://api.example.com'),
+    .describe(
+      'the address that phones reach, such as https://api.example.com, with # ? and spaces percent-encoded',
+    ),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000).describe('a port number'),
   HOST: z
     .union([z.ipv4(), z.ipv6(), z.hostname()])
@@ -41,7 +56,7 @@ export const serverSettings = databaseSettings.extend({
       z.stringbool().transform(Number),
       z.string().refine(isProxyList),
     ])
-    .default(0)
+    .default('loopback')
     .describe('the number of proxies in front of the server, or a list of their addresses'),
 });
 

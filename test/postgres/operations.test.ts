@@ -1,10 +1,12 @@
 import { ROUTES } from '@ospiva/contract';
 import { expect, test } from 'vitest';
 
+import { databaseSettings } from '../../server/src/settings';
 import { client, ok, outcome, withKey } from '../support/client';
 import { runBuilt, startSite } from '../support/processes';
 import { sampleCall, sendCall } from '../support/sample-calls';
 import { startSmtp } from '../support/smtp';
+import { ownNetwork } from '../support/town';
 
 const site = await startSite();
 
@@ -23,6 +25,41 @@ test.each([
   expect(status).toBe(1);
   expect(stderr).toMatch(new RegExp(`^${name} is ${fault}: .*\n$`));
   expect(stderr).not.toContain('secret');
+});
+
+test.each([
+  ['SMTP_URL', 'smtp://user:se/cret@localhost:587'],
+  ['SMTP_URL', 'smtp://user:se#cret@localhost:587'],
+  ['SMTP_URL', 'smtp://user@localhost:12/cret@localhost:587'],
+  ['DATABASE_URL', 'postgres://user:se?cret@localhost/ospiva'],
+  ['DATABASE_URL', 'postgres://localhost:12#cret@localhost/ospiva'],
+  ['PUBLIC_URL', 'https://ospiva.example/#cret'],
+])('%s=%s stops the server with advice to percent-encode', (name, value) => {
+  const { stderr } = runBuilt('main', { ...site.settings, [name]: value });
+  expect(stderr).toMatch(new RegExp(`^${name} is malformed: .*percent-encoded.*\n$`));
+  expect(stderr).not.toContain('cret');
+});
+
+test.each([
+  'postgres://user:se%2Fc%23ret@localhost:5432/ospiva?sslmode=verify-full',
+  'postgres://user@server:se@cret@localhost/ospiva',
+  'postgres://localhost:5432/ospiva?user=user@server',
+  'postgres://user:secret@/ospiva?host=/run/postgresql',
+  'postgresql:///ospiva',
+])('%s is a good database address', (url) => {
+  expect(databaseSettings.parse({ DATABASE_URL: url })).toEqual({ DATABASE_URL: url });
+});
+
+test.each([
+  ['', 'its own limit', 204],
+  ['0', "the proxy's limit", 429],
+])('with TRUST_PROXY=%j, a network behind a loopback proxy has %s', async (value, _, status) => {
+  const { url, town } = await site.startServer({ TRUST_PROXY: value });
+  const [email, network] = [town.newEmail(), ownNetwork()];
+  const ask = async (from) => (await client(url).post('/auth/code', { email }, from)).status;
+  for (let count = 0; count < 5; count++) await ask(network);
+  expect(await ask(network)).toBe(429);
+  expect(await ask(ownNetwork())).toBe(status);
 });
 
 test('logs hold no token, code, email address, phone number or name', async () => {

@@ -5,6 +5,7 @@ import { connect, createServer } from 'node:net';
 export async function startDatabaseProxy(databaseUrl) {
   const { hostname, port } = new URL(databaseUrl);
   const sockets = new Set();
+  const startupMessages = [];
   let fault = null;
 
   function forward(from, to) {
@@ -17,6 +18,7 @@ export async function startDatabaseProxy(databaseUrl) {
 
   const proxy = createServer((caller) => {
     if (fault === 'cut') return caller.destroy();
+    caller.once('data', (message) => startupMessages.push(String(message)));
     const database = connect(port || 5432, hostname);
     forward(caller, database);
     forward(database, caller);
@@ -29,6 +31,7 @@ export async function startDatabaseProxy(databaseUrl) {
   };
   return {
     url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${proxy.address().port}` }).href,
+    startupMessages,
     cut: become('cut', 'destroy'),
     stall: become('stall', 'pause'),
     mend: become(null, 'resume'),

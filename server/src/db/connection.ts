@@ -1,5 +1,5 @@
 import createKnex, { type Knex } from 'knex';
-import { DatabaseError, types } from 'pg';
+import { DatabaseError, types, type Client } from 'pg';
 
 import { migrate } from './migrate';
 
@@ -11,6 +11,14 @@ types.setTypeParser(types.builtins.NUMERIC, Number);
 // Knex prints to standard output; every failure it would print also reaches a caller as an error.
 const quiet: Knex.Logger = { warn: () => undefined, error: () => undefined };
 
+/** By a statement, since PgBouncer refuses a connection that has them as start-up parameters. */
+function setTimeouts(connection: Client, done: (error: Error | null) => void): void {
+  connection.query(
+    "set statement_timeout = '4s'; set idle_in_transaction_session_timeout = '5s'",
+    done,
+  );
+}
+
 /** The pool for requests. Its waits add up to well under the 15 seconds that the app allows. */
 export function connectForRequests(url: string): Knex {
   return createKnex({
@@ -18,13 +26,11 @@ export function connectForRequests(url: string): Knex {
     connection: {
       connectionString: url,
       connectionTimeoutMillis: 2000,
-      statement_timeout: 4000,
       query_timeout: 4500,
-      idle_in_transaction_session_timeout: 5000,
       // In this mode pg drops a connection whose query timed out, rather than queueing behind it.
       pipeline: true,
     } as Knex.PgConnectionConfig,
-    pool: { min: 0, max: 10 },
+    pool: { min: 0, max: 10, afterCreate: setTimeouts },
     acquireConnectionTimeout: 4000,
     // Otherwise Knex copies the bound values, personal data included, into error messages.
     compileSqlOnError: false,

@@ -37,6 +37,11 @@ export function smtpMailer(url: string, from: string): Mailer & { close(): void 
     url,
     pool: true,
     maxConnections: CONNECTIONS,
+    // Within the deadline, so that the log names the step at which a server fell silent.
+    connectionTimeout: 7000,
+    greetingTimeout: 7000,
+    // Before a firewall can forget the connection, which would leave the next message hanging.
+    idleTimeout: 20_000,
     // Drops what is still unwritten, so a message reported as unsent does not go out later.
     socketCloseTimeout: 0,
     ...tlsFor(url),
