@@ -6,6 +6,7 @@ export * from './body';
 export * from './button';
 export * from './card';
 export * from './check-row';
+export * from './chip-strip';
 export * from './confirm';
 export * from './cover';
 export * from './cover-card';
