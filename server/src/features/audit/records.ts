@@ -12,6 +12,7 @@ export type AuditAction =
   | 'report_closed'
   | 'email_changed'
   | 'payment_requested'
+  | 'requests_retried'
   | 'payment_recorded'
   | 'entry_reversed'
   | 'voucher_credited'

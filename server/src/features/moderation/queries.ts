@@ -20,7 +20,7 @@ export class ModerationQueries extends Queries {
       .select('business.id', 'type', 'business.name', 'city', 'owner.email', 'active');
   }
 
-  async setActive(id: string, active: boolean): Promise<void> {
-    await this.knex('businesses').where({ id }).update({ active });
+  async setMarks(id: string, marks: { active?: boolean; verified?: boolean }): Promise<void> {
+    await this.knex('businesses').where({ id }).update(marks);
   }
 }

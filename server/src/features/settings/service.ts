@@ -1,15 +1,76 @@
+import type { Operator, PlatformSettings, Terms } from './records';
 import type { AdminContext } from '../../context';
 import { ApiError } from '../../errors';
+import type { AuditAction } from '../audit/records';
+import { recordAction } from '../audit/service';
+import type { AdminStores } from '../queries';
 
-export function setCommissionRate({ db }: AdminContext, commissionCents: number): Promise<void> {
-  return db.settingsAdmin.update({ commissionCents });
+interface SettingsGroup<Values> {
+  name: 'settings' | 'operator' | 'terms';
+  read(stores: AdminStores): Promise<Values>;
+  write(stores: AdminStores, values: Values, previous: Values): Promise<void>;
 }
 
-export function setCurrency({ db }: AdminContext, currency: string): Promise<void> {
-  return db.transaction(async ({ settings, settingsAdmin }) => {
-    await settingsAdmin.lockRegistrations();
-    if ((await settings.get()).currency === currency) return;
-    if (await settingsAdmin.hasRegistrations()) throw new ApiError('currency_in_use');
-    await settingsAdmin.update({ currency });
+/** Saves the values that differ from those stored, and logs each with the one that it replaces. */
+function change<Values extends Partial<Record<keyof Values, string | number | null>>>(
+  context: AdminContext,
+  changes: NoInfer<Partial<Values>>,
+  group: SettingsGroup<Values>,
+): Promise<void> {
+  return context.db.transaction(async (stores) => {
+    await stores.settingsAdmin.lock();
+    const previous = await group.read(stores);
+    const entries = (Object.keys(changes) as (keyof Values & string)[])
+      .map((key) => ({
+        action: `${group.name}.${key}` as AuditAction,
+        before: previous[key]?.toString(),
+        after: changes[key]?.toString(),
+      }))
+      .filter(({ before, after }) => before !== after);
+    await group.write(stores, { ...previous, ...changes }, previous);
+    await recordAction(stores, context, entries);
+  });
+}
+
+export function updateSettings(
+  context: AdminContext,
+  changes: Partial<PlatformSettings>,
+): Promise<void> {
+  return change(context, changes, {
+    name: 'settings',
+    read: ({ settings }) => settings.get(),
+    async write({ settingsAdmin }, values, previous) {
+      if (values.currency !== previous.currency) {
+        await settingsAdmin.lockRegistrations();
+        if (await settingsAdmin.hasRegistrations()) {
+          throw ApiError.from({ code: 'currency_in_use', field: 'currency' });
+        }
+      }
+      await settingsAdmin.update(values);
+    },
+  });
+}
+
+export function setCommissionRate(context: AdminContext, commissionCents: number): Promise<void> {
+  return updateSettings(context, { commissionCents });
+}
+
+export function setCurrency(context: AdminContext, currency: string): Promise<void> {
+  return updateSettings(context, { currency });
+}
+
+export function updateOperator(context: AdminContext, changes: Partial<Operator>): Promise<void> {
+  return change(context, changes, {
+    name: 'operator',
+    read: ({ settings }) => settings.getOperator(),
+    write: ({ settingsAdmin }, operator) => settingsAdmin.updateOperator(operator),
+  });
+}
+
+export function updateTerms(context: AdminContext, changes: Terms): Promise<void> {
+  return change(context, changes, {
+    name: 'terms',
+    read: ({ settings }) => settings.getTerms(),
+    write: ({ settingsAdmin }, terms) => settingsAdmin.replaceTerms(terms),
   });
 }
