@@ -1,11 +1,7 @@
-import { ROUTES } from '@ospiva/contract';
-import { Linking } from 'react-native';
-
-import { useLanguage } from '@/i18n';
-import { useRuntime } from '@/store/runtime';
+import { useOpenPage } from './use-open-page';
 
 /** Returns the function that opens the server's privacy page in the browser. */
 export function usePrivacyPage(): () => void {
-  const url = `${useRuntime().apiUrl}${ROUTES.getPrivacyPage.path}?language=${useLanguage()}`;
-  return () => void Linking.openURL(url);
+  const openPage = useOpenPage();
+  return () => openPage('privacy');
 }

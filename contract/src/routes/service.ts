@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
+import * as field from '../inputs/fields';
+import { reportForm } from '../inputs/office';
+import { id } from '../records/values';
 import { LANGUAGES } from '../vocabulary';
-import type { RouteGroup } from './route';
+import { byId, type RouteGroup } from './route';
 
 /** The server's public pages. Each is HTML, and takes `?language=`. */
 export const PAGE_PATHS = {
@@ -28,5 +31,17 @@ export const serviceRoutes = {
     access: 'anyone',
     query: z.object({ language: z.enum(LANGUAGES).optional() }),
     serves: 'text/html',
+  },
+  reportBusiness: {
+    summary: "Report a business's listing, or an invitation from it, to the administrator",
+    method: 'post',
+    path: '/businesses/:id/reports',
+    access: 'browseDirectory',
+    params: byId,
+    body: reportForm.extend({
+      agreementId: field.id.optional().describe('An invitation that it sent to the caller'),
+    }),
+    reply: z.object({ id }),
+    creates: true,
   },
 } as const satisfies RouteGroup;

@@ -1,4 +1,9 @@
 export const serviceSamples = {
   checkHealth: () => ({}),
   getPrivacyPage: () => ({}),
+  reportBusiness: ({ guest, shop }) => ({
+    by: guest,
+    id: shop.id,
+    body: { reason: 'It closed last year' },
+  }),
 };

@@ -2,8 +2,10 @@ import { LANGUAGES, type Language } from '@ospiva/contract';
 
 import { privacyPage } from './page';
 import type { Handlers } from '../../http/handler';
+import { reportHandlers } from '../reports/handlers';
 
 export const privacyHandlers = {
+  ...reportHandlers,
   async getPrivacyPage(_context, { query }, request) {
     const preferred = (request.acceptsLanguages(...LANGUAGES) || 'en') as Language;
     return {
