@@ -23,7 +23,9 @@ function presentMonth(month: string, totals: RateTotal[]): CommissionMonth {
 export const commissionHandlers = {
   async getCommission({ db, business }, { query }) {
     const { currency, commissionCents } = await db.settings.get();
-    const totals = await db.commission.listTotals(business.id, query.month);
+    const totals = (await db.commission.listTotals(business.id)).filter(
+      ({ month }) => !query.month || month === query.month,
+    );
     const months = new Set(totals.map(({ month }) => month));
     return {
       currency,
