@@ -3,13 +3,14 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 
-import type { Context } from './context';
 import { handlers } from './features/handlers';
 import type { AdminDatabase } from './features/queries';
 import { answerError, answerNotFound } from './http/errors';
 import { logRequests } from './http/request-log';
 import { mountRoutes } from './http/routes';
 import type { Mailer } from './mail/mailer';
+import type { PageContext } from './pages/page';
+import { pagesRouter } from './pages/router';
 import { RateLimiter } from './rate-limits';
 
 export interface AppParts {
@@ -23,7 +24,7 @@ export interface AppParts {
 export function createApp({ database, mailer, clock, config, log }: AppParts): Express {
   const rateLimiter = new RateLimiter(database.rateLimiter);
   const { publicUrl, trustProxy = 'loopback' } = config;
-  const newContext = (): Context => ({
+  const newContext = (): PageContext => ({
     db: database,
     mailer,
     rateLimiter,
@@ -37,6 +38,7 @@ export function createApp({ database, mailer, clock, config, log }: AppParts): E
   // To sort by distance, a phone downloads the whole directory.
   app.use('/businesses', compression({ threshold: '32kb' }));
   mountRoutes(app, handlers, newContext);
+  app.use(pagesRouter(newContext));
   app.use(answerNotFound, answerError(log));
   return app;
 }

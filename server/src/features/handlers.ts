@@ -1,4 +1,5 @@
 import type { Handlers } from '../http/handler';
+import { reportHandlers } from './reports/handlers';
 import { staffHandlers } from './staff/handlers';
 import { pictureHandlers } from './pictures/handlers';
 import { agreementHandlers } from './agreements/handlers';
@@ -29,6 +30,7 @@ export const handlers: Handlers = {
   ...pictureHandlers,
   ...privacyHandlers,
   ...profileHandlers,
+  ...reportHandlers,
   ...staffHandlers,
   ...stayHandlers,
   ...tillHandlers,
