@@ -1,0 +1,49 @@
+import type { Day, Language } from '@ospiva/contract';
+import dayjs from 'dayjs';
+import 'dayjs/locale/de.js';
+import 'dayjs/locale/it.js';
+
+/** Money and dates in one language, for pages and emails. */
+export class Format {
+  readonly #language: Language;
+  readonly #money: Intl.NumberFormat;
+
+  constructor(language: Language, currency: string) {
+    this.#language = language;
+    this.#money = new Intl.NumberFormat(language, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: 2,
+    });
+  }
+
+  money(cents: number): string {
+    return this.#money.format(cents / 100);
+  }
+
+  count(count: number): string {
+    return count.toLocaleString(this.#language);
+  }
+
+  /** "January 2027", or "gennaio 2027". */
+  month(month: string): string {
+    return this.#date(month, 'MMMM YYYY');
+  }
+
+  shortMonth(month: string): string {
+    return this.#date(month, 'MMM');
+  }
+
+  day(day: Day): string {
+    return this.#date(day, 'D MMM YYYY');
+  }
+
+  /** A reading of a wall clock, `YYYY-MM-DDTHH:mm`, as "15 Aug 2027, 20:45". */
+  clock(local: string): string {
+    return `${this.day(local.slice(0, 10))}, ${local.slice(11)}`;
+  }
+
+  #date(date: string, pattern: string): string {
+    return dayjs(date).locale(this.#language).format(pattern);
+  }
+}
