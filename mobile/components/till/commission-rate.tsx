@@ -4,8 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 
-export function CommissionRate({ rate, currency }: { rate: string; currency: string }): ReactNode {
+interface Props {
+  rate: string;
+  currency: string;
+  /** The administrator's words, such as "plus VAT". */
+  taxNote?: string | null;
+}
+
+export function CommissionRate({ rate, currency, taxNote }: Props): ReactNode {
   const { t } = useTranslation();
-  const title = t('commission.rate', { rate: useFormat().money(rate, currency) });
+  const price = t('commission.rate', { rate: useFormat().money(rate, currency) });
+  const title = taxNote ? `${price} (${taxNote})` : price;
   return <Notice tone="primary" icon="wallet" title={title} detail={t('commission.explanation')} />;
 }
