@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { AGREEMENT_STATUSES, BUSINESS_ROLES } from '../vocabulary';
 import { businessSummary } from './business';
-import { currency, id, instant, money } from './values';
+import { errorResponse } from './error-response';
+import { currency, id, instant, money, month } from './values';
 
 export const agreement = z
   .object({
@@ -12,6 +13,8 @@ export const agreement = z
     status: z.enum(AGREEMENT_STATUSES),
     message: z.string().nullable(),
     emailSent: z.boolean(),
+    emailSending: z.boolean().describe('Another request is sending the email now'),
+    blocked: z.boolean().describe('Declined, and the merchant takes no more from this host'),
     createdAt: instant,
     respondedAt: instant.nullable(),
     endedAt: instant.nullable(),
@@ -20,6 +23,8 @@ export const agreement = z
     merchant: businessSummary,
     vouchersRegistered: z.number().describe('Registered vouchers made under this agreement'),
     saved: money.describe('The sum of their discounts'),
+    partnerVouchers: z.number().describe('Under this and earlier agreements between the two'),
+    partnerSaved: money.describe('The sum of their discounts'),
     currency,
   })
   .meta({ id: 'Agreement' });
@@ -29,6 +34,15 @@ export const agreementDetail = agreement
   .extend({
     partnerDescription: z.string().describe("From the other party's profile"),
     commissionPerVoucher: money.nullable().describe("Today's rate; null for the accommodation"),
+    taxNote: z.string().nullable().describe('To show beside the rate, such as "plus VAT"'),
+    currentMonth: month.describe('At the merchant'),
+    months: z
+      .array(z.object({ month, voucherCount: z.number() }))
+      .describe('`partnerVouchers` by month, oldest first; a month with none is left out'),
+    canInviteAgain: z.boolean().describe('Whether the viewer is a host who can do so now'),
+    invitationRefusal: errorResponse
+      .nullable()
+      .describe('Why not, for the host of a declined or ended agreement'),
   })
   .meta({ id: 'AgreementDetail' });
 export type AgreementDetail = z.infer<typeof agreementDetail>;

@@ -14,4 +14,7 @@ export const agreementSamples = {
     by: host,
     id: (await town.invite(host, await town.merchant())).id,
   }),
+  listInvitableMerchants: ({ host }) => ({ by: host }),
+  listMerchantTowns: ({ host }) => ({ by: host }),
+  getWelcomePage: ({ host }) => ({ by: host }),
 };

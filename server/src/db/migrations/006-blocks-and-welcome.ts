@@ -21,4 +21,17 @@ create view partnership_totals as
   join agreements earlier using (accommodation_id, merchant_id)
   join agreement_totals total on total.agreement_id = earlier.id
   where earlier.id <= agreement.id;
+
+create view agreement_summaries as
+  select agreement.*, total.*, agreement.status = 'declined' and exists (
+    select from invitation_blocks
+    where accommodation_id = agreement.accommodation_id and merchant_id = agreement.merchant_id
+  ) as blocked
+  from agreements agreement, lateral (
+    select coalesce(sum(voucher_count) filter (where is_own), 0) as voucher_count,
+      coalesce(sum(saved_cents) filter (where is_own), 0) as saved_cents,
+      coalesce(sum(voucher_count), 0) as partner_voucher_count,
+      coalesce(sum(saved_cents), 0) as partner_saved_cents
+    from partnership_totals where agreement_id = agreement.id
+  ) total;
 `;

@@ -17,6 +17,14 @@ export interface AgreementRow {
   ended_by: BusinessRole | null;
 }
 
+export interface AgreementSummaryRow extends AgreementRow {
+  blocked: boolean;
+  voucher_count: number;
+  saved_cents: number;
+  partner_voucher_count: number;
+  partner_saved_cents: number;
+}
+
 interface InvitationBlockRow {
   accommodation_id: string;
   merchant_id: string;
@@ -34,6 +42,7 @@ interface PartnershipTotalRow {
 declare module 'knex/types/tables' {
   interface Tables {
     agreements: AgreementRow;
+    agreement_summaries: AgreementSummaryRow;
     invitation_blocks: InvitationBlockRow;
     partnership_totals: PartnershipTotalRow;
   }

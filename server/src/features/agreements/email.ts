@@ -2,16 +2,19 @@ import type { AgreementRecord } from './records';
 import { translator } from '../../i18n';
 import type { Mail } from '../../mail/mailer';
 import { renderEmail, type Block } from '../../mail/template';
+import type { BusinessRecord } from '../businesses/records';
 import type { UserRecord } from '../profile/records';
 import type { PlatformSettings } from '../settings/records';
 
 export function invitationEmail(
   { email, language }: UserRecord,
-  { accommodation: host, merchant, message }: AgreementRecord,
-  { commissionCents, currency }: PlatformSettings,
+  host: BusinessRecord,
+  { partner: merchant, message }: AgreementRecord,
+  { commissionCents, currency, taxNote }: PlatformSettings,
 ): Mail {
   const t = translator(language);
-  const rate = (commissionCents / 100).toLocaleString(language, { style: 'currency', currency });
+  const amount = (commissionCents / 100).toLocaleString(language, { style: 'currency', currency });
+  const rate = taxNote ? `${amount} (${taxNote})` : amount;
   const quote: Block[] = message ? [['quote', message]] : [];
   const { name, address, city } = host;
   return renderEmail(email, language, {
@@ -20,6 +23,7 @@ export function invitationEmail(
       ['heading', t('invitationEmail.heading', { name })],
       ['paragraph', t('invitationEmail.greeting', { name: merchant.name })],
       ['paragraph', t('invitationEmail.invites', { name, address, city })],
+      ['note', t(host.verified ? 'invitationEmail.verified' : 'invitationEmail.notVerified')],
       ...quote,
       ['paragraph', t('invitationEmail.terms', { percent: merchant.discountPercent, rate })],
       ['paragraph', t('invitationEmail.answer')],

@@ -1,15 +1,18 @@
+import { listInvitable, listTowns } from './invitable';
 import { inviteMerchant, resendInvitation } from './invitations';
-import { presentAgreement, presentAgreementDetail } from './present';
+import { agreementPresenter, presentAgreementDetail } from './present';
 import { listAgreements, moveAgreement } from './service';
 import { orNotFound } from '../../errors';
 import type { Handlers } from '../../http/handler';
 import { mapPage } from '../../paging';
+import { presentBusiness } from '../businesses/present';
+import { findWelcomeUrls } from '../welcome/service';
 
 export const agreementHandlers = {
   async listAgreements(context, { query }) {
-    const [page, counts] = await listAgreements(context, query);
-    const settings = await context.db.settings.get();
-    return { ...mapPage(page, (each) => presentAgreement(context, each, settings)), counts };
+    const { items, nextCursor, counts, currency } = await listAgreements(context, query);
+    const present = agreementPresenter(context, currency);
+    return { items: items.map(({ agreement }) => present(agreement)), nextCursor, counts };
   },
 
   async getAgreement(context, { params }) {
@@ -25,4 +28,11 @@ export const agreementHandlers = {
 
   resendInvitation: async (context, { params }) =>
     presentAgreementDetail(context, await resendInvitation(context, params.id)),
+
+  listInvitableMerchants: async (context, { query }) =>
+    mapPage(await listInvitable(context, query), (merchant) => presentBusiness(context, merchant)),
+
+  listMerchantTowns: async (context) => ({ items: await listTowns(context), nextCursor: null }),
+
+  getWelcomePage: findWelcomeUrls,
 } satisfies Partial<Handlers>;

@@ -1,3 +1,92 @@
-import { Queries } from '../../db/queries';
+import { partnerRole, type BusinessRole } from '@ospiva/contract';
 
-export class AgreementListQueries extends Queries {}
+import {
+  toAgreement,
+  toAgreementCounts,
+  type AgreementCountRow,
+  type JoinedAgreementRow,
+} from './queries';
+import type { AgreementFilter, AgreementKey, AgreementList, Party } from './records';
+import { Queries, type PreparedStatement } from '../../db/queries';
+import { containingWords } from '../../db/search';
+import type { Slice } from '../../paging';
+
+interface ListRow {
+  page: (JoinedAgreementRow & { place: number; vouchers: number })[] | null;
+  counts: AgreementCountRow[] | null;
+  currency: string;
+}
+
+// Hand-written and prepared, because planning it takes longer than running it. As one statement,
+// its counts and its rows are also of the same moment.
+function listStatement(own: BusinessRole): PreparedStatement {
+  return {
+    name: `${own}-agreements`,
+    sql: `
+      with matching as (
+        select id, status, email_sent, email_sending_until from agreements
+        where ${own}_id = :businessId and (cast(:found as uuid[]) is null or id = any(:found))
+      ), agreement_count as (
+        select status, email_sent, email_sending_until, count(*) from matching group by 1, 2, 3
+      ), sortable as (
+        select id,
+          -- An invitation whose email failed goes to the top of its group.
+          cast(
+            status = 'pending' and not email_sent and (email_sending_until > :now) is not true
+            as integer
+          ) - 2 * array_position(:statuses, status) as place,
+          case when :byUse then (
+            select coalesce(sum(voucher_count), 0) from partnership_totals
+            where agreement_id = matching.id
+          ) else 0 end as vouchers
+        from matching where status = any(:statuses)
+      ), chosen as (
+        select * from sortable
+        where ((place, vouchers, id) < (:place, :vouchers, :id)) is not false
+        order by place desc, vouchers desc, id desc limit :limit
+      ), page as (
+        select agreement, partner, place, vouchers from chosen
+        join agreement_summaries agreement on agreement.id = chosen.id
+        join business_summaries partner on partner.id = agreement.${partnerRole(own)}_id
+      )
+      select
+        (select json_agg(page order by place desc, vouchers desc, (agreement).id desc) from page) as page,
+        (select json_agg(agreement_count) from agreement_count) as counts,
+        (select currency from settings)`,
+  };
+}
+
+const LISTS = {
+  accommodation: listStatement('accommodation'),
+  merchant: listStatement('merchant'),
+};
+
+export class AgreementListQueries extends Queries {
+  async list(
+    party: Party,
+    { statuses, byUse, words, now }: AgreementFilter,
+    { after, limit }: Slice<AgreementKey>,
+  ): Promise<AgreementList> {
+    const found = words.length > 0 ? await this.#search(party, words) : null;
+    const [place, vouchers, id] = after ?? [null, null, null];
+    const filter = { businessId: party.id, found, statuses: [...statuses], byUse, now };
+    const slice = { place, vouchers, id, limit };
+    const [row] = (await this.run(LISTS[party.type], { ...filter, ...slice })) as [ListRow];
+    return {
+      rows: (row.page ?? []).map((each) => ({
+        agreement: toAgreement(each),
+        key: [each.place, each.vouchers, each.agreement.id],
+      })),
+      counts: toAgreementCounts(row.counts ?? [], now),
+      currency: row.currency,
+    };
+  }
+
+  #search({ id, type }: Party, words: string[]): Promise<string[]> {
+    return this.knex('agreements')
+      .join('businesses as partner', 'partner.id', `${partnerRole(type)}_id`)
+      .where(`${type}_id`, id)
+      .modify(containingWords, 'partner.search_text', words)
+      .pluck('agreements.id');
+  }
+}

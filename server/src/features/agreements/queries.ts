@@ -1,34 +1,29 @@
-import type { AgreementCounts, AgreementStatus, BusinessRole } from '@ospiva/contract';
-import type { Knex } from 'knex';
+import {
+  partnerRole,
+  type AgreementCounts,
+  type AgreementStatus,
+  type BusinessRole,
+} from '@ospiva/contract';
 
 import type {
   AgreementDetailRecord,
-  AgreementFilter,
-  AgreementKey,
   AgreementRecord,
-  NewAgreement,
+  AgreementState,
   OpenAgreement,
+  Pair,
   Party,
 } from './records';
+import { isSending } from './sending';
 import { Queries, toInstant } from '../../db/queries';
-import { containingWords } from '../../db/search';
-import type { AgreementRow } from '../../db/tables/agreements';
-import type { BusinessSummaryRow } from '../../db/tables/businesses';
-import type { Slice } from '../../paging';
+import type { AgreementRow, AgreementSummaryRow } from '../../db/tables/agreements';
+import type { BusinessRow, BusinessSummaryRow } from '../../db/tables/businesses';
 import { toBusinessSummary } from '../businesses/queries';
 
 const OPEN_STATUSES: AgreementStatus[] = ['pending', 'active'];
 
-const URGENCY = `case when agreement.status = 'pending' and not agreement.email_sent then 5
-  else array_position(array['ended', 'declined', 'active', 'pending'], agreement.status) end`;
-
-interface JoinedAgreementRow {
-  agreement: AgreementRow;
-  accommodation: BusinessSummaryRow;
-  merchant: BusinessSummaryRow;
-  voucher_count: number | null;
-  saved_cents: number | null;
-  urgency: number;
+export interface JoinedAgreementRow {
+  agreement: AgreementSummaryRow;
+  partner: BusinessSummaryRow;
 }
 
 /** How many of a business's agreements are in one state. */
@@ -39,22 +34,31 @@ export interface AgreementCountRow extends Pick<
   count: number;
 }
 
-function toAgreement(row: JoinedAgreementRow): AgreementRecord {
-  const { agreement } = row;
+function toAgreementState(row: AgreementRow): AgreementState {
+  return {
+    accommodationId: row.accommodation_id,
+    merchantId: row.merchant_id,
+    status: row.status,
+    emailSent: row.email_sent,
+    emailSendingUntil: row.email_sending_until && toInstant(row.email_sending_until),
+  };
+}
+
+export function toAgreement({ agreement, partner }: JoinedAgreementRow): AgreementRecord {
   return {
     id: agreement.id,
-    status: agreement.status,
     message: agreement.message,
-    emailSent: agreement.email_sent,
     createdAt: toInstant(agreement.created_at),
     respondedAt: agreement.responded_at && toInstant(agreement.responded_at),
     endedAt: agreement.ended_at && toInstant(agreement.ended_at),
     endedBy: agreement.ended_by,
-    accommodation: toBusinessSummary(row.accommodation),
-    merchant: toBusinessSummary(row.merchant),
-    vouchersRegistered: row.voucher_count ?? 0,
-    savedCents: row.saved_cents ?? 0,
-    urgency: row.urgency,
+    blocked: agreement.blocked,
+    partner: toBusinessSummary(partner),
+    vouchersRegistered: agreement.voucher_count,
+    savedCents: agreement.saved_cents,
+    partnerVouchers: agreement.partner_voucher_count,
+    partnerSavedCents: agreement.partner_saved_cents,
+    ...toAgreementState(agreement),
   };
 }
 
@@ -62,29 +66,42 @@ export function toAgreementCounts(rows: AgreementCountRow[], now: Date): Agreeme
   const counts = { pending: 0, active: 0, declined: 0, ended: 0, unsent: 0 };
   for (const { status, email_sent: sent, email_sending_until: until, count } of rows) {
     counts[status] += count;
-    const sending = until !== null && new Date(until) > now;
-    if (status === 'pending' && !sent && !sending) counts.unsent += count;
+    if (status === 'pending' && !sent && !isSending(until, now)) counts.unsent += count;
   }
   return counts;
 }
 
 export class AgreementQueries extends Queries {
   async find(id: string, party: Party): Promise<AgreementDetailRecord | undefined> {
-    const row: (JoinedAgreementRow & { description: string }) | undefined = await this.#joined(
-      party,
-      [],
-    )
-      .where('agreement.id', id)
-      .first('partner.description');
-    return row && { ...toAgreement(row), partnerDescription: row.description };
+    const row: (JoinedAgreementRow & { partner: BusinessRow }) | undefined = await this.knex
+      .from('agreement_summaries as agreement')
+      .join('businesses as partner', 'partner.id', `agreement.${partnerRole(party.type)}_id`)
+      .where({ 'agreement.id': id, [`agreement.${party.type}_id`]: party.id })
+      .first(this.nested('agreement', 'partner'));
+    if (!row) return undefined;
+
+    const months: AgreementDetailRecord['months'] = await this.knex('partnership_totals')
+      .where({ agreement_id: id })
+      .groupBy('month')
+      .orderBy('month')
+      .select('month')
+      .sum('voucher_count as voucherCount');
+    return { partnerDescription: row.partner.description, months, ...toAgreement(row) };
   }
 
-  async lockForUpdate(id: string, party: Party): Promise<AgreementStatus | undefined> {
+  /** Read before any lock, since the businesses' locks come before the agreement's. */
+  findPair(id: string, party: Party): Promise<Pair | undefined> {
+    return this.knex('agreements')
+      .where({ id, [`${party.type}_id`]: party.id })
+      .first('accommodation_id as accommodationId', 'merchant_id as merchantId');
+  }
+
+  async lockForUpdate(id: string, party: Party): Promise<AgreementState | undefined> {
     const row = await this.knex('agreements')
       .where({ id, [`${party.type}_id`]: party.id })
       .forNoKeyUpdate()
-      .first('status');
-    return row?.status;
+      .first();
+    return row && toAgreementState(row);
   }
 
   /** The pending and active agreements of these accommodations, or of these merchants. */
@@ -95,32 +112,11 @@ export class AgreementQueries extends Queries {
       .select('id', 'status', 'accommodation_id as accommodationId', 'merchant_id as merchantId');
   }
 
-  /** False, with nothing stored, if the pair already has a pending or active agreement. */
-  async insert(agreement: NewAgreement): Promise<boolean> {
-    const inserted = await this.knex('agreements')
-      .insert({
-        id: agreement.id,
-        accommodation_id: agreement.accommodationId,
-        merchant_id: agreement.merchantId,
-        status: 'pending',
-        message: agreement.message,
-        created_at: agreement.createdAt,
-      })
-      .onConflict()
-      .ignore()
-      .returning('id');
-    return inserted.length > 0;
-  }
-
   async move(id: string, status: AgreementStatus, by: BusinessRole, now: Date): Promise<void> {
     const stamp = status === 'ended' ? { ended_at: now, ended_by: by } : { responded_at: now };
     await this.knex('agreements')
       .where({ id })
       .update({ status, ...stamp });
-  }
-
-  async markEmailSent(id: string): Promise<void> {
-    await this.knex('agreements').where({ id }).update({ email_sent: true });
   }
 
   async endAllOf(party: Party, now: Date): Promise<void> {
@@ -140,47 +136,5 @@ export class AgreementQueries extends Queries {
     await this.knex('agreements')
       .where({ accommodation_id: accommodationId })
       .update({ message: null });
-  }
-
-  async list(
-    party: Party,
-    { status, words }: AgreementFilter,
-    { after, limit }: Slice<AgreementKey>,
-  ): Promise<AgreementRecord[]> {
-    const query = this.#joined(party, words)
-      .orderBy('urgency', 'desc')
-      .orderBy('agreement.id', 'desc')
-      .limit(limit);
-    if (status) query.where('agreement.status', status);
-    if (after) query.whereRaw(`(${URGENCY}, agreement.id) < (?, ?)`, after);
-    const rows: JoinedAgreementRow[] = await query;
-    return rows.map(toAgreement);
-  }
-
-  async count(party: Party, words: string[], now: Date): Promise<AgreementCounts> {
-    const state = ['status', 'email_sent', 'email_sending_until'];
-    const rows = await this.#matching(party, words).select(state).count().groupBy(state);
-    return toAgreementCounts(rows, now);
-  }
-
-  #matching({ id, type }: Party, words: string[]): Knex.QueryBuilder {
-    const partnerType = type === 'merchant' ? 'accommodation' : 'merchant';
-    return this.knex('agreements as agreement')
-      .leftJoin('businesses as partner', 'partner.id', `agreement.${partnerType}_id`)
-      .where(`agreement.${type}_id`, id)
-      .modify(containingWords, 'partner.search_text', words);
-  }
-
-  #joined(party: Party, words: string[]): Knex.QueryBuilder {
-    const total = (column: string): Knex.QueryBuilder =>
-      this.knex('agreement_totals')
-        .where('agreement_id', this.knex.ref('agreement.id'))
-        .sum(column)
-        .as(column);
-    return this.#matching(party, words)
-      .join('business_summaries as accommodation', 'accommodation.id', 'agreement.accommodation_id')
-      .join('business_summaries as merchant', 'merchant.id', 'agreement.merchant_id')
-      .select(this.nested('agreement', 'accommodation', 'merchant'))
-      .select(total('voucher_count'), total('saved_cents'), { urgency: this.knex.raw(URGENCY) });
   }
 }

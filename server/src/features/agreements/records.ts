@@ -1,47 +1,68 @@
-import type { Agreement, AgreementStatus, Category } from '@ospiva/contract';
+import type {
+  Agreement,
+  AgreementCounts,
+  AgreementDetail,
+  AgreementStatus,
+  Category,
+} from '@ospiva/contract';
 
 import type { BusinessRecord, BusinessSummaryRecord } from '../businesses/records';
 
 export type Party = Pick<BusinessRecord, 'id' | 'type'>;
 
-type SharedFields = 'id' | 'status' | 'message' | 'emailSent' | 'vouchersRegistered';
+export type Pair = Pick<Agreement, 'accommodationId' | 'merchantId'>;
+
+export interface AgreementState extends Pair, Pick<Agreement, 'status' | 'emailSent'> {
+  /** A try that is still unfinished at this instant has died with its process. */
+  emailSendingUntil: string | null;
+}
+
+type SharedFields = 'id' | 'message' | 'blocked' | 'vouchersRegistered' | 'partnerVouchers';
 type Timeline = 'createdAt' | 'respondedAt' | 'endedAt' | 'endedBy';
 
-export interface AgreementRecord extends Pick<Agreement, SharedFields | Timeline> {
-  accommodation: BusinessSummaryRecord;
-  merchant: BusinessSummaryRecord;
+/** An agreement as one of its parties reads it. */
+export interface AgreementRecord extends AgreementState, Pick<Agreement, SharedFields | Timeline> {
+  partner: BusinessSummaryRecord;
   savedCents: number;
-  /** Lists run from the highest: unsent email, pending, active, declined, ended. */
-  urgency: number;
+  partnerSavedCents: number;
 }
 
-export interface AgreementDetailRecord extends AgreementRecord {
-  partnerDescription: string;
-}
+export interface AgreementDetailRecord
+  extends AgreementRecord, Pick<AgreementDetail, 'partnerDescription' | 'months'> {}
 
-export interface OpenAgreement {
+export interface OpenAgreement extends Pair {
   id: string;
   status: 'pending' | 'active';
-  accommodationId: string;
-  merchantId: string;
 }
 
-export interface NewAgreement {
+export interface NewAgreement extends Pair {
   id: string;
-  accommodationId: string;
-  merchantId: string;
   message: string | null;
   createdAt: Date;
 }
 
 export interface AgreementFilter {
-  status?: AgreementStatus;
+  /** The states to list, in the order of their groups. */
+  statuses: readonly AgreementStatus[];
+  /** Within a group, most vouchers first. Otherwise newest first. */
+  byUse: boolean;
   words: string[];
+  now: Date;
 }
 
-export type AgreementKey = [urgency: number, id: string];
+/** Lists run from the highest key. */
+export type AgreementKey = [group: number, vouchers: number, id: string];
 
-export type Pair = Pick<Agreement, 'accommodationId' | 'merchantId'>;
+export interface ListedAgreement {
+  agreement: AgreementRecord;
+  key: AgreementKey;
+}
+
+export interface AgreementList {
+  rows: ListedAgreement[];
+  counts: AgreementCounts;
+  currency: string;
+}
 
 export interface InvitableFilter {
   category?: Category;
