@@ -6,6 +6,7 @@ export * from './vocabulary';
 
 export * from './rules/agreements';
 export * from './rules/codes';
+export * from './rules/commission';
 export * from './rules/days';
 export * from './rules/email';
 export * from './rules/money';
@@ -18,7 +19,9 @@ export * from './rules/vouchers';
 
 export * from './inputs/accounts';
 export * from './inputs/agreements';
+export * from './inputs/billing';
 export * from './inputs/businesses';
+export * from './inputs/commission';
 export * as fields from './inputs/fields';
 export { byRule, errorFromIssue } from './inputs/issues';
 export * from './inputs/office';

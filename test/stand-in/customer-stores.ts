@@ -1,6 +1,6 @@
 import { countAgreements } from './agreement-stores';
 import { customerMatches } from './business-stores';
-import { balanceOf } from './commission-stores';
+import { balanceOf, hasBilling } from './commission-stores';
 import { involving, joins } from './joins';
 import { find, ordered, sum, where, type Tables } from './tables';
 
@@ -68,6 +68,7 @@ export function customerStores(t: Tables) {
             commissionCents: sum(sales, 'commissionCents'),
           },
           balanceCents: balanceOf(t, id),
+          hasBillingDetails: hasBilling(t, id),
           currency: t.settings.currency,
           agreements: countAgreements(involving(t.agreements, id), now),
           latestSales: join.registrations(id).slice(0, 3),

@@ -51,6 +51,7 @@ const merchantHome = z.object({
   salesThisMonth: money.describe('The bills before their discounts'),
   commissionOwed: money.describe("This month's commission"),
   balance: money.describe('All commission, less credits and payments; negative when in credit'),
+  hasBillingDetails: z.boolean(),
   currency,
   agreements: agreementCounts,
   latestVouchers: z.array(businessVoucher).describe('The last three registered'),

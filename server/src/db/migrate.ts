@@ -4,6 +4,7 @@ import { picturesAndSearch } from './migrations/005-pictures-and-search';
 import { backOffice } from './migrations/008-back-office';
 import { blocksAndWelcome } from './migrations/006-blocks-and-welcome';
 import { accounts } from './migrations/004-accounts';
+import { commission } from './migrations/007-commission';
 import { schema } from './migrations/001-schema';
 import { runningTotals } from './migrations/002-running-totals';
 import { staffListingsTotals } from './migrations/003-staff-listings-totals';
@@ -19,6 +20,7 @@ const MIGRATIONS: Migration[] = [
   ['004-accounts', accounts],
   ['005-pictures-and-search', picturesAndSearch],
   ['006-blocks-and-welcome', blocksAndWelcome],
+  ['007-commission', commission],
   ['008-back-office', backOffice],
 ];
 

@@ -5,6 +5,12 @@ import {
   type RateLimiterAbstract,
 } from 'rate-limiter-flexible';
 
+import { PaymentRequestQueries } from './payment-requests/queries';
+import { BalanceQueries } from './balances/queries';
+import { SuspensionQueries } from './suspensions/queries';
+import { LedgerQueries, LedgerAdminQueries } from './ledger/queries';
+import { DebtorQueries, DebtorAdminQueries } from './debtors/queries';
+import { BillingQueries } from './billing/queries';
 import { StaffQueries } from './staff/queries';
 import { CodeQueries } from './auth/code-queries';
 import { WelcomeQueries } from './welcome/queries';
@@ -42,21 +48,25 @@ export const APP_QUERIES = {
   agreementList: AgreementListQueries,
   agreements: AgreementQueries,
   auth: AuthQueries,
+  billing: BillingQueries,
   businesses: BusinessQueries,
   businessVouchers: BusinessVoucherQueries,
   codes: CodeQueries,
   commission: CommissionQueries,
   customers: CustomerQueries,
+  debtors: DebtorQueries,
   directory: DirectoryQueries,
   home: HomeQueries,
   idempotency: IdempotencyQueries,
   invitations: InvitationQueries,
+  ledger: LedgerQueries,
   logos: LogoQueries,
   pictures: PictureQueries,
   reports: ReportQueries,
   settings: SettingsQueries,
   staff: StaffQueries,
   stays: StayQueries,
+  suspensions: SuspensionQueries,
   till: TillQueries,
   users: UserQueries,
   vouchers: VoucherQueries,
@@ -67,9 +77,13 @@ export const APP_QUERIES = {
 const ADMIN_QUERIES = {
   administrators: AdministratorQueries,
   audit: AuditQueries,
+  balances: BalanceQueries,
+  debtorsAdmin: DebtorAdminQueries,
   housekeeping: HousekeepingQueries,
+  ledgerAdmin: LedgerAdminQueries,
   moderation: ModerationQueries,
   overview: OverviewQueries,
+  paymentRequests: PaymentRequestQueries,
   reportsAdmin: ReportAdminQueries,
   settingsAdmin: SettingsAdminQueries,
   statements: StatementQueries,
@@ -88,7 +102,7 @@ export type AdminStores = Stores & Instances<typeof ADMIN_QUERIES>;
 export type Database<S = Stores> = S & {
   /**
    * Runs `work` atomically. To stay clear of deadlocks, take locks in this order: idempotency key,
-   * customer, owner, staff, merchant, accommodation, agreement, voucher.
+   * customer, owner, staff, merchant, accommodation, agreement, voucher, ledger.
    */
   transaction<T>(work: (stores: S) => Promise<T>): Promise<T>;
   /** A counter that all server processes share. Never use one inside a transaction. */

@@ -78,6 +78,8 @@ interface MerchantHomeRow {
   sales_cents: number | null;
   month_cents: number | null;
   all_months_cents: number | null;
+  settled_cents: number | null;
+  has_billing_details: boolean;
   agreements: AgreementCountRow[] | null;
   latest_sales: BusinessVoucherRow[] | null;
   currency: string;
@@ -105,6 +107,8 @@ const MERCHANT_HOME: PreparedStatement = {
       sum(sales_cents) filter (where month = :month) as sales_cents,
       sum(cast(voucher_count as bigint) * rate_cents) filter (where month = :month) as month_cents,
       sum(cast(voucher_count as bigint) * rate_cents) as all_months_cents,
+      (select sum(amount_cents) from ledger_entries where merchant_id = :businessId) as settled_cents,
+      exists (select from billing_details where merchant_id = :businessId) as has_billing_details,
       (select json_agg(agreement_count) from agreement_count) as agreements,
       (select json_agg(latest_sale) from latest_sale) as latest_sales,
       (select currency from settings)
@@ -148,7 +152,8 @@ export class HomeQueries extends Queries {
         salesCents: row.sales_cents ?? 0,
         commissionCents: row.month_cents ?? 0,
       },
-      balanceCents: row.all_months_cents ?? 0,
+      balanceCents: (row.all_months_cents ?? 0) - (row.settled_cents ?? 0),
+      hasBillingDetails: row.has_billing_details,
       currency: row.currency,
       agreements: toAgreementCounts(row.agreements ?? [], now),
       latestSales: row.latest_sales?.map(toBusinessVoucher) ?? [],

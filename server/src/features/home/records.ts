@@ -24,6 +24,7 @@ export interface AccommodationHomeRecord {
 export interface MerchantHomeRecord {
   thisMonth: { voucherCount: number; salesCents: number; commissionCents: number };
   balanceCents: number;
+  hasBillingDetails: boolean;
   currency: string;
   agreements: AgreementCounts;
   latestSales: BusinessVoucherRecord[];

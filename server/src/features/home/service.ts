@@ -79,6 +79,7 @@ export async function merchantHome(context: BusinessContext): Promise<MerchantHo
     salesThisMonth: formatCents(home.thisMonth.salesCents),
     commissionOwed: formatCents(home.thisMonth.commissionCents),
     balance: formatCents(home.balanceCents),
+    hasBillingDetails: home.hasBillingDetails,
     currency: home.currency,
     agreements: home.agreements,
     latestVouchers: home.latestSales.map((sale) => presentBusinessVoucher(context, sale)),
