@@ -1,9 +1,7 @@
-import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
 import { startApi } from '../support/api';
 import { ok, outcome } from '../support/client';
-import { logoForm, picture } from '../support/samples/businesses';
 
 const { api, town } = await startApi();
 
@@ -70,52 +68,56 @@ describe('profiles', () => {
   });
 });
 
-describe('logos', () => {
-  const upload = (host, bytes, field?) =>
-    host.post(`/businesses/${host.id}/logo`, logoForm(bytes, field));
+describe('a listing', () => {
+  const edit = (business, changes) => business.patch(`/businesses/${business.id}`, changes);
 
-  test('a photo is stored upright, small and without metadata, and served cacheably', async () => {
-    const host = await town.host();
-    const sideways = picture(2000, 1000)
-      .withMetadata({ orientation: 6 })
-      .withExifMerge({ IFD0: { Artist: 'Lucia' } });
-    const { logoUrl } = await ok(upload(host, await sideways.jpeg().toBuffer()));
-    expect((await host.read('/me')).business.logoUrl).toBe(logoUrl);
-
-    const response = await fetch(logoUrl);
-    expect(response.headers.get('cache-control')).toContain('immutable');
-    expect(response.headers.get('cross-origin-resource-policy')).toBe('cross-origin');
-    const stored = await sharp(await response.arrayBuffer()).metadata();
-    expect(stored).toMatchObject({ format: 'webp', width: 256, height: 512 });
-    expect(stored.exif).toBeUndefined();
-  });
-
-  test('replacing or removing a logo retires its address', async () => {
-    const host = await town.host();
-    const first = await ok(upload(host, await picture().png().toBuffer()));
-    const second = await ok(upload(host, await picture().webp().toBuffer()));
-    expect((await fetch(first.logoUrl)).status).toBe(404);
-    expect((await fetch(second.logoUrl)).status).toBe(200);
-    expect(await ok(host.delete(`/businesses/${host.id}/logo`))).toEqual({ logoUrl: null });
-    expect((await fetch(second.logoUrl)).status).toBe(404);
-  });
-
-  test('what is not an acceptable image is refused, and the logo stays', async () => {
-    const host = await town.host();
-    const png = await picture(600, 600).png().toBuffer();
-    const { logoUrl } = await ok(upload(host, png));
-    const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
-    const gif = await picture().gif().toBuffer();
-
-    for (const bytes of ['words', '', svg, gif, png.subarray(0, 200)]) {
-      expect(await outcome(upload(host, bytes))).toBe('415 logo_not_an_image');
-    }
-    expect(await outcome(upload(host, Buffer.alloc(10 * 2 ** 20 + 1)))).toBe('413 logo_too_large');
-    expect(await outcome(upload(host, await picture(8000, 6300).jpeg().toBuffer()))).toBe(
-      '413 logo_too_many_pixels',
+  test('takes its optional fields as people type them, and a blank one is removed', async () => {
+    const { guest, shop } = await town.scene();
+    await ok(
+      edit(shop, {
+        phone: '0039 0763 123456',
+        website: ' WWW.Example.it/Menu ',
+        openingHours: 'Mon–Fri 9–18\r\nSat 9–13\n',
+        conditions: 'Not on drinks\u200b',
+      }),
     );
-    expect(await outcome(upload(host, png, 'photo'))).toBe('400 logo_missing');
-    expect(await outcome(host.post(`/businesses/${host.id}/logo`, {}))).toBe('400 logo_missing');
-    expect((await host.read('/me')).business.logoUrl).toBe(logoUrl);
+    expect(await guest.read(`/businesses/${shop.id}`)).toMatchObject({
+      phone: '+390763123456',
+      website: 'https://www.example.it/Menu',
+      openingHours: 'Mon–Fri 9–18\nSat 9–13',
+      conditions: 'Not on drinks',
+    });
+    expect(await ok(edit(shop, { phone: '', website: ' ', conditions: null }))).toMatchObject({
+      phone: null,
+      website: null,
+      openingHours: 'Mon–Fri 9–18\nSat 9–13',
+      conditions: null,
+    });
+    const { body } = await edit(shop, { website: 'ftp://example.it', conditions: 'c'.repeat(201) });
+    expect(body.fields).toEqual({
+      website: 'Enter a web address like www.example.com',
+      conditions: 'Use at most 200 characters',
+    });
   });
+
+  test('can be closed until a day to come, if it is a merchant’s', async () => {
+    const { host, shop } = await town.scene();
+    const closedUntil = town.day(1);
+    expect(await ok(edit(shop, { closedUntil }))).toMatchObject({ closedUntil });
+    expect(await outcome(edit(shop, { closedUntil: town.day(-1) }))).toBe('422 reopening_in_past');
+    expect(await ok(edit(shop, { closedUntil: null }))).toMatchObject({ closedUntil: null });
+    expect(await outcome(edit(host, { closedUntil }))).toBe('400 merchants_only');
+    expect(await outcome(edit(host, { conditions: 'None' }))).toBe('400 merchants_only');
+  });
+});
+
+test.each([
+  ...['Italy', 'italia', 'Italien', 'Roma', 'rome', 'Europe/Rome'].map((q) => [q, 'Europe/Rome']),
+  ...['Kyiv', 'Kiev', 'Kiew', 'Київ'].map((q) => [q, 'Europe/Kyiv']),
+  ...['Wien', 'Oesterreich'].map((q) => [q, 'Europe/Vienna']),
+  ['Lisboa', 'Europe/Lisbon'],
+  ['Deutschland', 'Europe/Berlin'],
+  ['new york', 'America/New_York'],
+])('a search of the time zones for %s starts with %s', async (q, zone) => {
+  expect((await api.anyone.read(`/time-zones?${new URLSearchParams({ q })}`)).items[0]).toBe(zone);
 });

@@ -23,6 +23,10 @@ test.each([
   ["1'234.56", 123456],
   [',5', 50],
   ['45.', 4500],
+  ['45,-', 4500],
+  ['€ 45,–', 4500],
+  ['1.234,-- €', 123400],
+  ['\u200e45\u200b,50', 4550],
   ['４５', 4500],
   ['10000', 1_000_000],
   [40.15, 4015],
@@ -34,11 +38,13 @@ test.each([
   ['1.234', 'ambiguous_amount'],
   ['1,234', 'ambiguous_amount'],
   [1.234, 'too_many_decimals'],
+  ['10.000', 'ambiguous_amount'],
+  ['45.505', 'too_many_decimals'],
   ['0.125', 'too_many_decimals'],
   ['0', 'amount_not_positive'],
   ['-5', 'negative_amount'],
   ['10000.01', 'amount_too_large'],
-  ...['', '.', '€', '4 5', '1e3', '1,2,3', '12.34,56', 'abc', '0x10'].map((typed) => [
+  ...['', '.', '€', '4 5', '1e3', '1,2,3', '12.34,56', 'abc', '0x10', '45-', ',-'].map((typed) => [
     typed,
     'invalid_amount',
   ]),
@@ -49,6 +55,17 @@ test.each([
 test('refusals name their cause', () => {
   expect(errorMessage(readPurchase('1.234').error)).toMatch(/^1\.234 is ambiguous\. Write 1234/);
   expect(errorMessage(readPurchase('20000').error)).toBe('The amount can be at most 10,000');
+});
+
+test.each([
+  ['0,50 CHF', 'CHF', 'EUR'],
+  ['Fr. 45.–', 'CHF', 'EUR'],
+  ['$45', 'USD', 'EUR'],
+  ['45 euro', 'EUR', 'GBP'],
+  ['45 sek', 'SEK', 'EUR'],
+])('%j is an amount in %s, and is refused where the currency is %s', (typed, own, other) => {
+  expect(readAmount(typed, own).value).toBeGreaterThan(0);
+  expect(errorMessage(readAmount(typed, other).error)).toContain(`Amounts are in ${other}, not`);
 });
 
 test('40.15 at 10% is 4.02 off, leaving 36.13', () => {
@@ -71,7 +88,7 @@ test('an amount reads back from the way that any of several countries writes it'
   fc.assert(
     fc.property(bills, locales, (cents, locale) => {
       const written = (cents / 100).toLocaleString(locale, { style: 'currency', currency: 'EUR' });
-      expect(readPurchase(written)).toEqual({ value: cents });
+      expect(readPurchase(written, 'EUR')).toEqual({ value: cents });
       expect(readPurchase(formatCents(cents))).toEqual({ value: cents });
       expect(readPurchase(cents / 100)).toEqual({ value: cents });
     }),

@@ -1,4 +1,6 @@
 import {
+  billForm,
+  businessForm,
   CODE_ALPHABET,
   CODE_LENGTHS,
   customerForm,
@@ -8,6 +10,7 @@ import {
   merchantForm,
   readCode,
   readPhone,
+  sharedCode,
 } from '@ospiva/contract';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -41,7 +44,9 @@ test.each([
   ['AB3DEF7H9K', 'voucher', 'expected_voucher_code'],
   ['AB3DEF7H9KAB3DEF', 'customer', 'expected_customer_code'],
   ['https://example.com/menu', 'voucher', 'not_an_ospiva_code'],
-  ['AB3DEF7H9', 'customer', 'not_an_ospiva_code'],
+  ['AB3DEF7H9', 'customer', 'wrong_code_length'],
+  ['AB3DEF7H9KAB3DEFF', 'voucher', 'wrong_code_length'],
+  ['8001234567890', 'voucher', 'not_an_ospiva_code'],
   ['UUUUUUUUUU', 'customer', 'not_an_ospiva_code'],
   ['', 'customer', 'not_an_ospiva_code'],
 ])('%j where a %s code is due: %s', (text, kind, code) => {
@@ -97,4 +102,88 @@ test('a discount is a whole percent from 1 to 50', () => {
   const read = (typed) => merchantForm.shape.discountPercent.safeParse(typed).data;
   expect([15, '15', ' 15 % ', '15,0', 1, 50].map(read)).toEqual([15, 15, 15, 15, 1, 50]);
   expect([0, 51, 12.5, '12,5', '', '-10', 'ten'].filter(read)).toEqual([]);
+});
+
+test('a code is found in the message that carries it', () => {
+  const message = `Hello! My code is ${sharedCode('AB3DEF7H9K')}. See you on 12-08.`;
+  expect(readCode(message, 'customer')).toEqual({ value: 'AB3DEF7H9K' });
+});
+
+const invisible = fc.constantFrom(
+  ...'\u00ad\u200b\u200c\u200e\u200d\u202a\u202c\u2060\u2066\ufeff\ufe0f',
+);
+
+test('invisible pasted characters make no difference in any field', () => {
+  const entries = {
+    name: 'Caffè dell’Orso',
+    address: 'Via Roma 1',
+    city: 'Forlì',
+    description: 'A garden.\nA cat.',
+    phone: '0763 123456',
+    website: 'example.it/menu',
+    openingHours: '9–18',
+    conditions: '',
+    discountPercent: '15',
+    closedUntil: '2027-08-15',
+    timeZone: 'Europe/Rome',
+    purchaseAmount: '€ 45,50',
+    code: 'ab3d-ef7h 9k',
+  };
+  const [business, bill] = [businessForm('merchant', 'IT'), billForm('EUR')];
+  const read = (typed) => [
+    business.parse({ ...typed, category: 'cafe' }),
+    bill.parse(typed),
+    readCode(typed.code, 'customer'),
+  ];
+  const insertions = fc.array(
+    fc.tuple(fc.constantFrom(...Object.keys(entries)), fc.nat(), invisible),
+  );
+  fc.assert(
+    fc.property(insertions, (marks) => {
+      const pasted = { ...entries };
+      for (const [field, position, mark] of marks) {
+        const at = position % (pasted[field].length + 1);
+        pasted[field] = pasted[field].slice(0, at) + mark + pasted[field].slice(at);
+      }
+      expect(read(pasted)).toEqual(read(entries));
+    }),
+  );
+});
+
+test('a name of nothing but invisible characters is empty', () => {
+  const blanks = fc.string({ unit: fc.oneof(invisible, fc.constantFrom(' ', '\u3164', '\u2800')) });
+  fc.assert(
+    fc.property(blanks, (name) => {
+      expect(customerForm(null).safeParse({ name }).error.issues[0].params.code).toBe('required');
+    }),
+  );
+});
+
+test.each(['Chef 👩\u200d🍳', 'I ❤\ufe0f Roma', '1\ufe0f\u20e3', 'علی\u200cرضا'])(
+  '%s keeps the joiners that shape it',
+  (name) => expect(customerForm(null).parse({ name }).name).toBe(name),
+);
+
+const readWebsite = (typed) => merchantForm.shape.website.safeParse(typed).data;
+
+test.each([
+  ['www.example.it', 'https://www.example.it'],
+  ['Example.IT/Menu?lang=de', 'https://example.it/Menu?lang=de'],
+  ['HTTP://example.it:8080/', 'http://example.it:8080/'],
+  ['https:/example.it.', 'https://example.it'],
+  ['gasthof-müller.example', 'https://gasthof-müller.example'],
+])('the website %j is %s', (typed, address) => {
+  expect([typed, address].map(readWebsite)).toEqual([address, address]);
+});
+
+test('a website is a web address and nothing else', () => {
+  const others = [
+    'javascript:alert(1)',
+    'ftp://example.it',
+    'info@example.it',
+    'my site.it',
+    'example',
+    'https://a.it@b.it',
+  ];
+  expect(others.filter(readWebsite)).toEqual([]);
 });

@@ -1,10 +1,12 @@
-import { foldText } from '@ospiva/contract';
+import { businessSearchText, foldText, hasSearchWords } from '@ospiva/contract';
 
-import { find, hasWords, ordered, update, where, without, type Tables } from './tables';
+import { joins } from './joins';
+import { find, ordered, update, where, without, type Tables } from './tables';
+import { customerSearchText } from '../../server/src/db/search';
 import { sortName } from '../../server/src/features/businesses/sort-name';
 
-export const businessMatches = ({ name, city }, words) => hasWords(`${name} ${city}`, words);
-export const customerMatches = ({ name }, words) => hasWords(name ?? '', words);
+export const businessMatches = (row, words) => hasSearchWords(businessSearchText(row), words);
+export const customerMatches = (row, words) => hasSearchWords(customerSearchText(row), words);
 
 export function businessStores(t: Tables) {
   const open = async (id) => structuredClone(find(t.businesses, { id, closed: false }));
@@ -12,6 +14,18 @@ export function businessStores(t: Tables) {
     where(t.agreements, { merchantId, status: 'active' }).some((row) =>
       hostIds.includes(row.accommodationId),
     );
+  async function list({ type, category, number, words, city, partneredWith }, slice) {
+    const rows = where(t.businesses, { active: true }).filter(
+      (row) =>
+        row.type === (type ?? row.type) &&
+        row.category === (category ?? row.category) &&
+        row.number === (number ?? row.number) &&
+        businessMatches(row, words) &&
+        (!city || (foldText(row.city) === city.folded) === city.inside) &&
+        (!partneredWith || isPartner(row.id, partneredWith)),
+    );
+    return ordered(rows, (row) => [sortName(row.name), row.id], 1, slice);
+  }
 
   return {
     businesses: {
@@ -19,9 +33,10 @@ export function businessStores(t: Tables) {
       lockForShare: open,
       async insert(identity, profile) {
         const state = { logoId: null, coverId: null, active: true, verified: false, closed: false };
-        t.businesses.push({ ...identity, ...profile, ...state });
+        t.businesses.push({ ...identity, ...profile, ...state, number: t.businesses.length + 1 });
       },
       update: async (id, profile) => update(find(t.businesses, { id }), profile),
+      removeVerification: async (id) => update(find(t.businesses, { id }), { verified: false }),
       async close(id, blankProfile) {
         const state = { closed: true, active: false, verified: false };
         update(find(t.businesses, { id }), { ...blankProfile, ...state });
@@ -30,16 +45,14 @@ export function businessStores(t: Tables) {
 
     directory: {
       find: open,
-      async list({ type, category, words, city, partneredWith }, slice) {
-        const rows = where(t.businesses, { active: true }).filter(
-          (row) =>
-            row.type === (type ?? row.type) &&
-            row.category === (category ?? row.category) &&
-            businessMatches(row, words) &&
-            (!city || (foldText(row.city) === city.folded) === city.inside) &&
-            (!partneredWith || isPartner(row.id, partneredWith)),
+      list,
+      listPlaces: list,
+      async findViewer(customerId, since) {
+        const stays = joins(t).currentStays(customerId, since);
+        const agreements = stays.flatMap(({ accommodationId }) =>
+          where(t.agreements, { accommodationId, status: 'active' }),
         );
-        return ordered(rows, (row) => [sortName(row.name), row.id], 1, slice);
+        return { stays, agreements };
       },
     },
 

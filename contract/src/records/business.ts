@@ -34,6 +34,7 @@ export type Business = z.infer<typeof business>;
 /** A business in the directory, with what the viewer can do there. */
 export const listing = business
   .extend({
+    number: z.number().describe('What `GET /businesses/places` has in place of the longer id'),
     canActivate: z.boolean().describe('Whether the viewer is a customer who qualifies here'),
     activationRefusal: errorResponse
       .nullable()
@@ -45,6 +46,24 @@ export const listing = business
   })
   .meta({ id: 'Listing' });
 export type Listing = z.infer<typeof listing>;
+
+const { shape } = listing;
+
+/** A directory row in as few bytes as will draw it. */
+export const place = z
+  .tuple([
+    shape.number,
+    shape.name,
+    shape.city,
+    shape.category,
+    shape.discountPercent,
+    shape.verified,
+    shape.closedUntil,
+    shape.lat,
+    shape.lng,
+  ])
+  .describe('number, name, city, category, discountPercent, verified, closedUntil, lat, lng');
+export type Place = z.infer<typeof place>;
 
 /** A business as another record names it. */
 export const businessLabel = business

@@ -24,7 +24,7 @@ interface Props {
 
 function TimeZoneSheet({ value, onChange, onClose }: Props & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const zones = useRead('listTimeZones', {}, { staleTime: Infinity });
+  const zones = useRead('listTimeZones', { query: {} }, { staleTime: Infinity });
   const [words, setWords] = useState<string[]>([]);
   const matches =
     words.length === 0

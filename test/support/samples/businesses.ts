@@ -12,21 +12,32 @@ export function logoForm(bytes, field = 'logo') {
   return form;
 }
 
-const logo = async () => logoForm(await picture().png().toBuffer());
+const form = async (kind) => logoForm(await picture().png().toBuffer(), kind);
+const upload =
+  (kind) =>
+  async ({ host }) => ({ by: host, id: host.id, body: await form(kind) });
+const uploaded =
+  (kind) =>
+  async ({ host }) => {
+    const reply = await ok(host.post(`/businesses/${host.id}/${kind}`, await form(kind)));
+    return { id: reply[`${kind}Url`].split('/').at(-1) };
+  };
+const removal = ({ host }) => ({ by: host, id: host.id });
 
 export const businessSamples = {
   listTimeZones: () => ({}),
   listBusinesses: ({ guest }) => ({ by: guest }),
+  listPlaces: ({ guest }) => ({ by: guest }),
   getBusiness: ({ guest, shop }) => ({ by: guest, id: shop.id }),
   updateBusiness: ({ shop }) => ({
     by: shop,
     id: shop.id,
     body: ROUTES.updateBusiness.body.parse({ ...shop.business, lat: 42.7, lng: 12.1 }),
   }),
-  uploadLogo: async ({ host }) => ({ by: host, id: host.id, body: await logo() }),
-  removeLogo: ({ host }) => ({ by: host, id: host.id }),
-  async getLogo({ host }) {
-    const { logoUrl } = await ok(host.post(`/businesses/${host.id}/logo`, await logo()));
-    return { id: logoUrl.split('/').at(-1) };
-  },
+  uploadLogo: upload('logo'),
+  removeLogo: removal,
+  getLogo: uploaded('logo'),
+  uploadCover: upload('cover'),
+  removeCover: removal,
+  getCover: uploaded('cover'),
 };

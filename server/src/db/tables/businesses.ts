@@ -23,6 +23,7 @@ export interface BusinessProfileColumns {
 
 export interface BusinessRow extends BusinessProfileColumns {
   id: string;
+  number: number;
   owner_id: string;
   type: BusinessRole;
   logo_id: string | null;

@@ -1,5 +1,6 @@
 import { presentBusiness } from './present';
 import { assertOwnBusiness, updateBusiness } from './service';
+import { findTimeZones } from './time-zones';
 import type { Handlers } from '../../http/handler';
 
 export const businessHandlers = {
@@ -8,5 +9,8 @@ export const businessHandlers = {
     return presentBusiness(context, await updateBusiness(context, body));
   },
 
-  listTimeZones: async () => ({ items: Intl.supportedValuesOf('timeZone'), nextCursor: null }),
+  listTimeZones: async (_context, { query }) => ({
+    items: findTimeZones(query.q),
+    nextCursor: null,
+  }),
 } satisfies Partial<Handlers>;

@@ -1,4 +1,4 @@
-import { foldText } from '@ospiva/contract';
+import { businessSearchText, foldText } from '@ospiva/contract';
 
 import type {
   BusinessIdentity,
@@ -44,6 +44,7 @@ export function toBusinessSummary(row: BusinessSummaryRow): BusinessSummaryRecor
 
 export function toBusiness(row: BusinessRow): BusinessRecord {
   return {
+    number: row.number,
     ownerId: row.owner_id,
     type: row.type,
     description: row.description,
@@ -73,7 +74,7 @@ function toColumns(profile: BusinessProfile): BusinessProfileColumns {
     time_zone: profile.timeZone,
     sort_name: sortName(profile.name),
     search_city: foldText(profile.city),
-    search_text: foldText(`${profile.name} ${profile.city}`),
+    search_text: businessSearchText(profile),
   };
 }
 
@@ -96,6 +97,10 @@ export class BusinessQueries extends Queries {
 
   async update(id: string, profile: BusinessProfile): Promise<void> {
     await this.knex('businesses').where({ id }).update(toColumns(profile));
+  }
+
+  async removeVerification(id: string): Promise<void> {
+    await this.knex('businesses').where({ id }).update({ verified: false });
   }
 
   /** One that has registered vouchers keeps its name and address for statements. */

@@ -2,6 +2,7 @@ import type { Business, BusinessLabel, BusinessSummary } from '@ospiva/contract'
 
 /** A closed business is never active, and has a blank profile. */
 export interface BusinessRecord extends Omit<Business, 'logoUrl' | 'coverUrl'> {
+  number: number;
   logoId: string | null;
   coverId: string | null;
   closed: boolean;
@@ -12,7 +13,7 @@ export type BusinessIdentity = Pick<BusinessRecord, 'id' | 'ownerId' | 'type'>;
 /** What an owner enters about their business. */
 export type BusinessProfile = Omit<
   BusinessRecord,
-  keyof BusinessIdentity | 'logoId' | 'coverId' | 'active' | 'verified' | 'closed'
+  keyof BusinessIdentity | 'number' | 'logoId' | 'coverId' | 'active' | 'verified' | 'closed'
 >;
 
 /** What a new business starts from, and what closing one leaves. */

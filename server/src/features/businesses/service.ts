@@ -9,15 +9,18 @@ import {
 } from './records';
 import type { BusinessContext } from '../../context';
 import { ApiError, orNotFound } from '../../errors';
-import { endOfDay, knownZone } from '../../zones';
+import { dayIn, endOfDay, knownZone } from '../../zones';
 import { writeOnce } from '../idempotency/service';
 import type { Stores } from '../queries';
 import { endActiveVouchers } from '../vouchers/service';
 
+const MERCHANT_FIELDS = ['category', 'discountPercent', 'conditions', 'closedUntil'] as const;
+const VERIFIED_FIELDS = ['name', 'address', 'city'] as const;
+
 function checkProfile(type: BusinessRole, profile: BusinessProfile): BusinessProfile {
   const timeZone = knownZone(profile.timeZone);
   if (!timeZone) throw ApiError.from({ code: 'invalid_time_zone', field: 'timeZone' });
-  if (type === 'accommodation' && (profile.category ?? profile.discountPercent)) {
+  if (type === 'accommodation' && MERCHANT_FIELDS.some((field) => profile[field])) {
     throw new ApiError('merchants_only');
   }
   return { ...profile, timeZone };
@@ -79,7 +82,13 @@ export function updateBusiness(
 ): Promise<BusinessRecord> {
   return changeOwnBusiness(context, async (stores, current) => {
     const profile = checkProfile(current.type, { ...current, ...changes });
+    if (changes.closedUntil && changes.closedUntil < dayIn(context.now, profile.timeZone)) {
+      throw ApiError.from({ code: 'reopening_in_past', field: 'closedUntil' });
+    }
     await stores.businesses.update(current.id, profile);
+    if (VERIFIED_FIELDS.some((field) => profile[field] !== current[field])) {
+      await stores.businesses.removeVerification(current.id);
+    }
     if (profile.timeZone === current.timeZone) return;
 
     // 23:59 is now another instant for its guests' vouchers, even those that the old zone had ended.
@@ -94,6 +103,7 @@ export async function closeBusiness(stores: Stores, id: string, now: Date): Prom
   await stores.agreements.endAllOf(business, now);
   if (business.type === 'merchant') await endActiveVouchers(stores, 'merchant', id, now);
   else await stores.agreements.eraseMessagesOf(id);
-  await stores.logos.replace(id, null);
+  await stores.pictures.replace(id, 'logo', null);
+  await stores.pictures.replace(id, 'cover', null);
   await stores.businesses.close(id, { ...BLANK_PROFILE, timeZone: business.timeZone });
 }

@@ -1,8 +1,9 @@
-import type { Listing } from '@ospiva/contract';
+import type { Listing, Place } from '@ospiva/contract';
 
-import type { DirectoryEntry } from './records';
+import type { DirectoryEntry, PlaceRecord } from './records';
 import type { UserContext } from '../../context';
 import { toErrorResponse } from '../../errors';
+import { reopeningDay } from '../businesses/opening';
 import { presentBusiness } from '../businesses/present';
 
 export function presentListing(
@@ -10,9 +11,27 @@ export function presentListing(
   { business, agreements, activation }: DirectoryEntry,
 ): Listing {
   return {
+    number: business.number,
     canActivate: activation?.value !== undefined,
     activationRefusal: activation?.error ? toErrorResponse(activation.error) : null,
     agreement: (context.business && agreements[0]) ?? null,
     ...presentBusiness(context, business),
   };
+}
+
+/** Four decimals are within ten metres, and further digits would not compress. */
+const rounded = (degrees: number | null): number | null => degrees && Number(degrees.toFixed(4));
+
+export function presentPlace({ now }: UserContext, place: PlaceRecord): Place {
+  return [
+    place.number,
+    place.name,
+    place.city,
+    place.category,
+    place.discountPercent,
+    place.verified,
+    reopeningDay(place, now),
+    rounded(place.lat),
+    rounded(place.lng),
+  ];
 }

@@ -1,35 +1,26 @@
 import { can, foldText, searchWords, type InputOf, type Page } from '@ospiva/contract';
 import { z } from 'zod';
 
-import type { DirectoryEntry, DirectoryFilter, NameKey } from './records';
+import type { DirectoryEntry, DirectoryFilter, NameKey, PlaceRecord, Viewer } from './records';
 import type { UserContext } from '../../context';
 import { orNotFound } from '../../errors';
 import { fetchPage, keyPart, mapPage, type Ordering, type Slice } from '../../paging';
 import { earliestToday } from '../../zones';
-import type { OpenAgreement } from '../agreements/records';
 import type { BusinessRecord } from '../businesses/records';
 import { sortName } from '../businesses/sort-name';
-import type { CurrentStay } from '../stays/records';
 import { statusAt } from '../stays/status';
 import { entitlementAt } from '../vouchers/entitlement';
 
+type DirectoryQuery = InputOf<'listBusinesses'>['query'];
 type DirectoryKey = [inLeadingCity: boolean, ...NameKey];
 const directoryKey = z.tuple([z.boolean(), keyPart.text, keyPart.id]);
-
-/** The viewer's stays, and the open agreements of their hosts or of their own business. */
-interface Viewer {
-  stays: CurrentStay[];
-  agreements: OpenAgreement[];
-}
 
 async function readViewer({ db, user, business, now }: UserContext): Promise<Viewer> {
   if (business) {
     const partyIds = can(user, 'manageAgreements') ? [business.id] : [];
     return { stays: [], agreements: await db.agreements.listOpen(business.type, partyIds) };
   }
-  const stays = await db.stays.listCurrent(user.id, earliestToday(now));
-  const hostIds = stays.map((stay) => stay.accommodationId);
-  return { stays, agreements: await db.agreements.listOpen('accommodation', hostIds) };
+  return db.directory.findViewer(user.id, earliestToday(now));
 }
 
 function toEntry(
@@ -66,20 +57,33 @@ async function listCityFirst(
   return [...rows, ...rest];
 }
 
+/** The hosts to whose partners the query confines the list, if it does. */
+function hostsAskedFor(
+  { usable, partners }: DirectoryQuery,
+  { stays }: Viewer,
+  now: Date,
+): string[] | undefined {
+  if (!usable && !partners) return undefined;
+  return stays
+    .filter((stay) => {
+      const status = statusAt(stay, now);
+      return usable ? status === 'active' && stay.accommodationOpen : status !== 'ended';
+    })
+    .map((stay) => stay.accommodationId);
+}
+
 export async function listDirectory(
   context: UserContext,
-  query: InputOf<'listBusinesses'>['query'],
+  query: DirectoryQuery,
 ): Promise<Page<DirectoryEntry>> {
   const { db, business, now } = context;
   const viewer = await readViewer(context);
-  const usableStays = viewer.stays.filter(
-    (stay) => statusAt(stay, now) === 'active' && stay.accommodationOpen,
-  );
   const filter: DirectoryFilter = {
     type: query.type,
     category: query.category,
     words: searchWords(query.q ?? ''),
-    partneredWith: query.usable ? usableStays.map((stay) => stay.accommodationId) : undefined,
+    number: query.number,
+    partneredWith: hostsAskedFor(query, viewer, now),
   };
   const leadingCity = query.ownCityFirst && business ? foldText(business.city) : null;
   const ordering: Ordering<BusinessRecord, DirectoryKey> = {
@@ -98,4 +102,11 @@ export async function listDirectory(
 export async function findInDirectory(context: UserContext, id: string): Promise<DirectoryEntry> {
   const business = orNotFound(await context.db.directory.find(id));
   return toEntry(context, await readViewer(context), business);
+}
+
+export function listPlaces(
+  { db }: UserContext,
+  { type, category, q = '' }: InputOf<'listPlaces'>['query'],
+): Promise<PlaceRecord[]> {
+  return db.directory.listPlaces({ type, category, words: searchWords(q) });
 }
