@@ -1,5 +1,8 @@
 const { dirname } = require('node:path');
 
+// The stand-in server is loaded by tsx, which would otherwise compile it with the app's settings.
+process.env.TSX_TSCONFIG_PATH = require.resolve('../tsconfig.json');
+
 function project(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const solarIcons = dirname(require.resolve('@solar-icons/react-native/package.json'));
