@@ -1,5 +1,3 @@
-import { foldText } from '@ospiva/contract';
-
 export function emptyTables() {
   return {
     settings: { commissionCents: 100, currency: 'EUR' },
@@ -9,7 +7,6 @@ export function emptyTables() {
     tokens: [],
     idempotencyKeys: [],
     businesses: [],
-    logos: [],
     stays: [],
     agreements: [],
     vouchers: [],
@@ -25,7 +22,6 @@ export const where = (rows, fields) => rows.filter(matches(fields));
 export const find = (rows, fields) => rows.find(matches(fields));
 export const without = (rows, fields) => rows.filter((row) => !matches(fields)(row));
 export const sum = (rows, key) => rows.reduce((total, row) => total + row[key], 0);
-export const hasWords = (text, words) => words.every((word) => foldText(text).includes(word));
 
 /** Like SQL's UPDATE through Knex: an undefined value changes nothing. */
 export function update(row, changes) {

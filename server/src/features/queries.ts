@@ -30,7 +30,6 @@ import { DirectoryQueries } from './directory/queries';
 import { HomeQueries } from './home/queries';
 import { HousekeepingQueries } from './housekeeping/queries';
 import { IdempotencyQueries } from './idempotency/queries';
-import { LogoQueries } from './logos/queries';
 import { ModerationQueries } from './moderation/queries';
 import { UserQueries } from './profile/queries';
 import { SettingsAdminQueries, SettingsQueries } from './settings/queries';
@@ -60,7 +59,6 @@ export const APP_QUERIES = {
   idempotency: IdempotencyQueries,
   invitations: InvitationQueries,
   ledger: LedgerQueries,
-  logos: LogoQueries,
   pictures: PictureQueries,
   reports: ReportQueries,
   settings: SettingsQueries,
