@@ -1,14 +1,18 @@
-import { adminCommand } from './cli/commands';
-import { withMigratedDatabase } from './db/connection';
-import { fail } from './fail';
-import { postgresDatabase } from './features/queries';
-import { databaseSettings, readSettings } from './settings';
+import { Command } from 'commander';
 
-adminCommand(async (action) => {
-  const { DATABASE_URL } = readSettings(databaseSettings);
-  await withMigratedDatabase(DATABASE_URL, (knex) =>
-    action({ db: postgresDatabase(knex), now: new Date(), administrator: null }),
-  );
-})
-  .parseAsync()
-  .catch(fail);
+import { addAccountCommands } from './cli/accounts';
+import { addBusinessCommands } from './cli/businesses';
+import { addLedgerCommands } from './cli/ledger';
+import { addRateCommands } from './cli/rate';
+import { addStatementCommands } from './cli/statements';
+import { addTotalsCommands } from './cli/totals';
+import { fail } from './fail';
+
+const program = new Command('npm run admin --').description("Ospiva's back office");
+addRateCommands(program);
+addStatementCommands(program);
+addLedgerCommands(program);
+addBusinessCommands(program);
+addAccountCommands(program);
+addTotalsCommands(program);
+program.parseAsync().catch(fail);

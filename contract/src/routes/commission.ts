@@ -1,18 +1,27 @@
 import { z } from 'zod';
 
-import type { RouteGroup } from './route';
+import { byId, type RouteGroup } from './route';
+import { billingForm } from '../inputs/billing';
 import * as field from '../inputs/fields';
-import { commission } from '../records/commission';
+import {
+  billing,
+  commission,
+  commissionVoucher,
+  ledgerEntry,
+  statement,
+} from '../records/commission';
 import { pageOf } from '../records/values';
-import { businessVoucher } from '../records/voucher';
+import { LANGUAGES } from '../vocabulary';
+
+const byMonth = z.object({ month: field.month });
 
 export const commissionRoutes = {
   getCommission: {
-    summary: 'Commission owed for each month that has registrations, newest first',
+    summary: 'The balance, and the commission of each month that has registrations, newest first',
     method: 'get',
     path: '/commission',
     access: 'viewCommission',
-    query: z.object({ month: field.month.optional() }),
+    query: byMonth.partial(),
     reply: commission,
   },
   listCommissionVouchers: {
@@ -20,7 +29,55 @@ export const commissionRoutes = {
     method: 'get',
     path: '/commission/vouchers',
     access: 'viewCommission',
-    query: z.object({ month: field.month, ...field.paging }),
-    reply: pageOf(businessVoucher),
+    query: byMonth.extend(field.paging),
+    reply: pageOf(commissionVoucher),
+  },
+  listLedgerEntries: {
+    summary: 'Payments, credits and reversals, last recorded first',
+    method: 'get',
+    path: '/commission/entries',
+    access: 'viewCommission',
+    query: z.object(field.paging),
+    reply: pageOf(ledgerEntry),
+  },
+  getStatement: {
+    summary: "A month's totals, and the accommodations that its guests came from",
+    method: 'get',
+    path: '/commission/statement',
+    access: 'viewCommission',
+    query: byMonth,
+    reply: statement,
+  },
+  emailStatement: {
+    summary: "Email a month's totals and a CSV of its vouchers to the caller",
+    method: 'post',
+    path: '/commission/statement/email',
+    access: 'viewCommission',
+    body: byMonth,
+  },
+  getBilling: {
+    summary: 'Your billing details',
+    method: 'get',
+    path: '/businesses/:id/billing',
+    access: 'manageBilling',
+    params: byId,
+    reply: billing,
+  },
+  saveBilling: {
+    summary: 'Replace your billing details',
+    method: 'put',
+    path: '/businesses/:id/billing',
+    access: 'manageBilling',
+    params: byId,
+    body: billingForm,
+    reply: billing,
+  },
+  listCountries: {
+    summary: 'The countries of a billing address, by name',
+    method: 'get',
+    path: '/countries',
+    access: 'manageBilling',
+    query: z.object({ language: z.enum(LANGUAGES).default('en') }),
+    reply: pageOf(z.object({ code: z.string(), name: z.string() })),
   },
 } as const satisfies RouteGroup;

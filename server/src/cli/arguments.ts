@@ -1,5 +1,5 @@
-import { readAmount, errorMessage } from '@ospiva/contract';
-import { InvalidArgumentError } from 'commander';
+import { errorMessage, readEmail } from '@ospiva/contract';
+import { Argument, InvalidArgumentError } from 'commander';
 import dayjs from 'dayjs';
 import 'dayjs/locale/it.js';
 import customParseFormat from 'dayjs/plugin/customParseFormat.js';
@@ -11,13 +11,6 @@ const MONTH_FORMATS = ['MM', 'M', 'MMMM', 'MMM'].flatMap((month) => [
   `YYYY ${month}`,
   `${month} YYYY`,
 ]);
-
-/** A commission rate in cents. Unlike a purchase, it may be zero. */
-export function commissionArgument(typed: string): number {
-  const { value, error } = readAmount(typed);
-  if (error) throw new InvalidArgumentError(errorMessage(error));
-  return value;
-}
 
 /** Reads `2027-01`, `1/2027`, `January 2027` or `gen 2027` into `YYYY-MM`. */
 export function monthArgument(typed: string): string {
@@ -44,8 +37,17 @@ export function currencyArgument(typed: string): string {
   return currency;
 }
 
-export function idArgument(typed: string): string {
-  const id = typed.trim().toLowerCase();
-  if (!isId(id)) throw new InvalidArgumentError('Give an id from "business list".');
-  return id;
+export function emailArgument(typed: string): string {
+  const { value, error } = readEmail(typed);
+  if (error) throw new InvalidArgumentError(errorMessage(error));
+  return value;
+}
+
+/** An id, and where to find it. */
+export function idArgument(source: string): Argument {
+  return new Argument('<id>', `from ${source}`).argParser((typed) => {
+    const id = typed.trim().toLowerCase();
+    if (!isId(id)) throw new InvalidArgumentError(`Give an id from ${source}.`);
+    return id;
+  });
 }

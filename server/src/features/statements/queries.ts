@@ -1,60 +1,30 @@
-import type { Knex } from 'knex';
-
 import { Queries } from '../../db/queries';
+import type { RateTotal } from '../commission/records';
 
-export interface Debtor {
+interface BilledRate extends RateTotal {
   merchantId: string;
-  name: string;
-  address: string;
-  /** Null once the merchant has deleted its account. */
-  email: string | null;
+  creditedCents: number | null;
 }
 
-export interface MerchantLine extends Debtor {
-  voucherCount: number;
-  totalCents: number;
-}
-
-export interface VoucherLine extends Debtor {
-  voucherId: string;
-  registeredLocal: string;
-  purchaseCents: number;
-  discountCents: number;
-  commissionCents: number;
-}
-
-/** What is billed is summed from the vouchers themselves, and not from the running totals. */
 export class StatementQueries extends Queries {
-  merchantLines(month: string): Promise<MerchantLine[]> {
-    return this.#registrations(month)
-      .count({ voucherCount: '*' })
-      .sum({ totalCents: 'voucher.commission_cents' })
-      .groupBy('merchant.id', 'owner.id');
-  }
-
-  voucherLines(month: string): Promise<VoucherLine[]> {
-    return this.#registrations(month)
-      .select({
-        voucherId: 'voucher.id',
-        registeredLocal: 'voucher.registered_local',
-        purchaseCents: 'voucher.purchase_cents',
-        discountCents: 'voucher.discount_cents',
-        commissionCents: 'voucher.commission_cents',
-      })
-      .orderBy(['voucher.registered_at', 'voucher.id']);
-  }
-
-  #registrations(month: string): Knex.QueryBuilder {
+  /** What is billed is summed from the vouchers themselves, and not from the running totals. */
+  listRates(merchantIds: string[], month: string): Promise<BilledRate[]> {
     return this.knex('vouchers as voucher')
-      .join('businesses as merchant', 'merchant.id', 'voucher.merchant_id')
-      .join('users as owner', 'owner.id', 'merchant.owner_id')
-      .where({ 'voucher.commission_month': month, 'voucher.status': 'registered' })
-      .select({
-        merchantId: 'merchant.id',
-        name: this.knex.raw('coalesce(statement_name, merchant.name)'),
-        address: this.knex.raw("coalesce(statement_address, address || ', ' || city)"),
-        email: 'owner.email',
+      .leftJoin('voucher_credits as credit', 'credit.voucher_id', 'voucher.id')
+      .where({ status: 'registered', commission_month: month })
+      .whereIn('voucher.merchant_id', merchantIds)
+      .groupBy('voucher.merchant_id', 'commission_month', 'commission_cents')
+      .orderBy('commission_cents')
+      .count({ voucherCount: '*' })
+      .sum({
+        salesCents: 'purchase_cents',
+        discountCents: 'discount_cents',
+        creditedCents: 'credit.amount_cents',
       })
-      .orderBy(['merchant.closed', 'merchant.sort_name', 'merchant.id']);
+      .select<BilledRate[]>(
+        'voucher.merchant_id as merchantId',
+        'commission_month as month',
+        'commission_cents as rateCents',
+      );
   }
 }

@@ -1,62 +1,100 @@
-import { formatCents } from '@ospiva/contract';
-import { stringify } from 'csv-stringify/sync';
+import { Readable } from 'node:stream';
 
-import type { Debtor } from './queries';
+import { statementForm, sumBy } from '@ospiva/contract';
+import { stringify } from 'csv-stringify';
+import dayjs from 'dayjs';
+import type { z } from 'zod';
+
+import { BALANCE_COLUMNS, MERCHANT_COLUMNS, VOUCHER_COLUMNS, type Sheet } from './columns';
+import { cellsOf, csvOptions, type Cell } from './csv';
 import type { AdminContext } from '../../context';
+import { ApiError } from '../../errors';
+import { groupBy } from '../../group-by';
+import { readForm } from '../../read-form';
+import type { MerchantBalance } from '../balances/records';
+import { listBalances } from '../balances/service';
+import { sumMonth } from '../commission/account';
+import type { AdminStores } from '../queries';
 
-export interface StatementOptions {
-  month: string;
-  /** A line for each voucher, in place of one for each merchant. */
-  vouchers?: boolean;
-  /** Semicolons and decimal commas, as spreadsheets in Italian expect. */
-  semicolons?: boolean;
+const MOST_MONTHS = 120;
+
+function monthsFrom(first: string, last: string): string[] {
+  const length = dayjs(last).diff(first, 'month') + 1;
+  if (length < 1 || length > MOST_MONTHS) {
+    const details = { limit: MOST_MONTHS };
+    throw ApiError.from({ code: 'invalid_month_range', details, field: 'through' });
+  }
+  return Array.from({ length }, (_, index) => dayjs(first).add(index, 'month').format('YYYY-MM'));
 }
 
-const DEBTOR_COLUMNS = ['month', 'merchant_id', 'merchant', 'address', 'email'];
-
-/** A spreadsheet that splits on the other separator would start a new cell inside this text. */
-function inert(text: string): string {
-  return text.replace(/([;,][\s"]*)([=+@-])/g, "$1'$2");
+interface Scope {
+  db: AdminStores;
+  sheet: Sheet;
+  debtors: MerchantBalance[];
+  merchantIds: string[];
 }
 
+async function* merchantRows(scope: Scope, month: string): AsyncIterable<Cell[]> {
+  const rates = await scope.db.statements.listRates(scope.merchantIds, month);
+  const byMerchant = groupBy(rates, (rate) => rate.merchantId);
+  for (const debtor of scope.debtors) {
+    const lines = byMerchant.get(debtor.merchantId);
+    if (!lines) continue;
+    yield cellsOf(MERCHANT_COLUMNS, {
+      sheet: scope.sheet,
+      debtor,
+      creditedCents: sumBy(lines, (line) => line.creditedCents ?? 0),
+      openCents: debtor.openMonths.find((open) => open.month === month)?.openCents ?? 0,
+      balanceCents: debtor.balanceCents,
+      ...sumMonth(month, lines),
+    });
+  }
+}
+
+async function* voucherRows(scope: Scope, month: string): AsyncIterable<Cell[]> {
+  const lines = await scope.db.commission.listVoucherLines(scope.merchantIds, month);
+  const byMerchant = groupBy(lines, (line) => line.merchantId);
+  for (const debtor of scope.debtors) {
+    for (const line of byMerchant.get(debtor.merchantId) ?? []) {
+      yield cellsOf(VOUCHER_COLUMNS, { sheet: scope.sheet, debtor, ...line });
+    }
+  }
+}
+
+/** A statement for a month or a range, as CSV. It holds one month in memory at a time. */
 export async function statementCsv(
-  { db }: AdminContext,
-  { month, vouchers, semicolons }: StatementOptions,
-): Promise<string> {
-  const { currency } = await db.settings.get();
-  const money = (cents: number): string => formatCents(cents).replace('.', semicolons ? ',' : '.');
-  const header = (...columns: string[]): string[] => [...DEBTOR_COLUMNS, ...columns, 'currency'];
-  const row = (debtor: Debtor, ...cells: string[]): (string | null)[] => [
-    ...[month, debtor.merchantId, inert(debtor.name), inert(debtor.address), debtor.email],
-    ...cells,
-    currency,
-  ];
+  context: AdminContext,
+  typed: z.input<typeof statementForm>,
+): Promise<Readable> {
+  const { db } = context;
+  const {
+    month,
+    through = month,
+    merchantId,
+    vouchers,
+    semicolons,
+  } = readForm(statementForm, typed);
+  const months = monthsFrom(month, through);
+  const { currency, taxNote } = await db.settings.get();
+  const debtors = await listBalances(context, { merchantId, order: 'name' });
+  const merchantIds = debtors.map((debtor) => debtor.merchantId);
+  const scope = { db, sheet: { currency, taxNote, semicolons }, debtors, merchantIds };
 
-  const rows = vouchers
-    ? [
-        header('voucher_id', 'registered', 'purchase', 'discount', 'commission'),
-        ...(await db.statements.voucherLines(month)).map((line) =>
-          row(
-            line,
-            line.voucherId,
-            line.registeredLocal.replace('T', ' '),
-            ...[line.purchaseCents, line.discountCents, line.commissionCents].map(money),
-          ),
-        ),
-      ]
-    : [
-        header('vouchers', 'total'),
-        ...(await db.statements.merchantLines(month)).map((line) =>
-          row(line, String(line.voucherCount), money(line.totalCents)),
-        ),
-      ];
+  async function* rows(): AsyncIterable<Cell[]> {
+    yield Object.keys(vouchers ? VOUCHER_COLUMNS : MERCHANT_COLUMNS);
+    for (const each of months) yield* (vouchers ? voucherRows : merchantRows)(scope, each);
+  }
+  return Readable.from(rows()).compose(stringify(csvOptions(semicolons)));
+}
 
-  return stringify(rows, {
-    // Without the byte order mark, Excel garbles accents.
-    bom: true,
-    delimiter: semicolons ? ';' : ',',
-    record_delimiter: 'windows',
-    escape_formulas: true,
-    quoted_match: /[;,]\D/,
-  });
+/** Every merchant's balance as CSV, oldest debt first. */
+export async function balancesCsv(
+  context: AdminContext,
+  { semicolons = false }: { semicolons?: boolean },
+): Promise<Readable> {
+  const { currency } = await context.db.settings.get();
+  const rows = (await listBalances(context)).map((debtor) =>
+    cellsOf(BALANCE_COLUMNS, { sheet: { currency, semicolons }, debtor }),
+  );
+  return stringify([Object.keys(BALANCE_COLUMNS), ...rows], csvOptions(semicolons));
 }
