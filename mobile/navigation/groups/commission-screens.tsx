@@ -1,9 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { BillingScreen } from '@/screens/merchant/billing-screen';
 import { CommissionMonthScreen } from '@/screens/merchant/commission-month-screen';
 import { CommissionScreen } from '@/screens/merchant/commission-screen';
 
-export type CommissionRoutes = { Commission: undefined; CommissionMonth: { month: string } };
+export type CommissionRoutes = {
+  Commission: undefined;
+  CommissionMonth: { month: string };
+  Billing: undefined;
+};
 
 const { Screen } = createNativeStackNavigator<CommissionRoutes>();
 
@@ -11,5 +16,6 @@ export const commissionScreens = (
   <>
     <Screen name="Commission" component={CommissionScreen} />
     <Screen name="CommissionMonth" component={CommissionMonthScreen} />
+    <Screen name="Billing" component={BillingScreen} />
   </>
 );

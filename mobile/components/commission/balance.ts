@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '@/i18n/format';
+
+interface Balance {
+  balance: string;
+  /** This month's commission, paid or not. */
+  thisMonth: string;
+  currency: string;
+}
+
+/** A balance in words, alike on Home and on Commission. */
+export function useBalanceText({
+  balance,
+  thisMonth,
+  currency,
+}: Balance): Record<'label' | 'figure' | 'note', string> {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const owed = Number(balance);
+  const figure = format.money(balance.replace('-', ''), currency);
+  if (owed < 0) return { label: t('commission.inCredit'), figure, note: t('commission.creditUse') };
+
+  // Payments cover this month last.
+  const amount = format.money(owed < Number(thisMonth) ? balance : thisMonth, currency);
+  const note = owed > 0 ? t('commission.thisMonthPart', { amount }) : t('commission.nothingToPay');
+  return { label: t('commission.owed'), figure, note };
+}
