@@ -1,4 +1,5 @@
 import {
+  CATEGORY_NAMES,
   LANGUAGES,
   type Business,
   type BusinessLabel,
@@ -79,7 +80,7 @@ class Format {
 
   /** A merchant's category, or "Accommodation". */
   kind({ category }: Pick<Business, 'category'>): string {
-    return category ? i18n.t(`categories.${category}`) : i18n.t('roles.accommodation.name');
+    return category ? CATEGORY_NAMES[category][this.language] : i18n.t('roles.accommodation.name');
   }
 
   address({ address, city }: Pick<Business, 'address' | 'city'>): string {

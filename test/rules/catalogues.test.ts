@@ -1,10 +1,12 @@
-import { ERRORS } from '@ospiva/contract';
+import { ERRORS, LANGUAGES } from '@ospiva/contract';
 import { describe, expect, test } from 'vitest';
 
-import { de, en, it } from '../../mobile/i18n/catalogues';
-import * as server from '../../server/src/i18n/catalogues';
+import * as appCatalogues from '../../mobile/i18n/catalogues';
+import * as serverCatalogues from '../../server/src/i18n/catalogues';
 
-const app = { en, it, de };
+const app = { ...appCatalogues };
+const server = { ...serverCatalogues };
+const TRANSLATIONS = LANGUAGES.filter((language) => language !== 'en');
 
 // i18next reads `_zero` in any language, so that one is compared like an ordinary key.
 const PLURAL_FORM = /_(one|two|few|many|other)$/;
@@ -51,18 +53,26 @@ const englishErrors = Object.fromEntries(
 );
 
 describe('every key, placeholder and plural form', () => {
-  test.each(['en', 'it', 'de'])("is in the app's catalogue: %s", (language) => {
-    expectComplete(language, { ...app[language], errors: {} }, { ...app.en, errors: {} });
+  // English errors are in the contract.
+  const apartFromErrors = (catalogue) => ({ ...catalogue, errors: {} });
+
+  test.each(LANGUAGES)("is in the app's catalogue: %s", (language) => {
+    expectComplete(language, apartFromErrors(app[language]), apartFromErrors(app.en));
   });
 
-  test.each(['it', 'de'])("is in the app's errors: %s", (language) => {
+  test.each(TRANSLATIONS)("is in the app's errors: %s", (language) => {
     expectComplete(language, app[language].errors, englishErrors);
   });
 
-  test.each([
-    ['en', server.en, server.en],
-    ['it', server.it, server.en],
+  test.each(LANGUAGES)("is in the server's catalogue: %s", (language) => {
     // The back office has no German.
-    ['de', server.de, { ...server.en, office: {} }],
-  ])("is in the server's catalogue: %s", expectComplete);
+    const english = language === 'de' ? { ...server.en, office: {} } : server.en;
+    expectComplete(language, apartFromErrors(server[language]), apartFromErrors(english));
+  });
+
+  test.each(TRANSLATIONS)("is in the errors that the server's pages show: %s", (language) => {
+    const { errors = {} } = server[language];
+    const shown = Object.entries(englishErrors).filter(([code]) => code in errors);
+    expectComplete(language, errors, Object.fromEntries(shown));
+  });
 });
