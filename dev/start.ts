@@ -10,6 +10,7 @@ import { Inbox } from './server/inbox';
 import { seedIfEmpty } from './town/seed';
 import { createApp } from '../server/src/app';
 import { connectForRequests, withMigratedDatabase } from '../server/src/db/connection';
+import { startSendingPaymentRequests } from '../server/src/features/payment-requests/sender';
 import { postgresDatabase } from '../server/src/features/queries';
 import { createLog } from '../server/src/log';
 
@@ -23,6 +24,8 @@ async function start(): Promise<void> {
   const database = postgresDatabase(connectForRequests(url));
   const mailer = new Inbox(({ to, subject }) => console.log(`Email to ${to}: ${subject}`));
   const log = createLog().child({}, { level: 'warn' });
+  const parts = { database, mailer, clock: () => new Date(), config: { publicUrl }, log };
+  startSendingPaymentRequests(parts);
   const api = express()
     .use(
       cors({
@@ -32,7 +35,7 @@ async function start(): Promise<void> {
       }),
     )
     .use('/dev', devRoutes(database, mailer))
-    .use(createApp({ database, mailer, clock: () => new Date(), config: { publicUrl }, log }))
+    .use(createApp(parts))
     .listen(Number(PORT), HOST);
   await once(api, 'listening').catch((error: Error) => {
     throw new Error(`The API cannot start: ${error.message}. Set PORT to a free port.`);

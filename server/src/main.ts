@@ -6,6 +6,7 @@ import { createApp } from './app';
 import { connectForRequests, withMigratedDatabase } from './db/connection';
 import { fail } from './fail';
 import { startHousekeeping } from './features/housekeeping/service';
+import { startSendingPaymentRequests } from './features/payment-requests/sender';
 import { postgresDatabase } from './features/queries';
 import { createHttpServer } from './http/server';
 import { createLog } from './log';
@@ -20,14 +21,14 @@ async function serve(): Promise<void> {
   const knex = connectForRequests(settings.DATABASE_URL);
   const database = postgresDatabase(knex);
   const mailer = smtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
-  const app = createApp({
+  const parts = {
     database,
     mailer,
     clock: () => new Date(),
     config: { publicUrl: settings.PUBLIC_URL, trustProxy: settings.TRUST_PROXY },
     log,
-  });
-  const server = createHttpServer(app).listen(settings.PORT, settings.HOST);
+  };
+  const server = createHttpServer(createApp(parts)).listen(settings.PORT, settings.HOST);
   const terminator = createHttpTerminator({ server, gracefulTerminationTimeout: 15_000 });
   const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   await once(server, 'listening').catch((error: Error) => {
@@ -35,9 +36,11 @@ async function serve(): Promise<void> {
   });
   log.info({ address: server.address() }, 'listening');
   const stopHousekeeping = startHousekeeping(database, log);
+  const stopPaymentRequests = startSendingPaymentRequests(parts);
 
   await stopSignal;
   await terminator.terminate();
+  await stopPaymentRequests();
   mailer.close();
   await stopHousekeeping();
   await knex.destroy();

@@ -11,6 +11,7 @@ import { createApp } from '../../server/src/app';
 import { connectForRequests, withMigratedDatabase } from '../../server/src/db/connection';
 import { cleanUp } from '../../server/src/features/housekeeping/service';
 import { setBusinessActive } from '../../server/src/features/moderation/service';
+import { sendPaymentRequests } from '../../server/src/features/payment-requests/sender';
 import { postgresDatabase } from '../../server/src/features/queries';
 import { setCommissionRate } from '../../server/src/features/settings/service';
 import { MailError } from '../../server/src/mail/mailer';
@@ -99,14 +100,15 @@ export async function runApp(backend, { files = undefined, dump = undefined } = 
     app.mails.push(mail);
   };
   if (files) outer.use(express.static(files));
-  outer.use(
-    createApp({
-      database: app.database,
-      mailer: { send },
-      clock: app.now,
-      config: { publicUrl: url, trustProxy: 1 },
-      log: pino({ level: 'error' }),
-    }),
-  );
+  const parts = {
+    database: app.database,
+    mailer: { send },
+    clock: app.now,
+    config: { publicUrl: url, trustProxy: 1 },
+    log: pino({ level: 'error' }),
+  };
+  // No worker runs here, so a test decides when queued payment requests go out.
+  app.sendPaymentRequests = () => sendPaymentRequests(parts);
+  outer.use(createApp(parts));
   return app;
 }

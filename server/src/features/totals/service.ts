@@ -1,5 +1,6 @@
 import { TOTALS_TABLES, type TotalsTable } from './queries';
 import type { AdminContext } from '../../context';
+import { recordAction } from '../audit/service';
 import type { AdminStores } from '../queries';
 
 /** The tables of running totals that disagree with the stays and vouchers. */
@@ -13,9 +14,10 @@ export async function findWrongTotals({ totals }: AdminStores): Promise<TotalsTa
 export async function rebuildTotals(context: AdminContext): Promise<TotalsTable[]> {
   const wrong = await findWrongTotals(context.db);
   for (const table of wrong) {
-    await context.db.transaction(async ({ totals }) => {
-      await totals.lockSources();
-      await totals.rebuild(table);
+    await context.db.transaction(async (stores) => {
+      await stores.totals.lockSources();
+      await stores.totals.rebuild(table);
+      await recordAction(stores, context, { action: 'totals_rebuilt', after: table });
     });
   }
   return wrong;
