@@ -36,14 +36,14 @@ export class Resident {
   async call<Name extends RouteName>(
     name: Name,
     request: RequestOf<Name> & { body?: unknown },
-    upload?: Buffer,
+    uploadPath?: string,
   ): Promise<ReplyOf<Name>> {
     const route: Route = ROUTES[name];
     const session = { sessionId: '', idempotencyKey: null };
     const reply = await (handlers[name] as AnyHandler)(
       { ...this.world, ...this.profile, ...session },
       { ...request, body: route.body?.parse(request.body) },
-      { file: { buffer: upload } },
+      { body: request.body, file: { path: uploadPath } },
     );
     return reply as ReplyOf<Name>;
   }

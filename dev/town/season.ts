@@ -40,6 +40,14 @@ async function leaveLooseEnds(town: Town, inns: Resident[], shops: Resident[]): 
   await town.invite(nth(inns, 3), nth(shops, 0));
 }
 
+/** Gives the demo host a partner that is closed for the season. */
+async function addSeasonalPartner(town: Town, host: Resident, shop: Resident): Promise<void> {
+  town.goTo(60);
+  await town.answer(shop, await town.invite(host, shop), 'active');
+  town.goTo(10);
+  await town.closeFor(shop, 70);
+}
+
 /** Two arrivals a day. Each guest makes up to three purchases, and a few change their mind. */
 async function receiveGuests(town: Town, inns: Resident[], partners: Resident[]): Promise<void> {
   for (let count = 0; count <= 2 * SEASON_DAYS; count++) {
@@ -65,6 +73,8 @@ export async function playSeason(town: Town): Promise<void> {
   town.goTo(SEASON_DAYS + 15);
   const inns = await openAll(town, INNS);
   const shops = await openAll(town, SHOPS);
+  // The last inn and the last two shops wait for the administrator.
+  for (const owner of [...inns.slice(0, -1), ...shops.slice(0, -2)]) await town.verify(owner);
   const partners = shops.slice(0, PARTNERS_PER_INN);
   for (const [index, shop] of partners.entries()) {
     for (const inn of inns.slice(0, 3)) {
@@ -75,6 +85,7 @@ export async function playSeason(town: Town): Promise<void> {
     }
   }
   await leaveLooseEnds(town, inns, shops);
+  await addSeasonalPartner(town, nth(inns, 0), nth(shops, 5));
   await receiveGuests(town, inns, partners);
 
   town.goTo(2, 15);

@@ -19,6 +19,6 @@ export async function seedIfEmpty(knex: Knex): Promise<void> {
       mailer: new Inbox(),
       log: createLog(),
     };
-    await playSeason(new Town({ ...parts, publicUrl: '', now: new Date() }));
+    await playSeason(new Town({ ...parts, publicUrl: '', administrator: null, now: new Date() }));
   });
 }

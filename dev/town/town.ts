@@ -1,10 +1,16 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import { addDays, foldText, type OwnVoucher, type RequestOf } from '@ospiva/contract';
 
 import type { Place, Shop } from './businesses';
+import { drawCover } from './covers/draw';
 import { LOGINS } from './logins';
 import { drawLogo } from './logos';
 import { Resident } from './resident';
-import type { Context } from '../../server/src/context';
+import type { AdminContext, Context } from '../../server/src/context';
+import { setBusinessVerified } from '../../server/src/features/moderation/service';
 import { dayIn } from '../../server/src/zones';
 
 const ZONE = 'Europe/Rome';
@@ -15,12 +21,25 @@ function emailOf(name: string): string {
   return login?.email ?? `${foldText(name).replace(/\W+/g, '.')}@example.com`;
 }
 
+/** The server reads an upload from a file. */
+async function upload(
+  owner: Resident,
+  route: 'uploadLogo' | 'uploadCover',
+  image: Buffer,
+): Promise<void> {
+  const folder = await mkdtemp(join(tmpdir(), 'ospiva-town-'));
+  const path = join(folder, 'picture.png');
+  await writeFile(path, image);
+  await owner.call(route, { params: { id: owner.businessId } }, path);
+  await rm(folder, { recursive: true });
+}
+
 /** The things that happen in the demo town. */
 export class Town {
   private readonly realNow = new Date();
   private businesses = 0;
 
-  constructor(private readonly world: Context) {}
+  constructor(private readonly world: Context & AdminContext) {}
 
   /** Sets the clock to a UTC hour of an earlier day, and never ahead of the real one. */
   goTo(daysAgo: number, hour = 10): void {
@@ -28,12 +47,14 @@ export class Town {
     this.world.now = new Date(Math.min(midnight + hour * 3_600_000, this.realNow.getTime()));
   }
 
-  async open({ logo, ...place }: Place | Shop): Promise<Resident> {
+  async open({ logo, cover, ...place }: Place | Shop): Promise<Resident> {
     const index = this.businesses++;
     const reach = place.city ? 0.03 : 0.001 + index * 0.0004;
     const site = {
       city: 'Orvieto',
       timeZone: ZONE,
+      // London's range for fiction, so that Call rings nobody.
+      phone: `+44 20 7946 01${10 + index}`,
       lat: CENTRE.lat + reach * Math.sin(index * 2),
       lng: CENTRE.lng + reach * Math.cos(index * 2),
     };
@@ -44,9 +65,18 @@ export class Town {
         ? { role: 'merchant', business: { ...site, ...place } }
         : { role: 'accommodation', business: { ...site, ...place } },
     );
-    if (logo)
-      await owner.call('uploadLogo', { params: { id: owner.businessId } }, await drawLogo(logo));
+    if (logo) await upload(owner, 'uploadLogo', await drawLogo(logo));
+    if (cover) await upload(owner, 'uploadCover', await drawCover(cover));
     return owner;
+  }
+
+  async verify(owner: Resident): Promise<void> {
+    await setBusinessVerified(this.world, owner.businessId, true);
+  }
+
+  async closeFor(shop: Resident, days: number): Promise<void> {
+    const closedUntil = addDays(dayIn(this.world.now, ZONE), days);
+    await shop.call('updateBusiness', { params: { id: shop.businessId }, body: { closedUntil } });
   }
 
   async invite(inn: Resident, shop: Resident): Promise<string> {
