@@ -11,6 +11,8 @@ interface Grant {
 export const PERMISSIONS = {
   useSession: { roles: [null, ...ROLES], staff: BUSINESS_ROLES },
   manageAccount: { roles: ROLES, staff: BUSINESS_ROLES },
+  changeOwnName: { roles: ROLES },
+  joinStaff: { roles: [null] },
   viewHome: { roles: ROLES, staff: BUSINESS_ROLES },
   browseDirectory: { roles: ROLES, staff: BUSINESS_ROLES },
   useVouchers: { roles: ['customer'] },

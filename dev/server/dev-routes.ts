@@ -2,7 +2,7 @@ import { Router } from 'express';
 
 import type { Inbox } from './inbox';
 import { presentSignIn } from '../../server/src/features/auth/present';
-import { admitAddress } from '../../server/src/features/auth/service';
+import { signInVerifiedEmail } from '../../server/src/features/auth/service';
 import type { Database } from '../../server/src/features/queries';
 import { LOGINS } from '../town/logins';
 
@@ -16,7 +16,7 @@ export function devRoutes(database: Database, inbox: Inbox): Router {
   });
   for (const [role, { email }] of Object.entries(LOGINS)) {
     router.post(`/logins/${role}`, async (_request, response) => {
-      response.json(presentSignIn(await admitAddress(database, email, new Date())));
+      response.json(presentSignIn(await signInVerifiedEmail(database, email, new Date())));
     });
   }
   return router;

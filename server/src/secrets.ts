@@ -1,17 +1,16 @@
-import { hash, randomBytes, randomInt } from 'node:crypto';
+import { createHmac, hash, randomBytes, randomInt } from 'node:crypto';
 
 import { CODE_ALPHABET, CODE_LENGTHS, LIMITS, type CodeKind } from '@ospiva/contract';
 
-function randomText(alphabet: string, length: number): string {
-  return Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('');
-}
-
 export function newCode(kind: CodeKind): string {
-  return randomText(CODE_ALPHABET, CODE_LENGTHS[kind]);
+  const length = CODE_LENGTHS[kind];
+  return Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 }
 
-export function newSignInCode(): string {
-  return randomText('0123456789', LIMITS.signInCodeDigits);
+/** The digits that a random seed gives for an address. A code can so be sent again without being stored. */
+export function codeFromSeed(seed: string, email: string): string {
+  const number = createHmac('sha256', seed).update(email).digest().readUIntBE(0, 6);
+  return String(number).padStart(LIMITS.signInCodeDigits, '0').slice(-LIMITS.signInCodeDigits);
 }
 
 export function newToken(): string {

@@ -1,5 +1,6 @@
+import { sessionStores } from './account-session-stores';
 import { joins } from './joins';
-import { find, update, without, type Tables } from './tables';
+import { find, ordered, update, where, without, type Tables } from './tables';
 import type { Stores } from '../../server/src/features/queries';
 
 export function accountStores(t: Tables): Pick<Stores, 'auth' | 'codes' | 'staff' | 'users'> {
@@ -21,59 +22,43 @@ export function accountStores(t: Tables): Pick<Stores, 'auth' | 'codes' | 'staff
         return find(t.users, { email }).id;
       },
       findProfile: async (id) => profile(id),
+      findByEmail: async (email) => profile(find(t.users, { email })?.id),
       lockForUpdate: async (id) => profile(id)?.user,
       lockByCode: async (customerCode) => profile(find(t.users, { customerCode })?.id)?.user,
       update: async (id, changes) => update(find(t.users, { id }), changes),
+      async setEmail(id, email) {
+        if (find(t.users, { email })) return false;
+        update(find(t.users, { id }), { email });
+        return true;
+      },
       async anonymise(id) {
         const erased = { email: null, name: null, phone: null, customerCode: null };
         update(find(t.users, { id }), { ...erased, deleted: true });
       },
     },
 
-    codes: {},
-    staff: {},
-    auth: {
-      async saveCode(code) {
-        t.codes = [...without(t.codes, { emailHash: code.emailHash }), { ...code, tries: 0 }];
-      },
-      async spendTry(emailHash, maxTries, now) {
-        const code = find(t.codes, { emailHash });
-        return code && code.expiresAt > now && code.tries++ < maxTries ? code.codeHash : undefined;
-      },
-      async consumeCode(emailHash, codeHash) {
-        const before = t.codes.length;
-        t.codes = without(t.codes, { emailHash, codeHash });
-        return t.codes.length < before;
-      },
-      async openSession(userId, first) {
-        t.sessions.push({ id: first.sessionId, userId, lastRefreshHash: null });
-        t.tokens.push(first);
-      },
-      async lockSession(refreshHash, now) {
-        const pair = find(t.tokens, { refreshHash });
-        const session = find(t.sessions, { id: pair?.sessionId });
-        return session && pair.expiresAt > now ? { ...pair, ...session } : undefined;
-      },
-      async extendSession(next) {
-        find(t.sessions, { id: next.sessionId }).lastRefreshHash = next.parentHash;
-        t.tokens.push(next);
-      },
-      async endSession(id) {
-        t.sessions = without(t.sessions, { id });
-      },
-      async endSessionsOf(userId) {
-        t.sessions = without(t.sessions, { userId });
-      },
-      async findActors(accessHashes, now) {
-        const actors = new Map();
-        for (const accessHash of accessHashes) {
-          const pair = find(t.tokens, { accessHash });
-          const session = find(t.sessions, { id: pair?.sessionId });
-          if (!session || pair.accessExpiresAt <= now) continue;
-          actors.set(accessHash, { ...profile(session.userId), sessionId: session.id });
-        }
-        return actors;
-      },
+    ...sessionStores(t, profile),
+    staff: staffStore(t),
+  };
+}
+
+function staffStore(t: Tables): Stores['staff'] {
+  t.staff ??= [];
+  const newestFirst = (fields) => structuredClone(ordered(where(t.staff, fields), ({ id }) => id, -1));
+  const remove = async (fields) => void (t.staff = without(t.staff, fields));
+  return {
+    list: async (businessId) => newestFirst({ businessId }),
+    find: async (id, businessId) => newestFirst({ id, businessId })[0],
+    listInvitationsTo: async (email) =>
+      newestFirst({ email, userId: null }).map((row) => ({ ...row, business: joins(t).business(row.businessId) })),
+    async saveInvitation({ invitedAt, ...invitation }) {
+      const state = { userId: null, emailStatus: 'sending', invitedAt: invitedAt.toISOString() };
+      t.staff = [...without(t.staff, { id: invitation.id }), { ...invitation, ...state }];
     },
+    setEmailStatus: async (id, emailStatus) => update(find(t.staff, { id }) ?? {}, { emailStatus }),
+    markJoined: async (id, userId) => update(find(t.staff, { id }), { userId }),
+    delete: (id) => remove({ id }),
+    deleteOfUser: (userId) => remove({ userId }),
+    deleteOfBusiness: (businessId) => remove({ businessId }),
   };
 }

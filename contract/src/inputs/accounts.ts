@@ -9,6 +9,24 @@ const language = z.enum(LANGUAGES).optional();
 
 export const emailForm = z.object({ email: field.email, language });
 
+export const codeRequest = emailForm.extend({
+  reason: z.enum(['signIn', 'emailChange']).optional().describe('Chooses the wording of the email'),
+});
+
+export const deviceDetails = z.object({
+  deviceModel: field.line(LIMITS.nameLength).optional().describe('Shown among the signed-in phones'),
+});
+
+export const emailChange = z.object({
+  email: field.email,
+  code: field.signInCode.describe('Sent to the new address'),
+  currentCode: field.signInCode.describe('Sent to the present address'),
+});
+
+export const staffForm = z.object({ name: field.line(LIMITS.nameLength), email: field.email });
+
+export const languageChoice = z.object({ language });
+
 const customerFields = z.object({
   name: field.line(LIMITS.nameLength),
   phone: field.phone().optional(),

@@ -28,6 +28,26 @@ export type Profile = z.infer<typeof profile>;
 export const tokens = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokens>;
 
+/** One signed-in phone. */
+export const session = z
+  .object({
+    id,
+    deviceModel: z.string().nullable(),
+    lastUsedAt: instant.describe('To within the 15 minutes that an access token lasts'),
+    current: z.boolean().describe('The phone that is asking'),
+  })
+  .meta({ id: 'Session' });
+export type Session = z.infer<typeof session>;
+
+/** Why a phone was signed out from elsewhere: `details.reason` of a refused refresh. */
+export type SignOutReason =
+  | 'signed_out_elsewhere'
+  | 'token_replayed'
+  | 'email_changed'
+  | 'removed_from_staff'
+  | 'business_closed'
+  | 'account_deleted';
+
 /** A customer as another record names them. */
 export const customerLabel = z
   .object({ id, name: z.string(), deleted: z.boolean().describe('Named "Deleted user" if so') })

@@ -1,3 +1,7 @@
+import { inviteStaff } from '../staff';
+
+const invitationOf = async ({ town, shop }) => ({ by: shop, id: (await inviteStaff(town, shop)).id });
+
 export const accountSamples = {
   requestSignInCode: ({ town }) => ({ body: { email: town.newEmail(), language: 'it' } }),
   async signIn({ town }) {
@@ -16,4 +20,28 @@ export const accountSamples = {
     body: { name: 'Anna K', phone: '+393331234567', language: 'it' },
   }),
   deleteAccount: ({ guest }) => ({ by: guest }),
+  listSessions: ({ guest }) => ({ by: guest }),
+  async endSession({ town, guest }) {
+    const otherPhone = await town.signIn(guest.email);
+    return { by: guest, id: (await otherPhone.read('/auth/sessions')).items[0].id };
+  },
+  endOtherSessions: ({ guest }) => ({ by: guest }),
+  async changeEmail({ town, guest }) {
+    const email = town.newEmail();
+    const [code, currentCode] = await Promise.all([email, guest.email].map(town.requestCode));
+    return { by: guest, body: { email, code, currentCode } };
+  },
+
+  listStaff: async (scene) => ({ by: (await invitationOf(scene)).by }),
+  getStaffMember: invitationOf,
+  inviteStaff: ({ town, shop }) => ({ by: shop, body: { email: town.newEmail(), name: 'Marco' } }),
+  resendStaffInvitation: invitationOf,
+  removeStaff: invitationOf,
+  async listStaffInvitations({ town, shop }) {
+    return { by: await town.signIn((await inviteStaff(town, shop)).email) };
+  },
+  async joinStaff({ town, shop }) {
+    const { id, email } = await inviteStaff(town, shop);
+    return { by: await town.signIn(email), id, body: { language: 'it' } };
+  },
 };

@@ -1,4 +1,4 @@
-import type { Language, Role } from '@ospiva/contract';
+import type { Language, Role, SignOutReason, StaffMember } from '@ospiva/contract';
 
 import type { Timestamp } from './columns';
 
@@ -22,7 +22,9 @@ export type UserLabelRow = Pick<UserRow, 'id' | 'name' | 'employer_id' | 'delete
 interface SignInCodeRow {
   email_hash: string;
   code_hash: string;
-  tries: number;
+  purpose: string;
+  seed: string | null;
+  resend_until: Timestamp | null;
   expires_at: Timestamp;
 }
 
@@ -30,6 +32,8 @@ interface SessionRow {
   id: string;
   user_id: string;
   last_refresh_hash: string | null;
+  device_model: string | null;
+  ended_because: SignOutReason | null;
   expires_at: Timestamp;
 }
 
@@ -37,9 +41,22 @@ interface TokenRow {
   refresh_hash: string;
   access_hash: string;
   parent_hash: string | null;
+  family_hash: string | null;
+  position: number;
   session_id: string;
   access_expires_at: Timestamp;
   expires_at: Timestamp;
+}
+
+export interface StaffMemberRow {
+  id: string;
+  business_id: string;
+  email: string;
+  name: string;
+  user_id: string | null;
+  invited_at: Timestamp;
+  email_status: StaffMember['emailStatus'];
+  expires_at: Timestamp | null;
 }
 
 declare module 'knex/types/tables' {
@@ -49,6 +66,7 @@ declare module 'knex/types/tables' {
     sign_in_codes: SignInCodeRow;
     sessions: SessionRow;
     tokens: TokenRow;
+    staff_members: StaffMemberRow;
     rate_limits: { key: string; points: number; expire: number | null };
   }
 }

@@ -1,18 +1,23 @@
 import { LIMITS, type Language } from '@ospiva/contract';
 
+import type { CodePurpose } from './records';
 import { translator } from '../../i18n';
 import type { Mail } from '../../mail/mailer';
 import { renderEmail } from '../../mail/template';
 
-export function signInEmail(to: string, language: Language, code: string): Mail {
+export type CodeWording = CodePurpose | 'emailChange';
+
+export function codeEmail(to: string, language: Language, wording: CodeWording, code: string): Mail {
   const t = translator(language);
-  return renderEmail(to, language, {
-    subject: t('signInEmail.subject', { code }),
+  const mail = renderEmail(to, language, {
+    subject: t(`codeEmail.${wording}.subject`, { code }),
     blocks: [
-      ['heading', t('signInEmail.heading')],
+      ['heading', t(`codeEmail.${wording}.heading`)],
       ['code', code],
-      ['paragraph', t('signInEmail.instructions', { minutes: LIMITS.signInCodeMinutes })],
-      ['note', t('signInEmail.note')],
+      ['paragraph', t(`codeEmail.${wording}.instructions`)],
+      ['paragraph', t('codeEmail.lifetime', { minutes: LIMITS.signInCodeMinutes })],
+      ['note', t('codeEmail.note')],
     ],
   });
+  return { ...mail, urgent: true };
 }

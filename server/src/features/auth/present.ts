@@ -1,8 +1,8 @@
 import type { ReplyOf } from '@ospiva/contract';
 
-import type { Admission } from './records';
+import type { SignInResult } from './records';
 import { presentUser } from '../profile/present';
 
-export function presentSignIn({ tokens, profile }: Admission): ReplyOf<'signIn'> {
+export function presentSignIn({ tokens, profile }: SignInResult): ReplyOf<'signIn'> {
   return { ...tokens, user: profile.user.role ? presentUser(profile) : null };
 }

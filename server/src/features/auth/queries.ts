@@ -1,4 +1,6 @@
-import type { Actor, RefreshState, SignInCode, TokenPair } from './records';
+import type { SignOutReason } from '@ospiva/contract';
+
+import type { Actor, RefreshState, SessionFilter, SessionRecord, TokenPair } from './records';
 import { Queries, type PreparedStatement } from '../../db/queries';
 import { toProfile, type ProfileRow } from '../profile/queries';
 
@@ -19,67 +21,88 @@ const FIND_ACTORS: PreparedStatement = {
     left join businesses business
       on business.owner_id = account.id or business.id = account.employer_id
     where token.access_hash = any(:accessHashes)
-      and token.access_expires_at > :now and not account.deleted`,
+      and token.access_expires_at > :now and session.ended_because is null
+      and not account.deleted`,
 };
 
 export class AuthQueries extends Queries {
-  /** Stores a code in place of any earlier one for the address. */
-  async saveCode({ emailHash, codeHash, expiresAt }: SignInCode): Promise<void> {
-    await this.knex('sign_in_codes')
-      .insert({ email_hash: emailHash, code_hash: codeHash, expires_at: expiresAt, tries: 0 })
-      .onConflict('email_hash')
-      .merge();
-  }
-
-  /** Spends one try at the address's code and returns its hash, while it has tries and time left. */
-  async spendTry(emailHash: string, maxTries: number, now: Date): Promise<string | undefined> {
-    const [row] = await this.knex('sign_in_codes')
-      .where({ email_hash: emailHash })
-      .where('tries', '<', maxTries)
-      .where('expires_at', '>', now)
-      .increment('tries')
-      .returning('code_hash');
-    return row?.code_hash;
-  }
-
-  /** True for the one caller that removes the code. */
-  async consumeCode(emailHash: string, codeHash: string): Promise<boolean> {
-    const where = { email_hash: emailHash, code_hash: codeHash };
-    return (await this.knex('sign_in_codes').where(where).delete()) > 0;
-  }
-
-  async openSession(userId: string, first: TokenPair): Promise<void> {
-    const { sessionId: id, expiresAt } = first;
-    await this.knex('sessions').insert({ id, user_id: userId, expires_at: expiresAt });
+  async openSession(userId: string, first: TokenPair, deviceModel?: string): Promise<void> {
+    await this.knex('sessions').insert({
+      id: first.sessionId,
+      user_id: userId,
+      device_model: deviceModel,
+      expires_at: first.expiresAt,
+    });
     await this.#insertTokens(first);
   }
 
-  lockSession(refreshHash: string, now: Date): Promise<RefreshState | undefined> {
-    return this.knex('tokens')
-      .join('sessions', 'sessions.id', 'tokens.session_id')
-      .where({ refresh_hash: refreshHash })
-      .where('tokens.expires_at', '>', now)
-      .forUpdate('sessions')
-      .first({
-        sessionId: 'session_id',
-        parentHash: 'parent_hash',
-        lastRefreshHash: 'last_refresh_hash',
-      });
+  /** The session that issued a refresh token, found by the token's family once its row has gone. */
+  async lockSession(
+    { refreshHash, familyHash }: Pick<TokenPair, 'refreshHash' | 'familyHash'>,
+    now: Date,
+  ): Promise<RefreshState | undefined> {
+    const token = await this.knex('tokens').where({ refresh_hash: refreshHash }).first();
+    const relative = token ?? (await this.knex('tokens').where({ family_hash: familyHash }).first());
+    if (!relative) return undefined;
+
+    const session = await this.knex('sessions')
+      .where({ id: relative.session_id })
+      .where('expires_at', '>', now)
+      .forUpdate()
+      .first();
+    return (
+      session && {
+        sessionId: session.id,
+        userId: session.user_id,
+        parentHash: token?.parent_hash,
+        lastRefreshHash: session.last_refresh_hash,
+        endedBecause: session.ended_because,
+      }
+    );
   }
 
-  async extendSession(next: TokenPair): Promise<void> {
-    await this.knex('sessions')
-      .where({ id: next.sessionId })
-      .update({ last_refresh_hash: next.parentHash, expires_at: next.expiresAt });
+  async extendSession(next: TokenPair, deviceModel?: string): Promise<void> {
+    await this.knex('sessions').where({ id: next.sessionId }).update({
+      last_refresh_hash: next.parentHash,
+      device_model: deviceModel,
+      expires_at: next.expiresAt,
+    });
     await this.#insertTokens(next);
   }
 
-  async endSession(id: string): Promise<void> {
+  async keepNewestTokens(familyHash: string, count: number): Promise<void> {
+    const older = this.knex('tokens')
+      .select('refresh_hash')
+      .where({ family_hash: familyHash })
+      .orderBy('position', 'desc')
+      .offset(count);
+    await this.knex('tokens').whereIn('refresh_hash', older).delete();
+  }
+
+  /** The user's open sessions, the most recently renewed first. */
+  async listSessions(userId: string, now: Date): Promise<SessionRecord[]> {
+    const rows = await this.knex('sessions')
+      .where({ user_id: userId, ended_because: null })
+      .where('expires_at', '>', now)
+      .orderBy('expires_at', 'desc')
+      .orderBy('id', 'desc');
+    return rows.map((row) => ({
+      id: row.id,
+      deviceModel: row.device_model,
+      expiresAt: new Date(row.expires_at),
+    }));
+  }
+
+  async deleteSession(id: string): Promise<void> {
     await this.knex('sessions').where({ id }).delete();
   }
 
-  async endSessionsOf(userId: string): Promise<void> {
-    await this.knex('sessions').where({ user_id: userId }).delete();
+  /** Ends the open sessions that match, and counts them. */
+  async endSessions({ id, userId, exceptId }: SessionFilter, reason: SignOutReason): Promise<number> {
+    const sessions = this.knex('sessions').where({ ended_because: null, user_id: userId });
+    if (id) sessions.where({ id });
+    if (exceptId) sessions.whereNot({ id: exceptId });
+    return sessions.update({ ended_because: reason, device_model: null });
   }
 
   /** The holders of those access tokens that are good, by the token's hash. */
@@ -96,6 +119,7 @@ export class AuthQueries extends Queries {
       access_hash: pair.accessHash,
       refresh_hash: pair.refreshHash,
       parent_hash: pair.parentHash,
+      family_hash: pair.familyHash,
       access_expires_at: pair.accessExpiresAt,
       expires_at: pair.expiresAt,
     });

@@ -1,52 +1,39 @@
-import type { Tokens } from '@ospiva/contract';
-import dayjs from 'dayjs';
-import { v7 as newId } from 'uuid';
+import type { Session } from '@ospiva/contract';
 
-import type { TokenPair } from './records';
-import type { Context } from '../../context';
+import { lastRefreshOf } from './tokens';
+import type { UserContext } from '../../context';
 import { ApiError } from '../../errors';
-import { digest, newToken } from '../../secrets';
-import type { Stores } from '../queries';
+import { writeOnce } from '../idempotency/service';
 
-const ACCESS_MINUTES = 15;
-const REFRESH_HOURS = 90 * 24;
-
-function mint(sessionId: string, parentHash: string | null, now: Date): [Tokens, TokenPair] {
-  const tokens = { accessToken: newToken(), refreshToken: newToken() };
-  const stored = {
-    sessionId,
-    parentHash,
-    accessHash: digest(tokens.accessToken),
-    refreshHash: digest(tokens.refreshToken),
-    accessExpiresAt: dayjs(now).add(ACCESS_MINUTES, 'minute').toDate(),
-    expiresAt: dayjs(now).add(REFRESH_HOURS, 'hour').toDate(),
-  };
-  return [tokens, stored];
+export async function listSessions({ db, user, sessionId, now }: UserContext): Promise<Session[]> {
+  const sessions = await db.auth.listSessions(user.id, now);
+  return sessions
+    .map((session) => {
+      const current = session.id === sessionId;
+      const lastUsedAt = (current ? now : lastRefreshOf(session)).toISOString();
+      return { ...session, current, lastUsedAt };
+    })
+    .sort((a, b) => Number(b.current) - Number(a.current));
 }
 
-export async function openSession(stores: Stores, userId: string, now: Date): Promise<Tokens> {
-  const [tokens, stored] = mint(newId(), null, now);
-  await stores.auth.openSession(userId, stored);
-  return tokens;
-}
-
-/**
- * A session accepts the refresh token it exchanged last, whose reply may have been lost, and that
- * token's successors. Any older one means that two parties hold the session, so it ends.
- */
-export async function refreshSession({ db, now }: Context, refreshToken: string): Promise<Tokens> {
-  const refreshHash = digest(refreshToken);
-  const renewed = await db.transaction(async ({ auth }) => {
-    const state = await auth.lockSession(refreshHash, now);
-    if (!state) return null;
-    if (![refreshHash, state.parentHash].includes(state.lastRefreshHash)) {
-      await auth.endSession(state.sessionId);
-      return null;
-    }
-    const [tokens, stored] = mint(state.sessionId, refreshHash, now);
-    await auth.extendSession(stored);
-    return tokens;
+export async function endSession(context: UserContext, id: string): Promise<void> {
+  await writeOnce(context, {
+    recordId: id,
+    async write({ auth }) {
+      const ended = await auth.endSessions({ userId: context.user.id, id }, 'signed_out_elsewhere');
+      if (ended === 0) throw new ApiError('not_found');
+    },
+    read: async () => null,
   });
-  if (!renewed) throw new ApiError('not_signed_in');
-  return renewed;
+}
+
+export async function endOtherSessions(context: UserContext): Promise<void> {
+  const { user, sessionId } = context;
+  await writeOnce(context, {
+    recordId: sessionId,
+    async write({ auth }) {
+      await auth.endSessions({ userId: user.id, exceptId: sessionId }, 'signed_out_elsewhere');
+    },
+    read: async () => null,
+  });
 }

@@ -1,3 +1,5 @@
+import { DatabaseError } from 'pg';
+
 import type { ProfileRecord, UserChanges, UserLabelRecord, UserRecord } from './records';
 import { Queries, toInstant } from '../../db/queries';
 import { customerSearchText } from '../../db/search';
@@ -44,14 +46,12 @@ export class UserQueries extends Queries {
     return (row as Pick<UserRow, 'id'>).id;
   }
 
-  async findProfile(id: string): Promise<ProfileRecord | undefined> {
-    const row = await this.knex('users as account')
-      .leftJoin('businesses as business', (join) =>
-        join.on('business.owner_id', 'account.id').orOn('business.id', 'account.employer_id'),
-      )
-      .where({ 'account.id': id, 'account.deleted': false })
-      .first<ProfileRow | undefined>(this.nested('account', 'business'));
-    return row && toProfile(row);
+  findProfile(id: string): Promise<ProfileRecord | undefined> {
+    return this.#findProfileBy('id', id);
+  }
+
+  findByEmail(email: string): Promise<ProfileRecord | undefined> {
+    return this.#findProfileBy('email', email);
   }
 
   /** Holds off all other work on the user's profile, stays and activations. */
@@ -66,11 +66,22 @@ export class UserQueries extends Queries {
     return row && toUser(row);
   }
 
-  async update(id: string, { customerCode, ...changes }: UserChanges): Promise<void> {
+  async update(id: string, { customerCode, employerId, ...changes }: UserChanges): Promise<void> {
     const [row] = await this.knex('users')
       .where({ id })
-      .update({ id, ...changes, customer_code: customerCode }, '*');
+      .update({ id, ...changes, customer_code: customerCode, employer_id: employerId }, '*');
     await this.#setSearchText(id, customerSearchText(row as UserRow));
+  }
+
+  /** False if another account holds the address. The transaction can then only be abandoned. */
+  async setEmail(id: string, email: string): Promise<boolean> {
+    try {
+      await this.knex('users').where({ id }).update({ email });
+      return true;
+    } catch (error) {
+      if (error instanceof DatabaseError && error.constraint === 'users_email_key') return false;
+      throw error;
+    }
   }
 
   async anonymise(id: string): Promise<void> {
@@ -78,6 +89,16 @@ export class UserQueries extends Queries {
       .where({ id })
       .update({ deleted: true, email: null, name: null, phone: null, customer_code: null });
     await this.#setSearchText(id, '');
+  }
+
+  async #findProfileBy(column: 'id' | 'email', value: string): Promise<ProfileRecord | undefined> {
+    const row = await this.knex('users as account')
+      .leftJoin('businesses as business', (join) =>
+        join.on('business.owner_id', 'account.id').orOn('business.id', 'account.employer_id'),
+      )
+      .where({ [`account.${column}`]: value, 'account.deleted': false })
+      .first<ProfileRow | undefined>(this.nested('account', 'business'));
+    return row && toProfile(row);
   }
 
   async #setSearchText(id: string, text: string): Promise<void> {

@@ -4,10 +4,9 @@ import type { ProfileRecord, UserRecord } from './records';
 import type { UserContext } from '../../context';
 import { ApiError } from '../../errors';
 import { newCode } from '../../secrets';
-import { closeBusiness, openBusiness } from '../businesses/service';
+import { openBusiness } from '../businesses/service';
 import { writeOnce } from '../idempotency/service';
 import type { Stores } from '../queries';
-import { endActiveVouchers } from '../vouchers/service';
 
 /** Locks the caller, who may have been deleted since their request was authenticated. */
 export async function lockCaller(stores: Stores, { user }: UserContext): Promise<UserRecord> {
@@ -16,7 +15,7 @@ export async function lockCaller(stores: Stores, { user }: UserContext): Promise
   return locked;
 }
 
-function writeProfile(
+export function writeProfile(
   context: UserContext,
   write: (stores: Stores, user: UserRecord) => Promise<void>,
 ): Promise<ProfileRecord> {
@@ -46,16 +45,10 @@ export function updateProfile(
   context: UserContext,
   changes: InputOf<'updateProfile'>['body'],
 ): Promise<ProfileRecord> {
-  return writeProfile(context, (stores, user) => stores.users.update(user.id, changes));
-}
-
-export function deleteAccount(context: UserContext): Promise<void> {
-  const { db, user, business, now } = context;
-  return db.transaction(async (stores) => {
-    await lockCaller(stores, context);
-    if (business && can(user, 'closeBusiness')) await closeBusiness(stores, business.id, now);
-    await endActiveVouchers(stores, 'customer', user.id, now);
-    await stores.auth.endSessionsOf(user.id);
-    await stores.users.anonymise(user.id);
+  return writeProfile(context, async (stores, user) => {
+    // The owner reads this name on each stay and sale.
+    const isRenamed = changes.name !== undefined && changes.name !== user.name;
+    if (isRenamed && !can(user, 'changeOwnName')) throw new ApiError('name_set_by_owner');
+    await stores.users.update(user.id, changes);
   });
 }
