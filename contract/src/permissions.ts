@@ -24,6 +24,7 @@ export const PERMISSIONS = {
   viewCommission: { roles: ['merchant'] },
   manageAgreements: { roles: BUSINESS_ROLES },
   inviteMerchants: { roles: ['accommodation'] },
+  welcomeGuests: { roles: ['accommodation'] },
   editBusiness: { roles: BUSINESS_ROLES },
   closeBusiness: { roles: BUSINESS_ROLES },
   manageStaff: { roles: BUSINESS_ROLES },

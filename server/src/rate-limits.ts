@@ -60,7 +60,8 @@ export class RateLimiter {
   async check(usages: Usage[]): Promise<ErrorInfo | null> {
     for (const [limit, key] of usages) {
       const state = await this.#counter(limit).get(key);
-      if (state && state.consumedPoints >= limit.limit) return limitError(limit, state.msBeforeNext);
+      if (state && state.consumedPoints >= limit.limit)
+        return limitError(limit, state.msBeforeNext);
     }
     return null;
   }

@@ -28,12 +28,21 @@ export function sessionStores(t: Tables, profile): Pick<Stores, 'auth' | 'codes'
     auth: {
       async openSession(userId, first, deviceModel = null) {
         const { sessionId: id, expiresAt } = first;
-        t.sessions.push({ id, userId, deviceModel, expiresAt, lastRefreshHash: null, endedBecause: null });
+        t.sessions.push({
+          id,
+          userId,
+          deviceModel,
+          expiresAt,
+          lastRefreshHash: null,
+          endedBecause: null,
+        });
         t.tokens.push(first);
       },
       async lockSession({ refreshHash, familyHash }, now) {
         const pair = find(t.tokens, { refreshHash });
-        const session = find(t.sessions, { id: (pair ?? find(t.tokens, { familyHash }))?.sessionId });
+        const session = find(t.sessions, {
+          id: (pair ?? find(t.tokens, { familyHash }))?.sessionId,
+        });
         if (!session || session.expiresAt <= now) return undefined;
         return { ...session, sessionId: session.id, parentHash: pair?.parentHash };
       },

@@ -44,13 +44,17 @@ export function accountStores(t: Tables): Pick<Stores, 'auth' | 'codes' | 'staff
 
 function staffStore(t: Tables): Stores['staff'] {
   t.staff ??= [];
-  const newestFirst = (fields) => structuredClone(ordered(where(t.staff, fields), ({ id }) => id, -1));
+  const newestFirst = (fields) =>
+    structuredClone(ordered(where(t.staff, fields), ({ id }) => id, -1));
   const remove = async (fields) => void (t.staff = without(t.staff, fields));
   return {
     list: async (businessId) => newestFirst({ businessId }),
     find: async (id, businessId) => newestFirst({ id, businessId })[0],
     listInvitationsTo: async (email) =>
-      newestFirst({ email, userId: null }).map((row) => ({ ...row, business: joins(t).business(row.businessId) })),
+      newestFirst({ email, userId: null }).map((row) => ({
+        ...row,
+        business: joins(t).business(row.businessId),
+      })),
     async saveInvitation({ invitedAt, ...invitation }) {
       const state = { userId: null, emailStatus: 'sending', invitedAt: invitedAt.toISOString() };
       t.staff = [...without(t.staff, { id: invitation.id }), { ...invitation, ...state }];

@@ -14,7 +14,10 @@ export const codeRequest = emailForm.extend({
 });
 
 export const deviceDetails = z.object({
-  deviceModel: field.line(LIMITS.nameLength).optional().describe('Shown among the signed-in phones'),
+  deviceModel: field
+    .line(LIMITS.nameLength)
+    .optional()
+    .describe('Shown among the signed-in phones'),
 });
 
 export const emailChange = z.object({

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { byId, type RouteGroup } from './route';
-import { codeRequest, deviceDetails, emailChange, firstProfile, userChanges } from '../inputs/accounts';
+import {
+  codeRequest,
+  deviceDetails,
+  emailChange,
+  firstProfile,
+  userChanges,
+} from '../inputs/accounts';
 import * as field from '../inputs/fields';
 import { home } from '../records/home';
 import { profile, session, tokens, user } from '../records/user';

@@ -1,6 +1,9 @@
 import { inviteStaff } from '../staff';
 
-const invitationOf = async ({ town, shop }) => ({ by: shop, id: (await inviteStaff(town, shop)).id });
+const invitationOf = async ({ town, shop }) => ({
+  by: shop,
+  id: (await inviteStaff(town, shop)).id,
+});
 
 export const accountSamples = {
   requestSignInCode: ({ town }) => ({ body: { email: town.newEmail(), language: 'it' } }),

@@ -7,7 +7,12 @@ import { renderEmail } from '../../mail/template';
 
 export type CodeWording = CodePurpose | 'emailChange';
 
-export function codeEmail(to: string, language: Language, wording: CodeWording, code: string): Mail {
+export function codeEmail(
+  to: string,
+  language: Language,
+  wording: CodeWording,
+  code: string,
+): Mail {
   const t = translator(language);
   const mail = renderEmail(to, language, {
     subject: t(`codeEmail.${wording}.subject`, { code }),

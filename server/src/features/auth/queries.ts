@@ -42,7 +42,8 @@ export class AuthQueries extends Queries {
     now: Date,
   ): Promise<RefreshState | undefined> {
     const token = await this.knex('tokens').where({ refresh_hash: refreshHash }).first();
-    const relative = token ?? (await this.knex('tokens').where({ family_hash: familyHash }).first());
+    const relative =
+      token ?? (await this.knex('tokens').where({ family_hash: familyHash }).first());
     if (!relative) return undefined;
 
     const session = await this.knex('sessions')
@@ -98,7 +99,10 @@ export class AuthQueries extends Queries {
   }
 
   /** Ends the open sessions that match, and counts them. */
-  async endSessions({ id, userId, exceptId }: SessionFilter, reason: SignOutReason): Promise<number> {
+  async endSessions(
+    { id, userId, exceptId }: SessionFilter,
+    reason: SignOutReason,
+  ): Promise<number> {
     const sessions = this.knex('sessions').where({ ended_because: null, user_id: userId });
     if (id) sessions.where({ id });
     if (exceptId) sessions.whereNot({ id: exceptId });

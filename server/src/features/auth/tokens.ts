@@ -1,4 +1,10 @@
-import { failure, type InputOf, type Result, type SignOutReason, type Tokens } from '@ospiva/contract';
+import {
+  failure,
+  type InputOf,
+  type Result,
+  type SignOutReason,
+  type Tokens,
+} from '@ospiva/contract';
 import dayjs from 'dayjs';
 import { v7 as newId } from 'uuid';
 

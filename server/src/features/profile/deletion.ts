@@ -7,7 +7,11 @@ import type { Stores } from '../queries';
 import { endActiveVouchers } from '../vouchers/service';
 
 /** Signs a user out everywhere and erases who they were. It waits for their write under way. */
-export async function eraseUser(stores: Stores, userId: string, reason: SignOutReason): Promise<void> {
+export async function eraseUser(
+  stores: Stores,
+  userId: string,
+  reason: SignOutReason,
+): Promise<void> {
   await stores.users.anonymise(userId);
   await stores.auth.endSessions({ userId }, reason);
   await stores.staff.deleteOfUser(userId);

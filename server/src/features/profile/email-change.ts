@@ -73,7 +73,12 @@ export async function changeEmailAsAdministrator(
     assertDifferent(user, to);
     await moveAccount(stores, user, to);
     await stores.auth.endSessions({ userId: user.id }, 'email_changed');
-    await recordAction(stores, context, { action: 'email_changed', userId: user.id, before: from, after: to });
+    await recordAction(stores, context, {
+      action: 'email_changed',
+      userId: user.id,
+      before: from,
+      after: to,
+    });
     return user;
   });
   const outcome = await sendMail(context, addressChangedEmail(before, 'administrator'));

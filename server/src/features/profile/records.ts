@@ -15,7 +15,9 @@ export interface UserRecord {
   createdAt: string;
 }
 
-export type UserChanges = Partial<Omit<UserRecord, 'id' | 'isStaff' | 'email' | 'createdAt'> & { employerId: string }>;
+export type UserChanges = Partial<
+  Omit<UserRecord, 'id' | 'isStaff' | 'email' | 'createdAt'> & { employerId: string }
+>;
 
 export interface ProfileRecord {
   user: UserRecord;

@@ -64,7 +64,14 @@ async function sendInvitation(
       throwIfError(limitError);
 
       const keptUntil = dayjs(now).add(KEPT_DAYS, 'day').toDate();
-      await stores.staff.saveInvitation({ id, businessId: business.id, email, name, invitedAt: now, keptUntil });
+      await stores.staff.saveInvitation({
+        id,
+        businessId: business.id,
+        email,
+        name,
+        invitedAt: now,
+        keptUntil,
+      });
       isSaved = true;
     },
     read: (stores, recordId) => stores.staff.find(recordId, business.id),
@@ -83,7 +90,11 @@ export function inviteStaff(
     }
     const earlier = staff.find(({ email }) => email === invitee.email);
     if (earlier && staffStatus(earlier, context.now) !== 'expired') {
-      throw ApiError.from({ code: 'already_invited', details: { name: earlier.name }, field: 'email' });
+      throw ApiError.from({
+        code: 'already_invited',
+        details: { name: earlier.name },
+        field: 'email',
+      });
     }
     if (earlier) await stores.staff.delete(earlier.id);
     return invitee;

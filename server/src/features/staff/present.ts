@@ -15,7 +15,8 @@ export function presentStaffMember(
   member: StaffMemberRecord,
 ): StaffMember {
   const wasCutOff =
-    member.emailStatus === 'sending' && dayjs(now).diff(member.invitedAt, 'second') > SENDING_SECONDS;
+    member.emailStatus === 'sending' &&
+    dayjs(now).diff(member.invitedAt, 'second') > SENDING_SECONDS;
   return {
     ...member,
     status: staffStatus(member, now),

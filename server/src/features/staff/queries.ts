@@ -38,8 +38,13 @@ export class StaffQueries extends Queries {
       .join('businesses as business', 'business.id', 'member.business_id')
       .where({ 'member.email': email, 'member.user_id': null })
       .orderBy('member.id', 'desc')
-      .select<{ member: StaffMemberRow; business: BusinessRow }[]>(this.nested('member', 'business'));
-    return rows.map((row) => ({ business: toBusiness(row.business), ...toStaffMember(row.member) }));
+      .select<{ member: StaffMemberRow; business: BusinessRow }[]>(
+        this.nested('member', 'business'),
+      );
+    return rows.map((row) => ({
+      business: toBusiness(row.business),
+      ...toStaffMember(row.member),
+    }));
   }
 
   /** Stores a new invitation, or starts an earlier one's time again. */

@@ -9,8 +9,10 @@ export interface StaffMemberRecord extends Omit<StaffMember, 'status' | 'expires
 }
 
 /** One sending of an invitation. */
-export interface NewStaffInvitation
-  extends Pick<StaffMemberRecord, 'id' | 'businessId' | 'email' | 'name'> {
+export interface NewStaffInvitation extends Pick<
+  StaffMemberRecord,
+  'id' | 'businessId' | 'email' | 'name'
+> {
   invitedAt: Date;
   /** When it is cleared away, if still unanswered. */
   keptUntil: Date;

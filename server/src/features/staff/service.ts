@@ -10,12 +10,20 @@ import type { ProfileRecord } from '../profile/records';
 import { lockCaller } from '../profile/service';
 import type { Stores } from '../queries';
 
-export async function listOpenInvitations({ db, user, now }: UserContext): Promise<StaffInvitationRecord[]> {
+export async function listOpenInvitations({
+  db,
+  user,
+  now,
+}: UserContext): Promise<StaffInvitationRecord[]> {
   const invitations = await db.staff.listInvitationsTo(user.email);
   return invitations.filter((invitation) => staffStatus(invitation, now) === 'invited');
 }
 
-async function getInvitation(stores: Stores, { user }: UserContext, id: string): Promise<StaffInvitationRecord> {
+async function getInvitation(
+  stores: Stores,
+  { user }: UserContext,
+  id: string,
+): Promise<StaffInvitationRecord> {
   const invitations = await stores.staff.listInvitationsTo(user.email);
   return orNotFound(invitations.find((invitation) => invitation.id === id));
 }
@@ -38,7 +46,12 @@ export function joinStaff(
       }
 
       const { name } = invitation;
-      await stores.users.update(user.id, { role: business.type, employerId: business.id, name, language });
+      await stores.users.update(user.id, {
+        role: business.type,
+        employerId: business.id,
+        name,
+        language,
+      });
       await stores.staff.markJoined(id, user.id);
     },
     read: (stores, userId) => stores.users.findProfile(userId),
