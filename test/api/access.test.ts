@@ -1,72 +1,13 @@
 import { ROUTES } from '@ospiva/contract';
 import { expect, test } from 'vitest';
 
+import { LISTS_FOR_ANYONE, OWN_STAFF, PUBLIC, REFUSED, STRANGERS, SUCCESS } from '../support/access-table';
 import { startApi } from '../support/api';
 import { outcome, withKey } from '../support/client';
 import { sampleCall, sendCall } from '../support/sample-calls';
+import { hire } from '../support/staff';
 
 const { api, town } = await startApi();
-
-const SUCCESS = expect.stringMatching(/^20\d$/);
-const NOT_THEIRS = '404 not_found';
-const OTHER_TILL = '403 voucher_of_another_merchant';
-const businesses = (result) => ({ accommodation: result, merchant: result });
-const everyRole = (result) => ({ customer: result, ...businesses(result) });
-const PUBLIC = { nobody: SUCCESS };
-
-/**
- * What a stranger to the sample's records gets, by role. Any role left out must be refused.
- * It is written apart from the route table so that a mistake there fails here.
- */
-const STRANGERS = {
-  checkHealth: PUBLIC,
-  getPrivacyPage: PUBLIC,
-  listTimeZones: PUBLIC,
-  requestSignInCode: PUBLIC,
-  signIn: PUBLIC,
-  refreshTokens: PUBLIC,
-  getLogo: PUBLIC,
-  signOut: { new: SUCCESS, ...everyRole(SUCCESS) },
-  createProfile: { new: SUCCESS, ...everyRole('403 profile_exists') },
-  getProfile: everyRole(SUCCESS),
-  updateProfile: everyRole(SUCCESS),
-  deleteAccount: everyRole(SUCCESS),
-  getHome: everyRole(SUCCESS),
-  listBusinesses: everyRole(SUCCESS),
-  getBusiness: everyRole(SUCCESS),
-  updateBusiness: businesses(NOT_THEIRS),
-  uploadLogo: businesses(NOT_THEIRS),
-  removeLogo: businesses(NOT_THEIRS),
-  checkIn: { accommodation: SUCCESS },
-  getStay: { accommodation: NOT_THEIRS },
-  changeStayDates: { accommodation: NOT_THEIRS },
-  voidStay: { accommodation: NOT_THEIRS },
-  listAgreements: businesses(SUCCESS),
-  getAgreement: businesses(NOT_THEIRS),
-  inviteMerchant: { accommodation: SUCCESS },
-  moveAgreement: businesses(NOT_THEIRS),
-  resendInvitation: { accommodation: NOT_THEIRS },
-  listVouchers: { customer: SUCCESS },
-  getVoucher: { customer: NOT_THEIRS },
-  activateVoucher: { customer: '409 no_active_stay' },
-  cancelVoucher: { customer: NOT_THEIRS },
-  lookUpVoucher: { merchant: OTHER_TILL },
-  registerVoucher: { merchant: OTHER_TILL },
-  correctAmount: { merchant: NOT_THEIRS },
-  listSales: { merchant: SUCCESS },
-  getSale: { merchant: NOT_THEIRS },
-  getWriteStatus: { new: SUCCESS, ...everyRole(SUCCESS) },
-  listCustomers: businesses(SUCCESS),
-  getCustomer: businesses(NOT_THEIRS),
-  getCommission: { merchant: SUCCESS },
-  listCommissionVouchers: { merchant: SUCCESS },
-};
-
-const REFUSED = {
-  nobody: '401 not_signed_in',
-  new: '403 profile_required',
-  ...everyRole('403 wrong_role'),
-};
 
 test('every route is covered', () => {
   expect(Object.keys(STRANGERS).sort()).toEqual(Object.keys(ROUTES).sort());
@@ -87,10 +28,49 @@ test.each(Object.keys(ROUTES))('%s admits the right people only', async (name) =
   for (const who of Object.keys(expected)) {
     const reply = await sendCall(await strangers[who](), name, call);
     results[who] = await outcome(reply);
-    if (call.by && name !== 'listBusinesses') expect(reply.body.items ?? []).toEqual([]);
+    if (call.by && !LISTS_FOR_ANYONE.includes(name)) expect(reply.body.items ?? []).toEqual([]);
   }
   expect(results).toEqual(expected);
   if (call.by) expect(await outcome(sendCall(call.by, name, call))).toEqual(SUCCESS);
+});
+
+const GUESTS_PHONE = '+393337654321';
+const OWNERS_FIELDS = /commission|balance|agreement|billing|taxNumber|^sales|^(registered|checkedIn)By$/i;
+
+/** What a reply holds that is not for this member of staff. */
+function forbiddenIn(reply, member, { guest, voucher, used }) {
+  const secrets = [guest.code, voucher.code, used.code];
+  if (member.user.role === 'merchant') secrets.push(used.id, GUESTS_PHONE);
+  const found = [];
+  JSON.stringify(reply.body, (key, value) => {
+    const isOthersAddress = typeof value === 'string' && value.includes('@') && value !== member.email;
+    const isOwners = OWNERS_FIELDS.test(key) && value !== null;
+    if (isOthersAddress || isOwners || secrets.includes(value)) found.push(key);
+    return value;
+  });
+  return found;
+}
+
+const SIGNED_IN_ROUTES = Object.keys(ROUTES).filter((name) => STRANGERS[name] !== PUBLIC);
+
+test.each(SIGNED_IN_ROUTES)('%s gives staff their job and nothing else', async (name) => {
+  const call = await sampleCall(town, name);
+  const { guest, host, shop } = call.scene;
+  await guest.patch('/me', { phone: GUESTS_PHONE });
+
+  for (const owner of [await town.host(), await town.merchant(), host, shop]) {
+    const { role } = owner.user;
+    const isOwn = owner === host || owner === shop;
+    const atOwn = OWN_STAFF[name]?.[role];
+    const expected = atOwn && (isOwn ? atOwn : STRANGERS[name][role]);
+
+    const member = await hire(town, owner);
+    const reply = await sendCall(member, name, call);
+    const who = `staff of ${isOwn ? 'this' : 'another'} ${role}`;
+    expect(await outcome(reply), who).toEqual(expected ?? REFUSED[role]);
+    expect(forbiddenIn(reply, member, call.scene), who).toEqual([]);
+    if (!isOwn && !LISTS_FOR_ANYONE.includes(name)) expect(reply.body.items ?? [], who).toEqual([]);
+  }
 });
 
 const REPEATABLE_WRITES = Object.keys(ROUTES).filter(

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { BUSINESS_ROLES } from '../vocabulary';
-import { businessSummary } from './business';
+import { business } from './business';
 import { day, id, instant } from './values';
 
 /** Someone who works for a business or is invited to, as its owner sees them. */
@@ -25,8 +24,7 @@ export const staffInvitation = z
   .object({
     id,
     name: z.string().describe('The name that the owner gave them'),
-    role: z.enum(BUSINESS_ROLES),
-    business: businessSummary,
+    business,
   })
   .meta({ id: 'StaffInvitation' });
 export type StaffInvitation = z.infer<typeof staffInvitation>;

@@ -1,3 +1,4 @@
+import { emailChange } from '../sessions';
 import { inviteStaff } from '../staff';
 
 const invitationOf = async ({ town, shop }) => ({
@@ -29,11 +30,7 @@ export const accountSamples = {
     return { by: guest, id: (await otherPhone.read('/auth/sessions')).items[0].id };
   },
   endOtherSessions: ({ guest }) => ({ by: guest }),
-  async changeEmail({ town, guest }) {
-    const email = town.newEmail();
-    const [code, currentCode] = await Promise.all([email, guest.email].map(town.requestCode));
-    return { by: guest, body: { email, code, currentCode } };
-  },
+  changeEmail: async ({ town, guest }) => ({ by: guest, body: await emailChange(town, guest) }),
 
   listStaff: async (scene) => ({ by: (await invitationOf(scene)).by }),
   getStaffMember: invitationOf,

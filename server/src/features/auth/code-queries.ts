@@ -1,4 +1,6 @@
-import type { CodeOwner, StoredCode } from './records';
+import type { Knex } from 'knex';
+
+import type { CodeOwner, HashedCode, StoredCode } from './records';
 import { Queries } from '../../db/queries';
 
 export class CodeQueries extends Queries {
@@ -28,12 +30,18 @@ export class CodeQueries extends Queries {
     return (row as { seed: string }).seed;
   }
 
+  async isGood(code: HashedCode, now: Date): Promise<boolean> {
+    return (await this.#good(code, now).first('code_hash')) !== undefined;
+  }
+
   /** True for the one caller that removes the code while it is good. */
-  async consume({ emailHash, purpose }: CodeOwner, codeHash: string, now: Date): Promise<boolean> {
-    const removed = await this.knex('sign_in_codes')
+  async consume(code: HashedCode, now: Date): Promise<boolean> {
+    return (await this.#good(code, now).delete()) > 0;
+  }
+
+  #good({ emailHash, purpose, codeHash }: HashedCode, now: Date): Knex.QueryBuilder {
+    return this.knex('sign_in_codes')
       .where({ email_hash: emailHash, purpose, code_hash: codeHash })
-      .where('expires_at', '>', now)
-      .delete();
-    return removed > 0;
+      .where('expires_at', '>', now);
   }
 }

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 
 import { codeEmail, type CodeWording } from './email';
 import { codeRequestUsages, wrongTryUsages } from './limits';
-import type { CodePurpose } from './records';
+import type { CodePurpose, HashedCode } from './records';
 import type { Context } from '../../context';
 import { ApiError, throwIfError } from '../../errors';
 import { sendMail } from '../../mail/mailer';
@@ -32,19 +32,22 @@ export class WrongCodeError extends ApiError {
   }
 }
 
+function hashCode({ purpose, email, code }: TypedCode): HashedCode {
+  return { purpose, emailHash: digest(email), codeHash: digest(email + code) };
+}
+
 /**
  * Asking again gives the same code more time. A new one in its place would kill the code that is
  * on its way, and one more beside it would make guessing easier.
  */
 async function issueCode({ db, now }: Context, { purpose, email }: CodeRequest): Promise<string> {
-  const owner = { emailHash: digest(email), purpose };
   const inMinutes = (minutes: number): Date => dayjs(now).add(minutes, 'minute').toDate();
   const newSeed = newToken();
-  await db.codes.stopResendingOld(owner, now);
+  const fresh = hashCode({ purpose, email, code: codeFromSeed(newSeed, email) });
+  await db.codes.stopResendingOld(fresh, now);
   const seed = await db.codes.insertOrExtend({
-    ...owner,
+    ...fresh,
     seed: newSeed,
-    codeHash: digest(email + codeFromSeed(newSeed, email)),
     resendUntil: inMinutes(LONGEST_MINUTES - LIMITS.signInCodeMinutes),
     expiresAt: inMinutes(LIMITS.signInCodeMinutes),
   });
@@ -70,13 +73,8 @@ export async function sendCode(
 }
 
 /** Uses a code up, or throws. Call it only inside `limitWrongTries`. */
-export async function consumeCode(
-  { codes }: Stores,
-  { purpose, email, code }: TypedCode,
-  now: Date,
-): Promise<void> {
-  const owner = { emailHash: digest(email), purpose };
-  if (!(await codes.consume(owner, digest(email + code), now))) throw new WrongCodeError(email);
+export async function consumeCode({ codes }: Stores, typed: TypedCode, now: Date): Promise<void> {
+  if (!(await codes.consume(hashCode(typed), now))) throw new WrongCodeError(typed.email);
 }
 
 /**
@@ -106,4 +104,12 @@ export function redeemCode(context: Context, typed: TypedCode, ipAddress: string
   return limitWrongTries(context, { email: typed.email, ipAddress }, () =>
     consumeCode(context.db, typed, context.now),
   );
+}
+
+/** The same, but it leaves the code good, for a page that asks once more before it acts. */
+export function checkCode(context: Context, typed: TypedCode, ipAddress: string): Promise<void> {
+  const { db, now } = context;
+  return limitWrongTries(context, { email: typed.email, ipAddress }, async () => {
+    if (!(await db.codes.isGood(hashCode(typed), now))) throw new WrongCodeError(typed.email);
+  });
 }

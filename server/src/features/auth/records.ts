@@ -20,8 +20,11 @@ export interface CodeOwner {
   purpose: CodePurpose;
 }
 
-export interface StoredCode extends CodeOwner {
+export interface HashedCode extends CodeOwner {
   codeHash: string;
+}
+
+export interface StoredCode extends HashedCode {
   seed: string;
   resendUntil: Date;
   expiresAt: Date;

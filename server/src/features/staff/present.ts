@@ -29,5 +29,5 @@ export function presentStaffInvitation(
   context: Context,
   { id, name, business }: StaffInvitationRecord,
 ): StaffInvitation {
-  return { id, name, role: business.type, business: presentBusiness(context, business) };
+  return { id, name, business: presentBusiness(context, business) };
 }
