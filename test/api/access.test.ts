@@ -1,7 +1,14 @@
 import { ROUTES } from '@ospiva/contract';
 import { expect, test } from 'vitest';
 
-import { LISTS_FOR_ANYONE, OWN_STAFF, PUBLIC, REFUSED, STRANGERS, SUCCESS } from '../support/access-table';
+import {
+  LISTS_FOR_ANYONE,
+  OWN_STAFF,
+  PUBLIC,
+  REFUSED,
+  STRANGERS,
+  SUCCESS,
+} from '../support/access-table';
 import { startApi } from '../support/api';
 import { outcome, withKey } from '../support/client';
 import { sampleCall, sendCall } from '../support/sample-calls';
@@ -35,7 +42,8 @@ test.each(Object.keys(ROUTES))('%s admits the right people only', async (name) =
 });
 
 const GUESTS_PHONE = '+393337654321';
-const OWNERS_FIELDS = /commission|balance|agreement|billing|taxNumber|^sales|^(registered|checkedIn)By$/i;
+const OWNERS_FIELDS =
+  /commission|balance|agreement|billing|taxNumber|^sales|^(registered|checkedIn)By$/i;
 
 /** What a reply holds that is not for this member of staff. */
 function forbiddenIn(reply, member, { guest, voucher, used }) {
@@ -43,7 +51,8 @@ function forbiddenIn(reply, member, { guest, voucher, used }) {
   if (member.user.role === 'merchant') secrets.push(used.id, GUESTS_PHONE);
   const found = [];
   JSON.stringify(reply.body, (key, value) => {
-    const isOthersAddress = typeof value === 'string' && value.includes('@') && value !== member.email;
+    const isOthersAddress =
+      typeof value === 'string' && value.includes('@') && value !== member.email;
     const isOwners = OWNERS_FIELDS.test(key) && value !== null;
     if (isOthersAddress || isOwners || secrets.includes(value)) found.push(key);
     return value;

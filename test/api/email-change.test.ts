@@ -25,16 +25,19 @@ test('the account moves to the new address, and the old one is told and freed', 
   expect((await town.signIn(shop.email)).user).toBeNull();
 });
 
-test.each(['code', 'currentCode'])('a wrong %s is named, and uses up neither code', async (field) => {
-  const guest = await town.customer();
-  const body = await emailChange(town, guest);
-  const refusal = await change(guest, { ...body, [field]: another(body[field]) });
+test.each(['code', 'currentCode'])(
+  'a wrong %s is named, and uses up neither code',
+  async (field) => {
+    const guest = await town.customer();
+    const body = await emailChange(town, guest);
+    const refusal = await change(guest, { ...body, [field]: another(body[field]) });
 
-  expect(await outcome(refusal)).toBe('400 wrong_email_code');
-  expect(Object.keys(refusal.body.fields)).toEqual([field]);
-  expect((await guest.read('/me')).user.email).toBe(guest.email);
-  expect(await outcome(change(guest, body))).toBe('200');
-});
+    expect(await outcome(refusal)).toBe('400 wrong_email_code');
+    expect(Object.keys(refusal.body.fields)).toEqual([field]);
+    expect((await guest.read('/me')).user.email).toBe(guest.email);
+    expect(await outcome(change(guest, body))).toBe('200');
+  },
+);
 
 test.each([
   ['code', '429 too_many_wrong_tries', '200'],
@@ -47,7 +50,8 @@ test.each([
   }
   expect(await outcome(change(guest, body, network))).toBe('429 too_many_wrong_tries');
 
-  const signIn = (email, code) => outcome(api.anyone.post('/auth/session', { email, code }, network));
+  const signIn = (email, code) =>
+    outcome(api.anyone.post('/auth/session', { email, code }, network));
   expect(await signIn(body.email, body.code)).toBe(atNew);
   expect(await signIn(guest.email, body.currentCode)).toBe(atOld);
 });
@@ -55,7 +59,9 @@ test.each([
 test("another account's address is refused, but only to someone who reads its mail", async () => {
   const [guest, other] = await Promise.all([town.customer(), town.customer()]);
   const body = await emailChange(town, guest, other.email);
-  expect(await outcome(change(guest, { ...body, code: another(body.code) }))).toBe('400 wrong_email_code');
+  expect(await outcome(change(guest, { ...body, code: another(body.code) }))).toBe(
+    '400 wrong_email_code',
+  );
   expect(await outcome(change(guest, body))).toBe('409 email_taken');
   expect((await other.read('/me')).user).toEqual(other.user);
   expect(await outcome(change(guest, { ...body, email: guest.email }))).toBe('400 email_unchanged');
@@ -72,7 +78,9 @@ test('an owner never learns the address that a member of staff moves to', async 
   const shop = await town.merchant();
   const waiter = await hire(town, shop);
   await ok(change(waiter, await emailChange(town, waiter)));
-  expect((await shop.read('/staff')).items).toMatchObject([{ email: waiter.email, status: 'joined' }]);
+  expect((await shop.read('/staff')).items).toMatchObject([
+    { email: waiter.email, status: 'joined' },
+  ]);
   await ok(shop.delete(`/staff/${waiter.staffId}`));
   expect(await signOutReason(waiter)).toBe('removed_from_staff');
 });

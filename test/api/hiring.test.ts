@@ -16,25 +16,43 @@ test('an invited address gets an email, and joins with no form', async () => {
   const shop = await town.merchant({ name: 'Bar <b>Sole</b>' });
   const email = town.newEmail();
   const invitation = await inviteStaff(town, shop, { email: email.toUpperCase() });
-  expect(invitation).toMatchObject({ email, status: 'invited', emailStatus: 'sent', expiresOn: '2027-08-19' });
+  expect(invitation).toMatchObject({
+    email,
+    status: 'invited',
+    emailStatus: 'sent',
+    expiresOn: '2027-08-19',
+  });
   const [mail] = api.mailTo(email);
   expect(mail.text).toContain('Tap “Join Bar <b>Sole</b> as staff”');
   expect(mail.html).not.toContain('<b>');
   expect(mail.text).not.toContain(shop.email);
 
   const waiter = await town.signIn(email);
-  expect(await invitationsOf(waiter)).toEqual([{ id: invitation.id, name: 'Marco Rossi', business: shop.business }]);
+  expect(await invitationsOf(waiter)).toEqual([
+    { id: invitation.id, name: 'Marco Rossi', business: shop.business },
+  ]);
   expect(await ok(accept(waiter, invitation))).toMatchObject({
     user: { role: 'merchant', isStaff: true, name: 'Marco Rossi', email },
     business: shop.business,
   });
-  expect(await staffOf(shop)).toMatchObject([{ id: invitation.id, status: 'joined', expiresOn: null }]);
+  expect(await staffOf(shop)).toMatchObject([
+    { id: invitation.id, status: 'joined', expiresOn: null },
+  ]);
   expect(await outcome(shop.post(`/staff/${invitation.id}/resend`))).toBe('409 already_joined');
 });
 
 test('nothing tells the owner whether an address has an account', async () => {
-  const [shop, guest, rival] = await Promise.all([town.merchant(), town.customer(), town.merchant()]);
-  for (const email of [town.newEmail(), guest.email, rival.email, (await hire(town, rival)).email]) {
+  const [shop, guest, rival] = await Promise.all([
+    town.merchant(),
+    town.customer(),
+    town.merchant(),
+  ]);
+  for (const email of [
+    town.newEmail(),
+    guest.email,
+    rival.email,
+    (await hire(town, rival)).email,
+  ]) {
     await inviteStaff(town, shop, { email });
   }
   const staff = await staffOf(shop);
@@ -81,10 +99,15 @@ test('an address is invited once, until its invitation expires or is withdrawn',
 
 test('an invitation stands when its email does not go, and says why', async () => {
   const shop = await town.merchant();
-  expect((await inviteStaff(town, shop, { email: 'marco@example.invalid' })).emailStatus).toBe('rejected');
+  expect((await inviteStaff(town, shop, { email: 'marco@example.invalid' })).emailStatus).toBe(
+    'rejected',
+  );
   api.mailWorks = false;
   const invitation = await inviteStaff(town, shop);
-  expect(await staffOf(shop)).toMatchObject([{ emailStatus: 'failed' }, { emailStatus: 'rejected' }]);
+  expect(await staffOf(shop)).toMatchObject([
+    { emailStatus: 'failed' },
+    { emailStatus: 'rejected' },
+  ]);
 
   api.mailWorks = true;
   expect(await invitationsOf(await town.signIn(invitation.email))).toHaveLength(1);
@@ -119,7 +142,10 @@ test.each([
   expect(await signOutReason(waiter)).toBe(reason);
   expect(api.everythingStored()).not.toMatch(new RegExp(`zuffa|${waiter.email}`, 'i'));
   expect(await madeBy()).toBe('Former staff');
-  expect(await shop.read('/home')).toMatchObject({ business: shop.business, commissionOwed: '1.00' });
+  expect(await shop.read('/home')).toMatchObject({
+    business: shop.business,
+    commissionOwed: '1.00',
+  });
   expect(await staffOf(shop)).toMatchObject([{ id: colleague.staffId }]);
   expect((await town.signIn(waiter.email)).user).toBeNull();
 });
@@ -133,7 +159,9 @@ test('closing a business removes its staff and withdraws its invitations', async
   expect(await signOutReason(receptionist)).toBe('business_closed');
   const traces = ['wurm', 'vespa', receptionist.email, invitation.email];
   expect(api.everythingStored()).not.toMatch(new RegExp(`\\b(${traces.join('|')})\\b`, 'i'));
-  expect(await outcome(accept(await town.signIn(invitation.email), invitation))).toBe('404 not_found');
+  expect(await outcome(accept(await town.signIn(invitation.email), invitation))).toBe(
+    '404 not_found',
+  );
 });
 
 test('staff choose their language but not their name', async () => {

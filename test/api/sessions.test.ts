@@ -7,7 +7,8 @@ import { signOutReason } from '../support/sessions';
 const { api, town } = await startApi();
 const DAY = 24 * 60;
 
-const refresh = ({ refreshToken }, more = {}) => api.anyone.post('/auth/refresh', { refreshToken, ...more });
+const refresh = ({ refreshToken }, more = {}) =>
+  api.anyone.post('/auth/refresh', { refreshToken, ...more });
 
 test('an access token lasts 15 minutes, and a refresh token 90 days from its last use', async () => {
   const guest = await town.customer();
@@ -74,7 +75,9 @@ test('the holder sees each phone with its model and last use, their own first', 
   const shop = await town.merchant();
   const { email } = shop;
   const signIn = async (deviceModel) =>
-    ok(api.anyone.post('/auth/session', { email, code: await town.requestCode(email), deviceModel }));
+    ok(
+      api.anyone.post('/auth/session', { email, code: await town.requestCode(email), deviceModel }),
+    );
   const [, till] = [await signIn('Left in a drawer'), await signIn(undefined)];
   await api.wait(89 * DAY, shop);
   await ok(refresh(till, { deviceModel: 'Pixel 8' }));
@@ -82,7 +85,12 @@ test('the holder sees each phone with its model and last use, their own first', 
   await api.wait(2 * DAY, shop);
 
   expect((await shop.read('/auth/sessions')).items).toEqual([
-    { id: expect.any(String), current: true, deviceModel: null, lastUsedAt: api.now().toISOString() },
+    {
+      id: expect.any(String),
+      current: true,
+      deviceModel: null,
+      lastUsedAt: api.now().toISOString(),
+    },
     { id: expect.any(String), current: false, deviceModel: 'Pixel 8', lastUsedAt: tillUsedAt },
   ]);
 });

@@ -8,9 +8,11 @@ import { ownNetwork } from '../support/town';
 const { api, town } = await startApi();
 
 const from = (address) => ({ 'X-Forwarded-For': address });
-const atOnce = (length, send) => tally(Promise.all(Array.from({ length }, (_, index) => send(index))));
+const atOnce = (length, send) =>
+  tally(Promise.all(Array.from({ length }, (_, index) => send(index))));
 const passMinutes = (minutes) => vi.setSystemTime(Date.now() + minutes * 60_000);
-const tryCode = (email, code, network = ownNetwork()) => api.anyone.post('/auth/session', { email, code }, network);
+const tryCode = (email, code, network = ownNetwork()) =>
+  api.anyone.post('/auth/session', { email, code }, network);
 const askCode = (email, network = ownNetwork()) =>
   api.anyone.post('/auth/code', { email }, network);
 const another = (code) => (code === '000000' ? '111111' : '000000');
@@ -70,17 +72,22 @@ test.each([
 ])('%s gets a code and is one account with %s', async (stored, typed) => {
   await ok(askCode(typed));
   await ok(tryCode(stored, await town.lastCode(stored)));
-  const { user } = await ok((await town.signIn(stored)).post('/me', { role: 'customer', name: 'Jo' }));
+  const { user } = await ok(
+    (await town.signIn(stored)).post('/me', { role: 'customer', name: 'Jo' }),
+  );
   expect((await ok(tryCode(typed, await town.requestCode(stored)))).user).toEqual(user);
 });
 
-test.each([true, false])('the first code survives a second request (mail works: %s)', async (works) => {
-  const email = town.newEmail();
-  const first = await town.requestCode(email);
-  api.mailWorks = works;
-  await askCode(email);
-  expect(await outcome(tryCode(email, first))).toBe('200');
-});
+test.each([true, false])(
+  'the first code survives a second request (mail works: %s)',
+  async (works) => {
+    const email = town.newEmail();
+    const first = await town.requestCode(email);
+    api.mailWorks = works;
+    await askCode(email);
+    expect(await outcome(tryCode(email, first))).toBe('200');
+  },
+);
 
 test('a code whose email was reported as failed works if it arrives after all', async () => {
   const email = town.newEmail();
@@ -96,19 +103,22 @@ test('a code whose email was reported as failed works if it arrives after all', 
 test.each([
   [8.9, '200'],
   [9, '401 wrong_sign_in_code'],
-])('a code is sent again until its 20th minute; %d minutes after its 21st it gives %s', async (minutes, expected) => {
-  const email = town.newEmail();
-  const first = await town.requestCode(email);
-  for (const gap of [9, 9, 2]) {
-    await api.wait(gap);
-    expect(await town.requestCode(email)).toBe(first);
-  }
-  await api.wait(1);
-  const second = await town.requestCode(email);
-  await api.wait(minutes);
-  expect(await outcome(tryCode(email, first))).toBe(expected);
-  expect(await outcome(tryCode(email, second))).toBe('200');
-});
+])(
+  'a code is sent again until its 20th minute; %d minutes after its 21st it gives %s',
+  async (minutes, expected) => {
+    const email = town.newEmail();
+    const first = await town.requestCode(email);
+    for (const gap of [9, 9, 2]) {
+      await api.wait(gap);
+      expect(await town.requestCode(email)).toBe(first);
+    }
+    await api.wait(1);
+    const second = await town.requestCode(email);
+    await api.wait(minutes);
+    expect(await outcome(tryCode(email, first))).toBe(expected);
+    expect(await outcome(tryCode(email, second))).toBe('200');
+  },
+);
 
 test('requests that arrive together all get the same code', async () => {
   const email = town.newEmail();
@@ -123,7 +133,10 @@ test('a network gets 10 wrong tries in 15 minutes and 25 a day, however they arr
   const code = await town.requestCode(email);
   const guess = () => tryCode(email, another(code), network);
 
-  expect(await atOnce(30, guess)).toEqual({ '401 wrong_sign_in_code': 10, '429 too_many_wrong_tries': 20 });
+  expect(await atOnce(30, guess)).toEqual({
+    '401 wrong_sign_in_code': 10,
+    '429 too_many_wrong_tries': 20,
+  });
   passMinutes(3);
   expect((await tryCode(email, code, network)).body.message).toBe(
     'The limit is 10 wrong codes in 15 minutes. Try again in 12 min.',
@@ -145,7 +158,10 @@ test('all networks together get 100 wrong tries and 100 codes a day for an addre
     '401 wrong_sign_in_code': 100,
     '429 too_many_wrong_tries_today': 10,
   });
-  expect(await atOnce(110, () => askCode(email))).toEqual({ 204: 99, '429 too_many_sign_in_codes_today': 11 });
+  expect(await atOnce(110, () => askCode(email))).toEqual({
+    204: 99,
+    '429 too_many_sign_in_codes_today': 11,
+  });
 });
 
 test.each([true, false])('asking for codes buys no more tries (mail works: %s)', async (works) => {
@@ -157,20 +173,28 @@ test.each([true, false])('asking for codes buys no more tries (mail works: %s)',
     await askCode(email);
     guesses.push(await tryCode(email, wrong, network));
   }
-  expect(await tally(guesses)).toEqual({ '401 wrong_sign_in_code': 10, '429 too_many_wrong_tries': 5 });
+  expect(await tally(guesses)).toEqual({
+    '401 wrong_sign_in_code': 10,
+    '429 too_many_wrong_tries': 5,
+  });
 });
 
 test('a right code costs no try, and clears none', async () => {
   const [email, network] = [town.newEmail(), ownNetwork()];
   await atOnce(9, () => tryCode(email, '000000', network));
-  for (let count = 0; count < 3; count++) await ok(tryCode(email, await town.requestCode(email), network));
+  for (let count = 0; count < 3; count++)
+    await ok(tryCode(email, await town.requestCode(email), network));
   expect(await outcome(tryCode(email, '000000', network))).toBe('401 wrong_sign_in_code');
   expect(await outcome(tryCode(email, '000000', network))).toBe('429 too_many_wrong_tries');
 });
 
 test.each([
   ['an IPv6 /64', (index) => `2001:db8:0:7:${index}::${index}`, '2001:db8:0:8::1'],
-  ['an IPv4 address', (index) => ['::ffff:192.0.2.7', `192.0.2.7:${index}`][index % 2], '192.0.2.8'],
+  [
+    'an IPv4 address',
+    (index) => ['::ffff:192.0.2.7', `192.0.2.7:${index}`][index % 2],
+    '192.0.2.8',
+  ],
 ])('nothing done from %s locks the owner out', async (_, addressAt, neighbour) => {
   vi.useFakeTimers({ toFake: ['Date'] });
   const email = town.newEmail();
@@ -220,6 +244,9 @@ test('a code that could not be sent is reported, and can be asked for again', as
 test('an address that the mail server rejects is blamed on its spelling', async () => {
   expect(await askCode('anna@gmail.invalid')).toMatchObject({
     status: 400,
-    body: { code: 'email_rejected', fields: { email: expect.stringContaining('Check how it is spelt') } },
+    body: {
+      code: 'email_rejected',
+      fields: { email: expect.stringContaining('Check how it is spelt') },
+    },
   });
 });

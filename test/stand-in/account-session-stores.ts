@@ -2,6 +2,7 @@ import { find, ordered, update, where, without, type Tables } from './tables';
 import type { Stores } from '../../server/src/features/queries';
 
 export function sessionStores(t: Tables, profile): Pick<Stores, 'auth' | 'codes'> {
+  const goodCode = (hashed, now) => where(t.codes, hashed).find(({ expiresAt }) => expiresAt > now);
   const openSessionsOf = (userId) => where(t.sessions, { userId, endedBecause: null });
 
   return {
@@ -18,8 +19,9 @@ export function sessionStores(t: Tables, profile): Pick<Stores, 'auth' | 'codes'
         else t.codes.push(code);
         return (earlier ?? code).seed;
       },
-      async consume(owner, codeHash, now) {
-        const code = where(t.codes, { ...owner, codeHash }).find((each) => each.expiresAt > now);
+      isGood: async (hashed, now) => goodCode(hashed, now) !== undefined,
+      async consume(hashed, now) {
+        const code = goodCode(hashed, now);
         t.codes = t.codes.filter((each) => each !== code);
         return code !== undefined;
       },

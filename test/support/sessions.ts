@@ -12,5 +12,9 @@ export async function signOutReason(phone) {
 
 /** The body of a change of address, with a fresh code from each of the two. */
 export async function emailChange(town, person, email = town.newEmail()) {
-  return { email, currentCode: await town.requestCode(person.email), code: await town.requestCode(email) };
+  return {
+    email,
+    currentCode: await town.requestCode(person.email),
+    code: await town.requestCode(email),
+  };
 }
