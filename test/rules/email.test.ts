@@ -62,9 +62,7 @@ test('every address that release 1.0.0 stored is read as itself', () => {
   const stored = fc
     .stringMatching(/^[a-z0-9_'+.-]{1,12}@([a-z0-9-]{1,8}\.){1,3}[a-z]{2,6}$/)
     .filter((email) => z.regexes.email.test(email));
-  fc.assert(
-    fc.property(stored, (email) => readEmail(email).value === email),
-  );
+  fc.assert(fc.property(stored, (email) => readEmail(email).value === email));
 });
 
 test('an address that was read, or then shown, reads the same again', () => {

@@ -7,8 +7,8 @@ export function sessionStores(t: Tables, profile): Pick<Stores, 'auth' | 'codes'
 
   return {
     codes: {
-      async stopResendingOld(owner, now) {
-        for (const code of where(t.codes, owner)) {
+      async stopResendingOld({ emailHash, purpose }, now) {
+        for (const code of where(t.codes, { emailHash, purpose })) {
           if (code.resendUntil < now || code.expiresAt <= now) code.seed = null;
         }
       },

@@ -39,6 +39,7 @@ export const STRANGERS = {
   getHome: everyRole(SUCCESS),
   listBusinesses: everyRole(SUCCESS),
   getBusiness: everyRole(SUCCESS),
+  reportBusiness: everyRole(SUCCESS),
   updateBusiness: businesses(NOT_THEIRS),
   uploadLogo: businesses(NOT_THEIRS),
   removeLogo: businesses(NOT_THEIRS),
@@ -51,6 +52,9 @@ export const STRANGERS = {
   inviteMerchant: { accommodation: SUCCESS },
   moveAgreement: businesses(NOT_THEIRS),
   resendInvitation: { accommodation: NOT_THEIRS },
+  listInvitableMerchants: { accommodation: SUCCESS },
+  listMerchantTowns: { accommodation: SUCCESS },
+  getWelcomePage: { accommodation: SUCCESS },
   listVouchers: { customer: SUCCESS },
   getVoucher: { customer: NOT_THEIRS },
   activateVoucher: { customer: '409 no_active_stay' },
@@ -74,7 +78,12 @@ export const REFUSED = {
 };
 
 /** A stranger's list is empty on every other route. */
-export const LISTS_FOR_ANYONE = ['listBusinesses', 'listSessions'];
+export const LISTS_FOR_ANYONE = [
+  'listBusinesses',
+  'listInvitableMerchants',
+  'listMerchantTowns',
+  'listSessions',
+];
 
 /**
  * What the staff of the sample's own businesses get. Any route or kind left out must be refused.
@@ -95,6 +104,7 @@ export const OWN_STAFF = {
   getWriteStatus: businesses(SUCCESS),
   listBusinesses: businesses(SUCCESS),
   getBusiness: businesses(SUCCESS),
+  reportBusiness: businesses(SUCCESS),
   checkIn: { accommodation: SUCCESS },
   getStay: { accommodation: SUCCESS },
   changeStayDates: { accommodation: SUCCESS },

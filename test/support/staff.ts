@@ -8,6 +8,6 @@ export function inviteStaff(town, owner, fields = {}) {
 export async function hire(town, owner, fields = {}) {
   const { id: staffId, email } = await inviteStaff(town, owner, fields);
   const person = await town.signIn(email);
-  const { user, business } = await ok(person.post(`/staff/${staffId}/accept`, {}));
+  const { user, business } = await ok(person.post(`/staff/${staffId}/accept`));
   return { ...person, user, business, id: business.id, staffId };
 }

@@ -28,8 +28,6 @@ export const emailChange = z.object({
 
 export const staffForm = z.object({ name: field.line(LIMITS.nameLength), email: field.email });
 
-export const languageChoice = z.object({ language });
-
 const customerFields = z.object({
   name: field.line(LIMITS.nameLength),
   phone: field.phone().optional(),

@@ -1,5 +1,5 @@
 import { byId, type RouteGroup } from './route';
-import { languageChoice, staffForm } from '../inputs/accounts';
+import { staffForm } from '../inputs/accounts';
 import { staffInvitation, staffMember } from '../records/staff';
 import { profile } from '../records/user';
 import { pageOf } from '../records/values';
@@ -58,7 +58,6 @@ export const staffRoutes = {
     // A user with a role is admitted so that a retry can be answered. Anything else is refused.
     access: 'useSession',
     params: byId,
-    body: languageChoice,
     reply: profile,
   },
 } as const satisfies RouteGroup;

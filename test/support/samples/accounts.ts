@@ -42,6 +42,6 @@ export const accountSamples = {
   },
   async joinStaff({ town, shop }) {
     const { id, email } = await inviteStaff(town, shop);
-    return { by: await town.signIn(email), id, body: { language: 'it' } };
+    return { by: await town.signIn(email), id };
   },
 };

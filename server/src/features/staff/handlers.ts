@@ -29,5 +29,6 @@ export const staffHandlers = {
     return { items: open.map((each) => presentStaffInvitation(context, each)), nextCursor: null };
   },
 
-  joinStaff: async (context, input) => presentProfile(context, await joinStaff(context, input)),
+  joinStaff: async (context, { params }) =>
+    presentProfile(context, await joinStaff(context, params.id)),
 } satisfies Partial<Handlers>;

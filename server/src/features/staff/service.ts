@@ -1,4 +1,4 @@
-import { can, type InputOf } from '@ospiva/contract';
+import { can } from '@ospiva/contract';
 
 import type { StaffInvitationRecord } from './records';
 import { staffStatus } from './status';
@@ -28,10 +28,7 @@ async function getInvitation(
   return orNotFound(invitations.find((invitation) => invitation.id === id));
 }
 
-export function joinStaff(
-  context: UserContext,
-  { params: { id }, body: { language } }: InputOf<'joinStaff'>,
-): Promise<ProfileRecord> {
+export function joinStaff(context: UserContext, id: string): Promise<ProfileRecord> {
   return writeOnce(context, {
     recordId: context.user.id,
     async write(stores) {
@@ -50,7 +47,6 @@ export function joinStaff(
         role: business.type,
         employerId: business.id,
         name,
-        language,
       });
       await stores.staff.markJoined(id, user.id);
     },
