@@ -1,7 +1,7 @@
 import { ROUTES, type ReplyOf, type RequestOf, type Route, type RouteName } from '@ospiva/contract';
 
 import type { Context, UserContext } from '../../server/src/context';
-import { admitAddress } from '../../server/src/features/auth/service';
+import { signInVerifiedEmail } from '../../server/src/features/auth/service';
 import { handlers } from '../../server/src/features/handlers';
 
 type AnyHandler = (context: UserContext, input: object, request: object) => Promise<unknown>;
@@ -18,7 +18,7 @@ export class Resident {
     email: string,
     body: RequestOf<'createProfile'>['body'],
   ): Promise<Resident> {
-    const { profile } = await admitAddress(world.db, email, world.now);
+    const { profile } = await signInVerifiedEmail(world.db, email, world.now);
     const resident = new Resident(world, profile);
     await resident.call('createProfile', { body });
     resident.profile = (await world.db.users.findProfile(profile.user.id)) ?? profile;
