@@ -6,7 +6,13 @@ import { Queries } from '../../db/queries';
 
 const BATCH = 1000;
 
-const EXPIRING_TABLES = ['sign_in_codes', 'tokens', 'sessions', 'idempotency_keys'] as const;
+const EXPIRING_TABLES = [
+  'sign_in_codes',
+  'tokens',
+  'sessions',
+  'idempotency_keys',
+  'staff_members',
+] as const;
 
 export class HousekeepingQueries extends Queries {
   async deleteExpired(now: Date): Promise<void> {
