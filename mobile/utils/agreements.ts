@@ -1,4 +1,11 @@
-import type { Agreement, BusinessSummary, Role } from '@ospiva/contract';
+import {
+  validateAgreementMove,
+  type Agreement,
+  type BusinessRole,
+  type BusinessSummary,
+  type RequestOf,
+  type Role,
+} from '@ospiva/contract';
 
 export function partnerIn(agreement: Agreement, viewer: Role): BusinessSummary {
   return viewer === 'merchant' ? agreement.accommodation : agreement.merchant;
@@ -33,6 +40,34 @@ export function eventsOf({
   return events;
 }
 
-export function needsResending({ status, emailSent }: Agreement, viewer: Role): boolean {
+export function awaitsEmail({ status, emailSent }: Agreement, viewer: Role): boolean {
   return viewer === 'accommodation' && status === 'pending' && !emailSent;
+}
+
+type MoveRequest = RequestOf<'moveAgreement'>;
+
+const MOVES = {
+  accept: { from: 'pending', status: 'active' },
+  decline: { from: 'pending', status: 'declined' },
+  declineAndBlock: { from: 'pending', status: 'declined', block: true },
+  withdraw: { from: 'pending', status: 'ended' },
+  end: { from: 'active', status: 'ended' },
+  block: { from: 'declined', status: 'declined', block: true },
+  unblock: { from: 'declined', status: 'declined', block: false },
+} as const satisfies Record<string, MoveRequest['body']>;
+export type Move = keyof typeof MOVES;
+
+export function moveRequest({ id }: Agreement, move: Move): MoveRequest {
+  return { params: { id }, body: MOVES[move] };
+}
+
+const PARTINGS = ['decline', 'withdraw', 'end'] as const;
+export type Parting = (typeof PARTINGS)[number];
+
+/** The way out that the viewer's side has, if it has one. */
+export function partingOf({ status }: Agreement, viewer: BusinessRole): Parting | undefined {
+  return PARTINGS.find(
+    (move) =>
+      MOVES[move].from === status && !validateAgreementMove(status, MOVES[move].status, viewer),
+  );
 }

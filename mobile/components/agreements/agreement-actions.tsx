@@ -1,77 +1,132 @@
-import { validateAgreementMove, type Agreement, type BusinessRole } from '@ospiva/contract';
-import type { ReactNode } from 'react';
+import { validateAcceptance, type AgreementDetail, type BusinessRole } from '@ospiva/contract';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FailureNotice, Footer, toast, useConfirm } from '@/components/ui';
-import { useFormat } from '@/i18n/format';
+import { Button, FailureNotice, Footer, Notice, toast, WriteNotice } from '@/components/ui';
+import { errorText } from '@/i18n/errors';
 import { useStack, type AccommodationRoutes } from '@/navigation/routes';
 import { failedWith } from '@/services/api/failure';
-import { useUser } from '@/store/runtime';
-import { useWrite } from '@/store/writes';
-import { partnerIn } from '@/utils/agreements';
+import { useMoveAgreement } from '@/store/agreements';
+import { isUnconfirmed } from '@/store/attempts';
+import { moveRequest, partingOf, type Move, type Parting } from '@/utils/agreements';
 
-const MOVES = { accept: 'active', decline: 'declined', withdraw: 'ended', end: 'ended' } as const;
-type Move = keyof typeof MOVES;
+import { PartingDialog } from './parting-dialog';
 
-/** The footer of an agreement: whatever the viewer's side may do in its present state. */
-export function AgreementActions({ agreement }: { agreement: Agreement }): ReactNode {
+interface ButtonsProps {
+  agreement: AgreementDetail;
+  busy: boolean;
+  onMove(move: Move): void;
+}
+
+function MerchantButtons({ agreement, busy, onMove }: ButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  if (agreement.status === 'declined') {
+    const move = agreement.blocked ? 'unblock' : 'block';
+    return (
+      <Button
+        variant="outline"
+        tone={agreement.blocked ? 'primary' : 'danger'}
+        icon="block"
+        label={t(`agreements.${move}.label`)}
+        busy={busy}
+        onPress={() => onMove(move)}
+      />
+    );
+  }
+  if (agreement.status !== 'pending') return null;
+
+  const obstacle = validateAcceptance(agreement);
+  return obstacle ? (
+    <Notice tone="neutral" icon="info" title={errorText(obstacle)} />
+  ) : (
+    <Button
+      icon="done"
+      label={t('agreements.accept.label')}
+      busy={busy}
+      onPress={() => onMove('accept')}
+    />
+  );
+}
+
+function InviteAgain({ agreement }: { agreement: AgreementDetail }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStack<AccommodationRoutes>();
-  const confirm = useConfirm();
-  const role = useUser().role as BusinessRole;
-  const name = useFormat().name(partnerIn(agreement, role));
-  const write = useWrite('moveAgreement');
-  const { id, status, merchant } = agreement;
+  const { canInviteAgain, invitationRefusal, merchant } = agreement;
+  if (invitationRefusal)
+    return <Notice tone="neutral" icon="info" title={errorText(invitationRefusal)} />;
+  return (
+    canInviteAgain && (
+      <Button
+        icon="mail"
+        label={t('agreements.inviteAgain')}
+        onPress={() => navigation.navigate('Invitation', { merchant })}
+      />
+    )
+  );
+}
 
-  const make = async (move: Move): Promise<void> => {
-    try {
-      await write.mutateAsync({ params: { id }, body: { status: MOVES[move], from: status } });
-      toast(t(`agreements.${move}.done`));
-    } catch (error) {
-      // A dialog stays open on failure, but has nothing left to ask if the other side acted first.
-      if (move !== 'accept' && !failedWith(error, 'agreement_changed')) throw error;
-    }
+/** The footer of an agreement: whatever the viewer's side may do in its present state. */
+export function AgreementActions({
+  agreement,
+  role,
+}: {
+  agreement: AgreementDetail;
+  role: BusinessRole;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [lastMove, setLastMove] = useState<Move>();
+  const write = useMoveAgreement(
+    agreement.id,
+    () => lastMove && toast(t(`agreements.${lastMove}.done`)),
+  );
+  const make = (move: Move): void => {
+    setLastMove(move);
+    void write.send(moveRequest(agreement, move));
   };
-  const may = (move: Move): boolean => validateAgreementMove(status, MOVES[move], role) === null;
-  const parting = status === 'active' ? 'end' : (['decline', 'withdraw'] as const).find(may);
-  const mayInviteAgain = role === 'accommodation' && !parting && !merchant.closed;
-  const overtaken = failedWith(write.error, 'agreement_changed');
-  const error = overtaken || write.variables?.body.status === 'active' ? write.error : null;
-  if (!parting && !mayInviteAgain && !error) return null;
+  const parting = partingOf(agreement, role);
+  const [asking, setAsking] = useState<Parting>();
+  // The other side has moved first, so there is nothing left to ask.
+  if (asking && asking !== parting) setAsking(undefined);
 
+  const isGone = agreement.accommodation.closed || agreement.merchant.closed;
+  const isOver = isGone || (role === 'merchant' && agreement.status === 'ended');
+  if (isOver && !write.error) return null;
+
+  const busy = write.status === 'sending';
+  const outcome = failedWith(write.error, 'agreement_changed') ? (
+    <FailureNotice error={write.error} detail={t('agreements.overtaken')} />
+  ) : (
+    <WriteNotice write={write} />
+  );
   return (
     <Footer>
-      <FailureNotice error={error} detail={overtaken ? t('agreements.overtaken') : undefined} />
-      {may('accept') && (
-        <Button
-          icon="done"
-          label={t('agreements.accept.label')}
-          busy={write.isPending}
-          onPress={() => make('accept')}
+      {asking ? (
+        <PartingDialog
+          {...{ agreement, role, write }}
+          parting={asking}
+          onConfirm={make}
+          onClose={() => setAsking(undefined)}
         />
+      ) : (
+        outcome
       )}
-      {parting && (
-        <Button
-          variant="text"
-          tone="danger"
-          label={t(`agreements.${parting}.label`)}
-          disabled={write.isPending}
-          onPress={() =>
-            confirm({
-              title: t(`agreements.${parting}.question`, { name }),
-              message: t(`agreements.${parting}.explanation`),
-              confirmLabel: t(`agreements.${parting}.label`),
-              action: () => make(parting),
-            })
-          }
-        />
-      )}
-      {mayInviteAgain && (
-        <Button
-          icon="mail"
-          label={t('agreements.inviteAgain')}
-          onPress={() => navigation.navigate('Invitation', { merchant })}
-        />
+      {!isOver && !isUnconfirmed(write) && (
+        <>
+          {role === 'merchant' ? (
+            <MerchantButtons agreement={agreement} busy={busy && !asking} onMove={make} />
+          ) : (
+            <InviteAgain agreement={agreement} />
+          )}
+          {parting && (
+            <Button
+              variant="text"
+              tone="danger"
+              label={t(`agreements.${parting}.label`)}
+              disabled={busy}
+              onPress={() => setAsking(parting)}
+            />
+          )}
+        </>
       )}
     </Footer>
   );

@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { BusinessHeading } from '@/components/businesses/business-heading';
-import { Card, CardFoot, Column, FactRow, Text, Touchable } from '@/components/ui';
+import { Card, CardFoot, Column, FactRow, Touchable } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useStack, type BusinessRoutes } from '@/navigation/routes';
 import { useUser } from '@/store/runtime';
-import { eventsOf, needsResending, partnerIn, type AgreementEvent } from '@/utils/agreements';
+import { awaitsEmail, eventsOf, type AgreementEvent } from '@/utils/agreements';
 
 import { EmailRetry } from './email-retry';
+import { PartnerHeading } from './partner-heading';
 import { AGREEMENT_TONES } from './tones';
 
 export function AgreementCard({ agreement }: { agreement: Agreement }): ReactNode {
@@ -19,33 +19,29 @@ export function AgreementCard({ agreement }: { agreement: Agreement }): ReactNod
   const format = useFormat();
   const navigation = useStack<BusinessRoutes>();
   const { role } = useUser();
-  const { id, status, vouchersRegistered, saved, currency } = agreement;
+  const { id, status, partnerVouchers, partnerSaved, currency } = agreement;
   const latest = eventsOf(agreement).pop() as AgreementEvent;
   return (
     <Card tone={AGREEMENT_TONES[status]} style={styles.card}>
       <Touchable onPress={() => navigation.navigate('Agreement', { id })} style={styles.summary}>
-        <BusinessHeading business={partnerIn(agreement, role)}>
-          <Text variant="caption" ink={AGREEMENT_TONES[status]}>
-            {t(`agreements.since.${latest.kind}`, { day: format.shortDay(latest.at) })}
-          </Text>
-        </BusinessHeading>
-        {status === 'active' && (
+        <PartnerHeading
+          agreement={agreement}
+          state={t(`agreements.since.${latest.kind}`, { day: format.shortDay(latest.at) })}
+        />
+        {(status === 'active' || partnerVouchers > 0) && (
           <CardFoot>
-            <FactRow
-              label={t('agreements.vouchersRegistered')}
-              value={String(vouchersRegistered)}
-            />
+            <FactRow label={t('agreements.vouchersRegistered')} value={String(partnerVouchers)} />
             <FactRow
               label={t('agreements.guestsSaved')}
-              value={format.money(saved, currency)}
+              value={format.money(partnerSaved, currency)}
               ink="success"
             />
           </CardFoot>
         )}
       </Touchable>
-      {needsResending(agreement, role) && (
+      {awaitsEmail(agreement, role) && (
         <Column gap="sm" style={styles.retry}>
-          <EmailRetry key={id} agreementId={id} />
+          <EmailRetry key={id} agreement={agreement} />
         </Column>
       )}
     </Card>

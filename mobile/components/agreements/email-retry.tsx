@@ -1,28 +1,31 @@
+import type { Agreement } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FailureNotice, Notice, toast } from '@/components/ui';
-import { useWrite } from '@/store/writes';
+import { IconLine, Notice, toast, WriteButton } from '@/components/ui';
+import { useResendInvitation } from '@/store/invitations';
 
-export function EmailRetry({ agreementId }: { agreementId: string }): ReactNode {
+/** For an invitation whose email has not gone: that it is going, or the way to try again. */
+export function EmailRetry({ agreement }: { agreement: Agreement }): ReactNode {
   const { t } = useTranslation();
-  const resend = useWrite(
-    'resendInvitation',
-    ({ emailSent }) => emailSent && toast(t('agreements.emailSent')),
-  );
+  const { id, emailSending } = agreement;
+  const resend = useResendInvitation(id, ({ emailSent }) => {
+    if (emailSent) toast(t('agreements.emailSent'));
+  });
+  if (emailSending) return <IconLine icon="mail">{t('agreements.emailSending')}</IconLine>;
+
   return (
     <>
-      <Button
+      <WriteButton
+        write={resend}
         compact
         variant="outline"
         tone="failure"
         icon="mail"
         label={t('agreements.emailNotSent')}
-        busy={resend.isPending}
-        onPress={() => resend.mutate({ params: { id: agreementId } })}
+        onPress={() => resend.send({ params: { id } })}
       />
-      <FailureNotice error={resend.error} />
-      {resend.data?.emailSent === false && (
+      {resend.reply?.emailSent === false && !resend.reply.emailSending && (
         <Notice urgent tone="failure" icon="alert" title={t('agreements.emailFailedAgain')} />
       )}
     </>

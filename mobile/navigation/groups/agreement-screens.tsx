@@ -2,13 +2,19 @@ import type { BusinessSummary } from '@ospiva/contract';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { InvitationScreen } from '@/screens/accommodation/invitation-screen';
+import { InvitationsScreen } from '@/screens/accommodation/invitations-screen';
 import { InviteMerchantScreen } from '@/screens/accommodation/invite-merchant-screen';
+import { WelcomeGuestsScreen } from '@/screens/accommodation/welcome-guests-screen';
+import { AcceptAllScreen } from '@/screens/merchant/accept-all-screen';
 import { AgreementScreen } from '@/screens/shared/agreement-screen';
 
 export type AgreementRoutes = {
   Agreement: { id: string };
+  AcceptAll: undefined;
   InviteMerchant: undefined;
   Invitation: { merchant: BusinessSummary };
+  Invitations: { merchants: BusinessSummary[] };
+  WelcomeGuests: undefined;
 };
 
 const { Screen } = createNativeStackNavigator<AgreementRoutes>();
@@ -16,6 +22,7 @@ const { Screen } = createNativeStackNavigator<AgreementRoutes>();
 export const agreementScreens = (
   <>
     <Screen name="Agreement" component={AgreementScreen} />
+    <Screen name="AcceptAll" component={AcceptAllScreen} />
   </>
 );
 
@@ -23,5 +30,7 @@ export const invitationScreens = (
   <>
     <Screen name="InviteMerchant" component={InviteMerchantScreen} />
     <Screen name="Invitation" component={InvitationScreen} />
+    <Screen name="Invitations" component={InvitationsScreen} />
+    <Screen name="WelcomeGuests" component={WelcomeGuestsScreen} />
   </>
 );

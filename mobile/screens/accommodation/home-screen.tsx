@@ -4,17 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { BusinessGreeting } from '@/components/home/business-greeting';
 import { HomeHeader } from '@/components/home/home-header';
-import { Button, LoadedBody, MenuRow, Screen, StatTiles } from '@/components/ui';
+import { WaitingCheckIns } from '@/components/stays/waiting-check-ins';
+import { LoadedBody, MenuRow, Screen } from '@/components/ui';
+import { Reception } from '@/components/welcome/reception';
 import { useFormat } from '@/i18n/format';
-import { useStack, type AccommodationRoutes, type Presence } from '@/navigation/routes';
+import { useStack, type AccommodationRoutes } from '@/navigation/routes';
+import { useOpenTab } from '@/navigation/use-open-tab';
 import { useHome } from '@/store/home';
 
 function Overview({ home }: { home: AccommodationHome }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useStack<AccommodationRoutes>();
-  const showGuests = (presence?: Presence): void =>
-    navigation.navigate('Tabs', { screen: 'Customers', params: { presence } });
+  const openTab = useOpenTab();
   const { active, pending, unsent } = home.agreements;
   const partnerships =
     active + pending > 0
@@ -24,41 +26,21 @@ function Overview({ home }: { home: AccommodationHome }): ReactNode {
   return (
     <>
       <BusinessGreeting business={home.business} date={format.fullDay(home.today)} />
-      <StatTiles
-        stats={[
-          {
-            icon: 'bed',
-            tone: 'primary',
-            label: t('home.guestsInHouse'),
-            value: home.guestsInHouse,
-            onPress: () => showGuests('inHouse'),
-          },
-          {
-            icon: 'arrival',
-            tone: 'success',
-            label: t('home.arrivalsToday'),
-            value: home.arrivalsToday,
-            onPress: () => showGuests('arriving'),
-          },
-        ]}
-      />
-      <Button
-        icon="checkIn"
-        label={t('checkIn.title')}
-        onPress={() => navigation.navigate('CheckInDates')}
-      />
-      <MenuRow
-        icon="people"
-        title={t('customers.accommodation.title')}
-        detail={t('home.guestsHint')}
-        onPress={showGuests}
-      />
+      <WaitingCheckIns />
+      <Reception home={home} />
       <MenuRow
         icon="agreement"
         tone={unsent > 0 ? 'failure' : 'success'}
         title={t('agreements.title')}
         detail={unsent > 0 ? t('home.unsentEmails', { count: unsent }) : partnerships}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Agreements' })}
+        onPress={() => openTab('Agreements')}
+      />
+      <MenuRow
+        icon="welcome"
+        tone="berry"
+        title={t('guestWelcome.title')}
+        detail={t('guestWelcome.hint')}
+        onPress={() => navigation.navigate('WelcomeGuests')}
       />
       <MenuRow
         icon="person"

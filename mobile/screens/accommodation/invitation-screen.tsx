@@ -1,23 +1,16 @@
-import { invitationForm, type Agreement } from '@ospiva/contract';
-import type { ReactNode } from 'react';
+import { invitationMessage, type Agreement } from '@ospiva/contract';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DailyLimit } from '@/components/agreements/daily-limit';
+import { InvitationFields } from '@/components/agreements/invitation-fields';
 import { BusinessHeading } from '@/components/businesses/business-heading';
-import {
-  Body,
-  Button,
-  Card,
-  FailureNotice,
-  Footer,
-  FormField,
-  Notice,
-  Screen,
-  toast,
-} from '@/components/ui';
+import { Body, Card, Footer, Screen, toast, WriteButton } from '@/components/ui';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useWriteForm } from '@/hooks/use-write-form';
 import type { AccommodationRoutes, ScreenProps } from '@/navigation/routes';
-import { useWrite } from '@/store/writes';
+import { failedWith } from '@/services/api/failure';
+import { useInviteMerchant } from '@/store/invitations';
 
 export function InvitationScreen({
   navigation,
@@ -25,7 +18,8 @@ export function InvitationScreen({
 }: ScreenProps<AccommodationRoutes, 'Invitation'>): ReactNode {
   const { t } = useTranslation();
   const { merchant } = route.params;
-  const invitation = useWrite('inviteMerchant');
+  const [sent, setSent] = useState<Agreement>();
+  const write = useInviteMerchant(merchant.id, setSent);
   const showAgreement = ({ id, emailSent }: Agreement): void => {
     if (emailSent) toast(t('invite.sent'));
     navigation.reset({
@@ -35,13 +29,18 @@ export function InvitationScreen({
       ],
     });
   };
-  const { form, submit, failure, saving, dirty } = useSchemaForm(
-    invitationForm,
-    { merchantId: merchant.id, message: '' },
-    (body) => invitation.mutateAsync({ body }),
-    showAgreement,
-  );
-  useLeaveGuard(dirty);
+  const { form, submit, state, dirty } = useWriteForm({
+    schema: invitationMessage,
+    defaultValues: { message: write.request?.body.message ?? '' },
+    write,
+    send: ({ message }) => write.send({ body: { merchantId: merchant.id, message } }),
+  });
+  // An invitation cannot be changed once it has gone, so later edits are no reason to stay.
+  useLeaveGuard(dirty && !sent, state);
+  const finish = useEffectEvent(showAgreement);
+  useEffect(() => {
+    if (sent) finish(sent);
+  }, [sent]);
 
   return (
     <Screen title={t('invite.title')}>
@@ -49,23 +48,14 @@ export function InvitationScreen({
         <Card onPress={() => navigation.navigate('Business', { id: merchant.id })}>
           <BusinessHeading business={merchant} />
         </Card>
-        <FormField
-          form={form}
-          name="message"
-          label={t('invite.message')}
-          placeholder={t('invite.messageHint')}
-          multiline
-        />
-        <Notice
-          tone="primary"
-          icon="mail"
-          title={t('invite.nextTitle')}
-          detail={t('invite.next')}
-        />
+        <InvitationFields form={form} />
       </Body>
       <Footer>
-        <FailureNotice error={failure} />
-        <Button icon="mail" label={t('invite.send')} busy={saving} onPress={submit} />
+        {failedWith(write.error, 'too_many_invitations') ? (
+          <DailyLimit reached />
+        ) : (
+          <WriteButton write={state} icon="mail" label={t('invite.send')} onPress={submit} />
+        )}
       </Footer>
     </Screen>
   );

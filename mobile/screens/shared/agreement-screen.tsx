@@ -1,117 +1,113 @@
-import type { AgreementDetail, BusinessRole } from '@ospiva/contract';
+import { isOpenAgreement, type AgreementDetail, type BusinessRole } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AgreementActions } from '@/components/agreements/agreement-actions';
+import { AgreementRate } from '@/components/agreements/agreement-rate';
+import { AgreementResults } from '@/components/agreements/agreement-results';
 import { EmailRetry } from '@/components/agreements/email-retry';
+import { PartnerHeading } from '@/components/agreements/partner-heading';
 import { Timeline } from '@/components/agreements/timeline';
 import { AGREEMENT_TONES } from '@/components/agreements/tones';
-import { BusinessHeading } from '@/components/businesses/business-heading';
-import { CommissionRate } from '@/components/till/commission-rate';
+import { ReportButton } from '@/components/support/report-button';
 import {
-  Badge,
   Card,
   CardFoot,
   IconLine,
   LoadedBody,
-  Row,
+  Notice,
   Screen,
   SectionTitle,
-  StatTiles,
   Text,
 } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 import { useStack, type BusinessRoutes, type ScreenProps } from '@/navigation/routes';
-import { useRead } from '@/store/reads';
+import { useAgreement } from '@/store/agreements';
 import { useUser } from '@/store/runtime';
-import { needsResending, partnerIn } from '@/utils/agreements';
+import { awaitsEmail, partnerIn } from '@/utils/agreements';
 
-function Details({ agreement }: { agreement: AgreementDetail }): ReactNode {
+interface Props {
+  agreement: AgreementDetail;
+  role: BusinessRole;
+}
+
+function Partner({ agreement, role }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useStack<BusinessRoutes>();
-  const role = useUser().role as BusinessRole;
   const partner = partnerIn(agreement, role);
-  const {
-    id,
-    status,
-    message,
-    currency,
-    commissionPerVoucher,
-    partnerDescription,
-    vouchersRegistered,
-  } = agreement;
-  const isOpen = status === 'pending' || status === 'active';
+  const { status, partnerDescription } = agreement;
+  return (
+    <Card
+      tone={AGREEMENT_TONES[status]}
+      onPress={
+        partner.closed ? undefined : () => navigation.navigate('Business', { id: partner.id })
+      }
+    >
+      <PartnerHeading agreement={agreement} state={t(`agreements.status.${status}`)} />
+      {!partner.closed && (
+        <CardFoot>
+          <IconLine icon="place" numberOfLines={2}>
+            {format.address(partner)}
+          </IconLine>
+          {partnerDescription !== '' && (
+            <Text variant="detail" numberOfLines={3}>
+              {partnerDescription}
+            </Text>
+          )}
+        </CardFoot>
+      )}
+    </Card>
+  );
+}
 
+function Details({ agreement, role }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { id, status, message } = agreement;
+  const partner = partnerIn(agreement, role);
+  const note = message && (
+    <>
+      <SectionTitle>{t(`agreements.${role}.message`)}</SectionTitle>
+      <Card>
+        <Text selectable>{message}</Text>
+      </Card>
+    </>
+  );
   return (
     <>
-      <Card
-        tone={AGREEMENT_TONES[status]}
-        onPress={
-          partner.closed ? undefined : () => navigation.navigate('Business', { id: partner.id })
-        }
-      >
-        <BusinessHeading business={partner}>
-          <Row>
-            <Badge tone={AGREEMENT_TONES[status]} label={t(`agreements.status.${status}`)} />
-          </Row>
-        </BusinessHeading>
-        {!partner.closed && (
-          <CardFoot>
-            <IconLine icon="place" numberOfLines={2}>
-              {format.address(partner)}
-            </IconLine>
-            {partnerDescription !== '' && (
-              <Text variant="detail" numberOfLines={3}>
-                {partnerDescription}
-              </Text>
-            )}
-          </CardFoot>
-        )}
-      </Card>
-      {needsResending(agreement, role) && <EmailRetry agreementId={id} />}
-      {isOpen && commissionPerVoucher && (
-        <CommissionRate rate={commissionPerVoucher} currency={currency} />
-      )}
-      {(status === 'active' || vouchersRegistered > 0) && (
-        <StatTiles
-          stats={[
-            {
-              icon: 'voucher',
-              tone: 'primary',
-              label: t('agreements.vouchersRegistered'),
-              value: vouchersRegistered,
-            },
-            {
-              icon: 'wallet',
-              tone: 'success',
-              label: t('agreements.guestsSaved'),
-              value: format.money(agreement.saved, currency),
-            },
-          ]}
+      <Partner agreement={agreement} role={role} />
+      {status === 'active' && !partner.active && (
+        <Notice
+          tone="warning"
+          icon="alert"
+          title={t('agreements.suspended', { name: partner.name })}
+          detail={t('agreements.suspendedHint')}
         />
       )}
-      {message && (
-        <>
-          <SectionTitle>{t(`agreements.${role}.message`)}</SectionTitle>
-          <Card>
-            <Text selectable>{message}</Text>
-          </Card>
-        </>
-      )}
+      {awaitsEmail(agreement, role) && <EmailRetry agreement={agreement} />}
+      {isOpenAgreement(status) && <AgreementRate agreement={agreement} />}
+      {status === 'pending' && note}
+      <AgreementResults agreement={agreement} />
+      {status !== 'pending' && note}
       <SectionTitle>{t('agreements.timeline')}</SectionTitle>
       <Timeline agreement={agreement} />
+      {role === 'merchant' && !partner.closed && (
+        <ReportButton businessId={partner.id} agreementId={id} />
+      )}
     </>
   );
 }
 
 export function AgreementScreen({ route }: ScreenProps<BusinessRoutes, 'Agreement'>): ReactNode {
   const { t } = useTranslation();
-  const query = useRead('getAgreement', { params: route.params });
+  const role = useUser().role as BusinessRole;
+  const query = useAgreement(route.params.id);
   return (
     <Screen title={t('agreements.one')}>
-      <LoadedBody query={query}>{(agreement) => <Details agreement={agreement} />}</LoadedBody>
-      {query.data && <AgreementActions agreement={query.data} />}
+      <LoadedBody query={query}>
+        {(agreement) => <Details agreement={agreement} role={role} />}
+      </LoadedBody>
+      {query.data && <AgreementActions agreement={query.data} role={role} />}
     </Screen>
   );
 }

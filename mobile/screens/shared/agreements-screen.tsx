@@ -1,13 +1,25 @@
-import type { AgreementStatus, BusinessRole } from '@ospiva/contract';
-import type { ReactNode } from 'react';
+import { AGREEMENT_STATUSES, type AgreementStatus, type BusinessRole } from '@ospiva/contract';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AgreementCard } from '@/components/agreements/agreement-card';
 import { AGREEMENT_TONES } from '@/components/agreements/tones';
-import { Badge, Button, List, Row, Screen, SearchBox, TabHeader, Text } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  Chip,
+  ChipStrip,
+  List,
+  Row,
+  Screen,
+  SearchBox,
+  TabHeader,
+  Text,
+} from '@/components/ui';
 import { useSearch } from '@/hooks/use-search';
-import { useStack, type AccommodationRoutes } from '@/navigation/routes';
-import { itemsOf, usePages } from '@/store/reads';
+import { useStack, type BusinessRoutes } from '@/navigation/routes';
+import { useAgreements } from '@/store/agreements';
+import { itemsOf } from '@/store/reads';
 import { useUser } from '@/store/runtime';
 
 function GroupTitle({ status, count }: { status: AgreementStatus; count?: number }): ReactNode {
@@ -22,11 +34,15 @@ function GroupTitle({ status, count }: { status: AgreementStatus; count?: number
 
 export function AgreementsScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useStack<AccommodationRoutes>();
+  const navigation = useStack<BusinessRoutes>();
   const role = useUser().role as BusinessRole;
   const search = useSearch();
-  const agreements = usePages('listAgreements', { query: { q: search.q } });
+  const [byUse, setByUse] = useState(false);
+  const [status, setStatus] = useState<AgreementStatus>();
+  const order = byUse ? 'use' : 'state';
+  const agreements = useAgreements({ q: search.q, status, order });
   const counts = agreements.data?.pages[0]?.counts;
+  const states = AGREEMENT_STATUSES.filter((each) => each === status || counts?.[each]);
 
   return (
     <Screen>
@@ -38,8 +54,33 @@ export function AgreementsScreen(): ReactNode {
             onPress={() => navigation.navigate('InviteMerchant')}
           />
         )}
+        {role === 'merchant' && !search.q && (counts?.pending ?? 0) > 1 && (
+          <Button
+            compact
+            label={t('agreements.acceptAll')}
+            onPress={() => navigation.navigate('AcceptAll')}
+          />
+        )}
       </TabHeader>
-      <SearchBox label={t('directory.search')} search={search} />
+      <SearchBox label={t('agreements.search')} search={search} />
+      {states.length > 0 && (
+        <ChipStrip>
+          <Chip
+            icon="sort"
+            label={t('agreements.mostUsed')}
+            selected={byUse}
+            onPress={() => setByUse(!byUse)}
+          />
+          {states.map((each) => (
+            <Chip
+              key={each}
+              label={t(`agreements.groups.${each}`)}
+              selected={each === status}
+              onPress={() => setStatus(each === status ? undefined : each)}
+            />
+          ))}
+        </ChipStrip>
+      )}
       <List
         source={agreements}
         items={itemsOf(agreements)}
@@ -51,12 +92,17 @@ export function AgreementsScreen(): ReactNode {
             <AgreementCard agreement={agreement} />
           </>
         )}
-        filters={[search.q]}
-        empty={{
-          icon: 'noAgreements',
-          title: t(`agreements.${role}.empty`),
-          detail: t(`agreements.${role}.emptyHint`),
-        }}
+        search={search.q}
+        filters={[status, order]}
+        empty={
+          status
+            ? { icon: 'noAgreements', title: t(`agreements.none.${status}`) }
+            : {
+                icon: 'noAgreements',
+                title: t(`agreements.${role}.empty`),
+                detail: t(`agreements.${role}.emptyHint`),
+              }
+        }
       />
     </Screen>
   );

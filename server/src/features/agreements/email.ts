@@ -1,5 +1,6 @@
 import type { AgreementRecord } from './records';
 import { translator } from '../../i18n';
+import { Format } from '../../i18n/format';
 import type { Mail } from '../../mail/mailer';
 import { renderEmail, type Block } from '../../mail/template';
 import type { BusinessRecord } from '../businesses/records';
@@ -13,7 +14,7 @@ export function invitationEmail(
   { commissionCents, currency, taxNote }: PlatformSettings,
 ): Mail {
   const t = translator(language);
-  const amount = (commissionCents / 100).toLocaleString(language, { style: 'currency', currency });
+  const amount = new Format(language, currency).money(commissionCents);
   const rate = taxNote ? `${amount} (${taxNote})` : amount;
   const quote: Block[] = message ? [['quote', message]] : [];
   const { name, address, city } = host;
