@@ -83,6 +83,7 @@ function home(old: Extract<Home, { view: Home['role'] }>): Home {
         business: business(old.business),
         // What that release showed as owed.
         balance: old.commissionOwed,
+        hasBillingDetails: true,
         salesThisMonth: '0.00',
         latestVouchers: old.latestVouchers.map(sale),
       };

@@ -56,8 +56,8 @@ export function usePages<Name extends PagedRoute>(
   const { api } = useRuntime();
   return useInfiniteQuery({
     queryKey: [...readKey(name, request), 'pages'],
-    queryFn: ({ pageParam: cursor }) =>
-      api.call(name, { ...request, query: { ...request.query, cursor } }),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.call(name, { ...request, query: { ...request.query, cursor }, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => (page as Cursored).nextCursor,
     placeholderData: keepPreviousData,

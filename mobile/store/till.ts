@@ -20,6 +20,7 @@ const SALE_READS: RouteName[] = [
   'listCustomers',
   'getCustomer',
   'getCommission',
+  'getStatement',
   'listCommissionVouchers',
 ];
 

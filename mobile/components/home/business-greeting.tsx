@@ -1,6 +1,7 @@
 import type { Business } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 
+import { ContactButton } from '@/components/support/contact-button';
 import { Banner, Notice } from '@/components/ui';
 import { errorText } from '@/i18n/errors';
 
@@ -15,7 +16,9 @@ export function BusinessGreeting({
     <>
       <Banner title={business.name} detail={date} />
       {!business.active && (
-        <Notice tone="warning" icon="alert" title={errorText({ code: 'business_suspended' })} />
+        <Notice tone="warning" icon="alert" title={errorText({ code: 'business_suspended' })}>
+          <ContactButton />
+        </Notice>
       )}
     </>
   );

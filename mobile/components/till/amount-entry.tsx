@@ -1,8 +1,8 @@
 import {
+  billForm,
   discountCents,
   formatCents,
   readPurchase,
-  ROUTES,
   type BusinessVoucher,
 } from '@ospiva/contract';
 import type { ReactNode } from 'react';
@@ -21,12 +21,13 @@ type AmountForm = WriteForm<{ purchaseAmount: string | number }, { purchaseAmoun
 
 /** The form for a bill. It starts from the amount of a write that is still waiting. */
 export function useAmountForm(
+  { currency }: BusinessVoucher,
   write: Omit<Write<'correctAmount'>, 'send' | 'context'>,
   send: (purchaseAmount: string) => unknown,
   onSaved?: () => void,
 ): AmountForm {
   return useWriteForm({
-    schema: ROUTES.correctAmount.body,
+    schema: billForm(currency),
     defaultValues: { purchaseAmount: write.request?.body.purchaseAmount ?? '' },
     write,
     send: ({ purchaseAmount }) => send(formatCents(purchaseAmount)),
@@ -45,6 +46,7 @@ export function AmountEntry({ amount: { form, submit }, voucher, locked }: Props
   const { t } = useTranslation();
   const { value: bill = 0 } = readPurchase(
     useWatch({ control: form.control, name: 'purchaseAmount' }),
+    voucher.currency,
   );
   const discount = discountCents(bill, voucher.discountPercent);
   const shown = (cents: number): string | null => (bill > 0 ? formatCents(cents) : null);

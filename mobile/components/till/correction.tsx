@@ -10,11 +10,18 @@ import { isCorrectable, useCorrectAmount } from '@/store/till';
 
 import { AmountEntry, useAmountForm } from './amount-entry';
 
-function CorrectionSheet({ voucher, onClose }: { voucher: BusinessVoucher; onClose(): void }): ReactNode {
+function CorrectionSheet({
+  voucher,
+  onClose,
+}: {
+  voucher: BusinessVoucher;
+  onClose(): void;
+}): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const write = useCorrectAmount(voucher.id);
   const amount = useAmountForm(
+    voucher,
     write,
     (purchaseAmount) => write.send({ params: { id: voucher.id }, body: { purchaseAmount } }),
     () => {

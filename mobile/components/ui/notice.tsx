@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ContactButton } from '@/components/support/contact-button';
 import type { IconName } from '@/constants/icons';
 import { radii, space, tones, type Tone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -53,7 +54,11 @@ export function FailureNotice({
 }): ReactNode {
   if (!error) return null;
   const icon = failedWith(error, 'offline') ? 'offline' : 'alert';
-  return <Notice urgent tone="failure" icon={icon} title={failureText(error)} detail={detail} />;
+  return (
+    <Notice urgent tone="failure" icon={icon} title={failureText(error)} detail={detail}>
+      {failedWith(error, 'business_suspended') && <ContactButton />}
+    </Notice>
+  );
 }
 
 interface WriteNoticeProps {

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BusinessHeading } from '@/components/businesses/business-heading';
+import { Directions } from '@/components/businesses/directions';
 import { QrPanel } from '@/components/qr/qr-panel';
 import { Body, Button, Card, ConfirmDialog, IconLine, WriteNotice } from '@/components/ui';
 import { StaleLine, type Source } from '@/components/ui/load-states';
@@ -46,6 +47,7 @@ export function ActiveVoucher({
                 {t('voucher.validUntil', { day: format.day(expiresOn) })}
               </IconLine>
               <IconLine icon="place">{format.address(merchant)}</IconLine>
+              <Directions business={merchant} />
             </Card>
             {!asking && <WriteNotice write={cancellation} />}
             <Button

@@ -1,4 +1,4 @@
-import type { CustomerHome, Stay } from '@ospiva/contract';
+import { sharedCode, type CustomerHome, type Stay } from '@ospiva/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +10,7 @@ import type { CustomerRoutes, ScreenProps } from '@/navigation/routes';
 import { haptic } from '@/services/haptics';
 import { useHome } from '@/store/home';
 import { SCAN_POLL_MS } from '@/store/reads';
-import { useUser } from '@/store/runtime';
+import { useRuntime, useUser } from '@/store/runtime';
 
 /** The stay that was recorded since the screen opened, if any. */
 function useNewStay(home: CustomerHome | undefined): Stay | null {
@@ -31,7 +31,9 @@ function useNewStay(home: CustomerHome | undefined): Stay | null {
 export function MyQrScreen({ navigation }: ScreenProps<CustomerRoutes, 'MyQr'>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const { device } = useRuntime();
   const { name, customerCode } = useUser();
+  const code = customerCode as string;
   const home = useHome<'customer'>(SCAN_POLL_MS);
   const stay = useNewStay(home.data);
 
@@ -46,7 +48,13 @@ export function MyQrScreen({ navigation }: ScreenProps<CustomerRoutes, 'MyQr'>):
             {t('myQr.hint')}
           </Text>
         </Column>
-        <QrPanel code={customerCode as string} label={t('myQr.qr')} />
+        <QrPanel code={code} label={t('myQr.qr')} />
+        <Button
+          variant="outline"
+          icon="share"
+          label={t('myQr.send')}
+          onPress={() => device.share(t('myQr.message', { name, code: sharedCode(code) }))}
+        />
         <StaleLine source={home} />
       </Body>
       {stay && (

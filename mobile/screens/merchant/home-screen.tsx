@@ -2,19 +2,13 @@ import type { MerchantHome } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BillingPrompt } from '@/components/commission/billing-rows';
+import { MonthAtAGlance } from '@/components/commission/month-at-a-glance';
 import { BusinessGreeting } from '@/components/home/business-greeting';
 import { HomeHeader } from '@/components/home/home-header';
 import { SaleCard } from '@/components/till/sale-card';
 import { WaitingSales } from '@/components/till/waiting-sales';
-import {
-  Button,
-  HeroFigure,
-  LoadedBody,
-  MenuRow,
-  Message,
-  Screen,
-  SectionTitle,
-} from '@/components/ui';
+import { Button, LoadedBody, MenuRow, Message, Screen, SectionTitle } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 import { useStack, type MerchantRoutes } from '@/navigation/routes';
 import { useOpenTab } from '@/navigation/use-open-tab';
@@ -31,12 +25,7 @@ function Overview({ home }: { home: MerchantHome }): ReactNode {
     <>
       <BusinessGreeting business={home.business} date={format.month(home.month)} />
       <WaitingSales />
-      <HeroFigure
-        label={t('commission.owed')}
-        figure={format.money(home.commissionOwed, home.currency)}
-        note={t('home.vouchersThisMonth', { count: home.vouchersThisMonth })}
-        onPress={() => navigation.navigate('Commission')}
-      />
+      <MonthAtAGlance home={home} />
       <Button
         icon="scan"
         label={t('till.title')}
@@ -50,6 +39,7 @@ function Overview({ home }: { home: MerchantHome }): ReactNode {
           onPress={() => openTab('Agreements')}
         />
       )}
+      <BillingPrompt home={home} />
       {latestVouchers.length > 0 ? (
         <SectionTitle>{t('home.latest')}</SectionTitle>
       ) : (

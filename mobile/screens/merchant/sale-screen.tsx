@@ -47,7 +47,7 @@ export function SaleScreen({ navigation, route }: ScreenProps<MerchantRoutes, 'S
   const { voucher, code } = route.params;
   const sale = useRegisterVoucher(voucher.id);
   const [result] = useWriteResult(sale);
-  const amount = useAmountForm(sale, (purchaseAmount) =>
+  const amount = useAmountForm(voucher, sale, (purchaseAmount) =>
     sale.send({ params: { id: voucher.id }, body: { code, purchaseAmount } }, voucher),
   );
   // From Confirm on, the sale waits on Home.

@@ -11,6 +11,7 @@ const UPLOAD_TIMEOUT_MS = 60_000;
 
 export interface CallOptions {
   idempotencyKey?: string;
+  signal?: AbortSignal;
   upload?: { form: FormData; onProgress(fraction: number): void };
 }
 
@@ -22,8 +23,10 @@ interface Call extends CallOptions {
 
 export type Transport = (name: RouteName, call: Call, accessToken?: string) => Promise<unknown>;
 
-function failureOf({ response, code }: AxiosError): ApiError {
-  if (!response) return localFailure(code === 'ETIMEDOUT' ? 'timeout' : 'offline', 'unconfirmed');
+function failureOf({ response, code }: AxiosError, overdue: boolean): ApiError {
+  // Android reports a time-out as a network error.
+  if (!response)
+    return localFailure(overdue || code === 'ETIMEDOUT' ? 'timeout' : 'offline', 'unconfirmed');
   // Anything else in the body comes from a proxy or a captive portal.
   const { data } = errorResponse.safeParse(response.data);
   if (!data) return localFailure('service_unavailable', 'unconfirmed');
@@ -37,17 +40,20 @@ export function createTransport(apiUrl: string, clock?: ServerClock): Transport 
 
   const send: Transport = async (
     name,
-    { params, query, body, idempotencyKey, upload },
+    { params, query, body, idempotencyKey, upload, signal },
     accessToken,
   ) => {
     const { method, path, access } = ROUTES[name];
+    const timeout = upload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS;
+    const deadline = performance.now() + timeout;
     try {
       const response = await http.request({
         method,
         url: path.replace(':id', params?.id ?? ''),
         params: query,
         data: upload?.form ?? body,
-        timeout: upload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+        timeout,
+        signal,
         onUploadProgress: upload && (({ progress = 0 }) => upload.onProgress(progress)),
         headers: {
           Authorization: accessToken && `Bearer ${accessToken}`,
@@ -62,8 +68,8 @@ export function createTransport(apiUrl: string, clock?: ServerClock): Transport 
       if (access !== 'anyone') clock?.adjust(String(response.headers.date));
       return response.data;
     } catch (error) {
-      const failure = isAxiosError(error) ? failureOf(error) : error;
-      unreachable = failedWith(failure, 'offline');
+      const failure = isAxiosError(error) ? failureOf(error, performance.now() >= deadline) : error;
+      if (!signal?.aborted) unreachable = failedWith(failure, 'offline');
       throw failure;
     }
   };
