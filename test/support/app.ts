@@ -109,6 +109,11 @@ export async function runApp(backend, { files = undefined, dump = undefined } = 
   };
   // No worker runs here, so a test decides when queued payment requests go out.
   app.sendPaymentRequests = () => sendPaymentRequests(parts);
+  // The app takes its time from this header.
+  outer.use((_request, response, next) => {
+    response.set('Date', app.now().toUTCString());
+    next();
+  });
   outer.use(createApp(parts));
   return app;
 }
