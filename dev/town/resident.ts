@@ -1,7 +1,9 @@
+import assert from 'node:assert';
+import { randomUUID } from 'node:crypto';
+
 import { ROUTES, type ReplyOf, type RequestOf, type Route, type RouteName } from '@ospiva/contract';
 
 import type { Context, UserContext } from '../../server/src/context';
-import { signInVerifiedEmail } from '../../server/src/features/auth/service';
 import { handlers } from '../../server/src/features/handlers';
 
 type AnyHandler = (context: UserContext, input: object, request: object) => Promise<unknown>;
@@ -10,19 +12,25 @@ type AnyHandler = (context: UserContext, input: object, request: object) => Prom
 export class Resident {
   private constructor(
     private readonly world: Context,
-    private profile: Pick<UserContext, 'user' | 'business'>,
+    private readonly profile: Pick<UserContext, 'user' | 'business'>,
   ) {}
+
+  /** It opens no session, which would show among the account's signed-in phones. */
+  static async of(world: Context, email: string): Promise<Resident> {
+    const { users } = world.db;
+    const id = await users.findOrCreate({ id: randomUUID(), email, createdAt: world.now });
+    const profile = await users.findProfile(id);
+    assert(profile);
+    return new Resident(world, profile);
+  }
 
   static async join(
     world: Context,
     email: string,
     body: RequestOf<'createProfile'>['body'],
   ): Promise<Resident> {
-    const { profile } = await signInVerifiedEmail(world.db, email, world.now);
-    const resident = new Resident(world, profile);
-    await resident.call('createProfile', { body });
-    resident.profile = (await world.db.users.findProfile(profile.user.id)) ?? profile;
-    return resident;
+    await (await Resident.of(world, email)).call('createProfile', { body });
+    return Resident.of(world, email);
   }
 
   get businessId(): string {

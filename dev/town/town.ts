@@ -70,6 +70,10 @@ export class Town {
     return owner;
   }
 
+  signIn(email: string): Promise<Resident> {
+    return Resident.of(this.world, email);
+  }
+
   async verify(owner: Resident): Promise<void> {
     await setBusinessVerified(this.world, owner.businessId, true);
   }
