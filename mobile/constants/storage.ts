@@ -4,5 +4,6 @@ export const STORAGE_KEYS = {
   cache: 'ospiva.v2.cache',
   writes: 'ospiva.v2.writes',
   clockOffset: 'ospiva.v2.clockOffset',
+  codeRequest: 'ospiva.v2.codeRequest',
   language: 'ospiva.v1.language',
 } as const;
