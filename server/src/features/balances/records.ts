@@ -21,7 +21,7 @@ export interface MerchantBalance extends Debtor {
   /** Newest first. */
   openMonths: (MonthCharge & Settlement)[];
   openSince: string | null;
-  /** Something is due, and no request is on its way. */
+  /** Something is due, there is an address to write to, and no request is on its way. */
   canBeAsked: boolean;
   lastRequest: PaymentRequestRecord | null;
 }

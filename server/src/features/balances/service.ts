@@ -24,7 +24,7 @@ function toBalance(
     dueCents,
     openMonths,
     openSince: openMonths.at(-1)?.month ?? null,
-    canBeAsked: dueCents > 0 && !(lastRequest && isWaiting(lastRequest)),
+    canBeAsked: dueCents > 0 && debtor.email !== null && !(lastRequest && isWaiting(lastRequest)),
     lastRequest,
     ...debtor,
   };

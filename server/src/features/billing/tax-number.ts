@@ -1,11 +1,21 @@
 import type { Result } from '@ospiva/contract';
-import { entityValidators, euVat, personValidators } from 'stdnum';
+import { entityValidators, euVat, personValidators, type Validator } from 'stdnum';
 
 // This rule is the server's alone: every country's check digits would weigh on the app's bundle.
 
 /** What a letterhead puts before the number, once its punctuation is gone. */
 const LABEL =
   /^(?:PARTITAIVA|PIVA|PI|IVA|CODICEFISCALE|CODFISC|CF|VAT(?:NUMBER|NO|ID)?|USTID(?:NR)?|UID(?:NR)?|STEUERNUMMER|STNR)/;
+
+function compactForm(validator: Validator, text: string): string | undefined {
+  try {
+    const result = validator.validate(text);
+    return result.isValid ? result.compact : undefined;
+  } catch {
+    // Some validators, such as the Dutch one, throw on text of the wrong shape.
+    return undefined;
+  }
+}
 
 /** Reads a VAT or tax number as people type it (`P.IVA IT 0074 3110 157`) into its compact form. */
 export function readTaxNumber(typed: string, country: string): Result<string> {
@@ -24,8 +34,8 @@ export function readTaxNumber(typed: string, country: string): Result<string> {
 
   for (const reading of readings) {
     for (const validator of validators) {
-      const result = validator.validate(reading);
-      if (result.isValid) return { value: result.compact };
+      const value = compactForm(validator, reading);
+      if (value) return { value };
     }
   }
   return { error: { code: 'invalid_tax_number', field: 'taxNumber' } };

@@ -1,4 +1,5 @@
 import type { PaymentRequestRow } from '../../db/tables/commission';
+import type { Debtor } from '../debtors/records';
 
 /** One email that asks one merchant to pay. */
 export interface PaymentRequestRecord {
@@ -26,4 +27,9 @@ export interface RequestBatch {
 
 export function isWaiting({ status }: PaymentRequestRecord): boolean {
   return status === 'queued' || status === 'sending';
+}
+
+/** A deleted merchant can no longer correct its billing email, which no code ever proved. */
+export function requestAddress({ closed, billing, email }: Debtor): string | null {
+  return closed ? email : (billing?.email ?? email);
 }

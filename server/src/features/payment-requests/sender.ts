@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { dueMonths, totalOpenCents } from '@ospiva/contract';
 import type { Logger } from 'pino';
 
-import type { RequestOutcome } from './records';
+import { requestAddress, type RequestOutcome } from './records';
 import { sendMail, type Mailer } from '../../mail/mailer';
 import { monthIn } from '../../zones';
 import { readAccount } from '../commission/account';
@@ -27,7 +27,8 @@ interface SenderParts {
 async function askToPay(parts: SenderParts, merchantId: string): Promise<RequestOutcome> {
   const { database: db, clock } = parts;
   const [debtor] = await db.debtorsAdmin.list([merchantId]);
-  if (!debtor?.email) return { status: 'skipped' };
+  const to = debtor && requestAddress(debtor);
+  if (!to) return { status: 'skipped' };
   const account = await readAccount(db, merchantId);
   const months = dueMonths(account.months, monthIn(clock(), debtor.timeZone)).reverse();
   if (months.length === 0) return { status: 'skipped' };
@@ -37,8 +38,7 @@ async function askToPay(parts: SenderParts, merchantId: string): Promise<Request
     vouchers.push(await db.commission.listVoucherLines([merchantId], month));
   }
   const letter = {
-    // A deleted merchant can no longer correct its billing email, which nothing ever proved.
-    to: (!debtor.closed && debtor.billing?.email) || debtor.email,
+    to,
     language: debtor.language,
     name: debtor.billing?.legalName ?? debtor.name,
     settings: await db.settings.get(),
