@@ -1,5 +1,6 @@
 import type { Knex } from 'knex';
 
+import { keepBooks } from './bookkeeping';
 import { playSeason } from './season';
 import { Town } from './town';
 import { postgresDatabase } from '../../server/src/features/queries';
@@ -20,5 +21,6 @@ export async function seedIfEmpty(knex: Knex): Promise<void> {
       log: createLog(),
     };
     await playSeason(new Town({ ...parts, publicUrl: '', administrator: null, now: new Date() }));
+    await keepBooks({ db, administrator: null, now: new Date() });
   });
 }
