@@ -6,6 +6,7 @@ import { useNow, useServerNow } from '@/hooks/use-now';
 import { agedHome } from '@/utils/ageing';
 
 import { HOME_KEY } from './offline-cache';
+import { recoveryInterval } from './query-client';
 import { useRead } from './reads';
 import { useRuntime } from './runtime';
 
@@ -22,8 +23,14 @@ function useAgeing(): (home: Home) => Home {
 
 /** Only the signed-in role's screens are mounted, so each knows which Home it gets. */
 export function useHome<V extends View = View>(pollMs = IDLE_POLL_MS): UseQueryResult<HomeOf<V>> {
-  const options = { refetchInterval: pollMs, select: useAgeing() };
-  return useRead('getHome', {}, options) as UseQueryResult<HomeOf<V>>;
+  return useRead(
+    'getHome',
+    {},
+    {
+      refetchInterval: (query) => Math.min(pollMs, recoveryInterval(query) || pollMs),
+      select: useAgeing(),
+    },
+  ) as UseQueryResult<HomeOf<V>>;
 }
 
 /** The last Home that any screen read, with no request of its own. */

@@ -1,12 +1,11 @@
 import type { User } from '@ospiva/contract';
-import { focusManager, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { restoreLanguage } from '@/i18n';
 import { ApiClient } from '@/services/api/client';
-import { failedWith } from '@/services/api/failure';
 import { createTransport } from '@/services/api/transport';
 import type { Device } from '@/services/device/types';
 import { ServerClock } from '@/services/server-clock';
@@ -14,6 +13,7 @@ import { ServerClock } from '@/services/server-clock';
 import { Attempts } from './attempts';
 import { migrateStorage } from './migrate-storage';
 import { OfflineCache } from './offline-cache';
+import { createQueryClient } from './query-client';
 import { Session, type Identity } from './session';
 
 export interface AppProps {
@@ -34,28 +34,11 @@ export interface Runtime extends AppProps {
   follow(): () => void;
 }
 
-/** A read rides out a restart of the server. Any other failure is shown at once. */
-function retry(retries: number, error: Error): boolean {
-  return retries < 1 && failedWith(error, 'service_unavailable');
-}
-
 export function createRuntime({ apiUrl, device }: AppProps): Runtime {
-  const queryClient = new QueryClient({
-    queryCache: new QueryCache({
-      // A record that has gone takes its data with it, so that no screen offers to act on it.
-      onError(error, query) {
-        if (failedWith(error, 'not_found')) query.setState({ data: undefined });
-      },
-    }),
-    // In its default network mode, react-query would hold an offline action and send it later.
-    defaultOptions: {
-      queries: { networkMode: 'always', retry, refetchOnReconnect: true },
-      mutations: { networkMode: 'always', gcTime: 0 },
-    },
-  });
   const clock = new ServerClock(device.cacheStorage);
   const api = new ApiClient(createTransport(apiUrl, clock), device.tokenStore);
   const attempts = new Attempts(device.cacheStorage);
+  const queryClient = createQueryClient(attempts);
   const cache = new OfflineCache(queryClient, attempts, device.cacheStorage);
   const session = new Session(api, cache, device);
 

@@ -54,9 +54,10 @@ test('4. Partnership invite', async ({ server, town, phoneOf }) => {
   const phone = await phoneOf(await town.host());
   await phone.tap('Agreements', 'tab');
   await phone.tap('Invite merchant');
-  await phone.fill('Search by name or city', 'caffe');
-  await expect(phone.control(/Restaurant/)).toHaveCount(1);
-  await phone.tap(/Caffè Centrale/);
+  await phone.fill('Search merchants', 'caffe');
+  await expect(phone.control(/Restaurant/, 'checkbox')).toHaveCount(1);
+  await phone.tap(/Caffè Centrale/, 'checkbox');
+  await phone.tap('Continue with 1');
   await phone.fill('Message (optional)', 'Our guests love your coffee');
   await phone.tap('Send invitation');
 

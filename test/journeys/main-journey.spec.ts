@@ -29,7 +29,8 @@ test('three new users go from signing in to a registered voucher, by camera', as
   await host.tap('Agreements', 'tab');
   await host.see('No agreements — invite a merchant');
   await host.tap('Invite merchant');
-  await host.tap(/Trattoria/);
+  await host.tap(/Trattoria/, 'checkbox');
+  await host.tap('Continue with 1');
   await host.tap('Send invitation');
   await host.see('Invitation sent');
   await host.tap('Back');

@@ -4,6 +4,7 @@ import { BusinessGreeting } from '@/components/home/business-greeting';
 import { HomeHeader } from '@/components/home/home-header';
 import { WaitingCheckIns } from '@/components/stays/waiting-check-ins';
 import { LoadedBody, Screen } from '@/components/ui';
+import { Reception } from '@/components/welcome/reception';
 import { useFormat } from '@/i18n/format';
 import { useHome } from '@/store/home';
 
@@ -17,6 +18,7 @@ export function AccommodationStaffHomeScreen(): ReactNode {
           <>
             <BusinessGreeting business={home.business} date={format.fullDay(home.today)} />
             <WaitingCheckIns />
+            <Reception home={home} />
           </>
         )}
       </LoadedBody>
