@@ -187,3 +187,16 @@ describe('commission', () => {
     expect((await shop.read('/commission?month=2027-05')).items).toEqual([]);
   });
 });
+
+test('a bill that names another currency is refused, and one that names ours is not', async () => {
+  const { shop, voucher } = await town.sceneWithVoucher();
+  const { body } = await shop.post(`/vouchers/${voucher.id}/register`, {
+    code: voucher.code,
+    purchaseAmount: '$45',
+  });
+  expect(body).toMatchObject({ code: 'wrong_currency', fields: { purchaseAmount: body.message } });
+  expect((await town.register(shop, voucher, '45,- €')).amountToPay).toBe('40.50');
+  expect(await outcome(shop.patch(`/vouchers/${voucher.id}`, { purchaseAmount: '54 CHF' }))).toBe(
+    '400 wrong_currency',
+  );
+});
