@@ -23,7 +23,8 @@ test('an invitation whose email fails stays pending, and is retried', async ({
   server.mailWorks = false;
   await phone.tap('Agreements', 'tab');
   await phone.tap('Invite merchant');
-  await phone.tap(/Trattoria/);
+  await phone.tap(/Trattoria/, 'checkbox');
+  await phone.tap('Continue with 1');
   await phone.tap('Send invitation');
   await phone.see('Pending', 'Timeline');
   await phone.tap('Email not sent — retry');
@@ -52,13 +53,41 @@ test('the host ends an agreement, invites again and withdraws', async ({ town, p
   expect((await host.read('/agreements')).counts.ended).toBe(2);
 });
 
-test('the merchant declines', async ({ town, phoneOf }) => {
+test('the merchant declines and blocks, and later lifts the block', async ({ town, phoneOf }) => {
   const [host, shop] = [await town.host(), await town.merchant()];
-  await town.invite(host, shop);
+  const path = `/agreements/${(await town.invite(host, shop)).id}`;
   const phone = await phoneOf(shop);
   await openAgreement(phone, /Casa Lucia/);
-  await confirm(phone, 'Decline', /can invite you again/);
-  await phone.see('Declined', 'You declined');
+  await phone.tap('Decline');
+  await phone.tap('Block further invitations', 'checkbox');
+  await phone.tap('Decline and block');
+  await phone.see('Blocked', 'You declined');
+  expect((await host.read(path)).canInviteAgain).toBe(false);
+
+  await phone.tap('Unblock this host');
+  await phone.see('Block this host');
+  expect((await host.read(path)).canInviteAgain).toBe(true);
+});
+
+test('the badge follows the list, and a dialog goes when another phone has answered', async ({
+  town,
+  phoneOf,
+}) => {
+  const [host, shop] = [await town.host(), await town.merchant()];
+  const phone = await phoneOf(shop);
+  await phone.see('Trattoria del Ponte');
+  const { id } = await town.invite(host, shop);
+  await phone.tap('Agreements', 'tab');
+  await expect(phone.control('Agreements, 1 to see to', 'tab')).toBeVisible();
+
+  await phone.tap(/Casa Lucia/);
+  await phone.tap('Decline');
+  await phone.see('Decline the invitation from Casa Lucia?');
+  await phone.context.setOffline(true);
+  await ok(host.patch(`/agreements/${id}`, { status: 'ended' }));
+  await phone.context.setOffline(false);
+  await phone.see('Casa Lucia withdrew the invitation');
+  await expect(phone.control(/Accept|Decline/)).toHaveCount(0);
   await phone.tap('Back');
   await expect(phone.control('Agreements', 'tab')).toBeVisible();
 });
@@ -91,5 +120,5 @@ test('a shop that is not on Ospiva is sent a note through the share sheet', asyn
   await phone.tap('Agreements', 'tab');
   await phone.tap('Invite merchant');
   await phone.tap('Not on Ospiva? Tell them');
-  expect(notes).toEqual([expect.stringContaining('Hello, this is Casa Lucia.')]);
+  expect(notes).toEqual([expect.stringMatching(/Hello, this is Casa Lucia\.[^]*\nhttp:\S+\/get$/)]);
 });

@@ -96,7 +96,7 @@ export const agreementRoutes = {
     summary: "Where the host's public page for its guests is",
     method: 'get',
     path: '/welcome-page',
-    access: 'inviteMerchants',
+    access: 'welcomeGuests',
     reply: z.object({
       url: z.string().describe('Unguessable, and open to whoever has it'),
       printUrl: z.string().describe('An A4 sheet with a QR of `url`'),
