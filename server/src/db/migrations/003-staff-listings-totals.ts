@@ -81,8 +81,12 @@ drop function link_guest, link_voucher, rename_links cascade;
 alter table customer_links rename to customer_totals;
 alter table customer_totals rename search_name to search_text;
 alter index customer_links_pkey rename to customer_totals_pkey;
-alter index customer_links_by_date rename to customer_totals_by_date;
 alter index customer_links_search rename to customer_totals_search;
+
+-- A search for a common name fills its page from this index alone; a rare one uses the trigrams.
+drop index customer_links_by_date;
+create index customer_totals_by_date on customer_totals (business_id, last_date, customer_id)
+  include (voucher_count, search_text);
 
 -- The latest departure, of a voided stay only if there is no other.
 -- Every writer of stays holds the customer's lock, so it cannot move meanwhile.

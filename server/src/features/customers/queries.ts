@@ -6,10 +6,15 @@ import { Queries } from '../../db/queries';
 import { containingWords } from '../../db/search';
 import type { Slice } from '../../paging';
 
+const LATEST_FIRST = [
+  { column: 'last_date', order: 'desc' },
+  { column: 'customer_id', order: 'desc' },
+];
+
 export class CustomerQueries extends Queries {
   async find(scope: CustomerScope, customerId: string): Promise<CustomerRecord | undefined> {
-    const [customer] = await this.#within(scope).where('total.customer_id', customerId);
-    return customer;
+    const candidates = this.#candidates(scope).where({ customer_id: customerId });
+    return (await this.#visible(candidates, this.#links(scope)))[0];
   }
 
   list(
@@ -17,50 +22,48 @@ export class CustomerQueries extends Queries {
     { words, presence, today }: CustomerFilter,
     { after, limit }: Slice<CustomerKey>,
   ): Promise<CustomerRecord[]> {
-    const query = this.#within(scope)
-      .orderBy('total.last_date', 'desc')
-      .orderBy('total.customer_id', 'desc')
-      .limit(limit);
-    containingWords(query, 'total.search_text', words);
-    if (after) query.whereRaw('(total.last_date, total.customer_id) < (?, ?)', after);
-    if (presence) {
-      const stays = this.#staysAt(scope.businessId)
-        .where('arrival', presence === 'arriving' ? '=' : '<=', today)
-        .where('departure', '>=', today);
-      query
-        .where('customer.deleted', false)
-        .where('total.last_date', '>=', today)
-        .whereExists(stays);
-    }
-    return query;
+    const candidates = this.#candidates(scope).modify(containingWords, 'search_text', words);
+    if (after) candidates.whereRaw('(last_date, customer_id) < (?, ?)', after);
+    if (!presence) return this.#visible(candidates, this.#links(scope)).limit(limit);
+
+    // A stay of today is within every scope.
+    const stays = this.#links({ ...scope, through: 'stay', departingFrom: today });
+    stays.where('arrival', presence === 'arriving' ? '=' : '<=', today);
+    candidates.where('last_date', '>=', today);
+    return this.#visible(candidates, stays).where('deleted', false).limit(limit);
   }
 
-  /** Every read starts here. The scope is checked against the stays and vouchers themselves. */
-  #within(scope: CustomerScope): Knex.QueryBuilder<object, CustomerRecord[]> {
-    const query = this.knex('customer_totals as total')
-      .join('users as customer', 'customer.id', 'total.customer_id')
-      .where('total.business_id', scope.businessId)
-      .select('customer.id', 'customer.name', 'customer.phone', 'customer.deleted')
-      .select('total.last_date as lastDate', 'total.voucher_count as voucherCount');
-
-    if (scope.through === 'voucher') {
-      const vouchers = this.knex('vouchers')
-        .where({ merchant_id: scope.businessId })
-        .where('customer_id', this.knex.ref('total.customer_id'));
-      return query.whereExists(vouchers);
-    }
-    const stays = this.#staysAt(scope.businessId);
-    if (scope.departingFrom) {
-      stays.where('departure', '>=', scope.departingFrom);
-      // This follows from the line above, and stops the scan before it reaches past guests.
-      query.where('total.last_date', '>=', scope.departingFrom);
-    }
-    return query.whereExists(stays);
+  #candidates(scope: CustomerScope): Knex.QueryBuilder {
+    const totals = this.knex('customer_totals')
+      .select('customer_id', 'last_date', 'voucher_count')
+      .where({ business_id: scope.businessId })
+      .orderBy(LATEST_FIRST);
+    const earliest = scope.through === 'stay' && scope.departingFrom;
+    return earliest ? totals.where('last_date', '>=', earliest) : totals;
   }
 
-  #staysAt(accommodationId: string): Knex.QueryBuilder {
-    return this.knex('stays')
-      .where({ accommodation_id: accommodationId, voided: false })
-      .where('customer_id', this.knex.ref('total.customer_id'));
+  /** The stays or vouchers that put a customer within the scope. */
+  #links(scope: CustomerScope): Knex.QueryBuilder {
+    const { businessId } = scope;
+    if (scope.through === 'voucher')
+      return this.knex('vouchers').where({ merchant_id: businessId });
+    const stays = this.knex('stays').where({ accommodation_id: businessId, voided: false });
+    return scope.departingFrom ? stays.where('departure', '>=', scope.departingFrom) : stays;
+  }
+
+  /** Every read ends here, so a row of totals alone shows nobody a customer. */
+  #visible(
+    candidates: Knex.QueryBuilder,
+    links: Knex.QueryBuilder,
+  ): Knex.QueryBuilder<object, CustomerRecord[]> {
+    // A count is checked for one page's rows. PostgreSQL would join an EXISTS to the whole history.
+    const linkCount = links.where('customer_id', this.knex.ref('candidate.customer_id')).count();
+    return this.knex
+      .from(candidates.as('candidate'))
+      .join('users', 'users.id', 'candidate.customer_id')
+      .whereRaw('? > 0', [linkCount])
+      .orderBy(LATEST_FIRST)
+      .select('id', 'name', 'phone', 'deleted')
+      .select('last_date as lastDate', 'voucher_count as voucherCount');
   }
 }
