@@ -6,7 +6,6 @@ export const officeErrors = {
   // Only pages and the command meet these.
   currency_in_use: [409, 'The currency cannot change, because a voucher has been registered.'],
   invalid_currency: [400, 'Enter a three-letter currency code, such as EUR or CHF'],
-  invalid_store_link: [400, 'Paste the whole link, starting with https://'],
   unknown_business: [404, 'No business has the id {{id}}.'],
   unknown_administrator: [404, 'No administrator has this address.'],
   listing_changed: [409, 'The listing has changed since you opened it. Check it again.'],

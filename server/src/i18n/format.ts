@@ -30,6 +30,11 @@ export class Format {
     return this.#date(month, 'MMMM YYYY');
   }
 
+  /** The same, where it does not stand in a sentence. */
+  monthTitle(month: string): string {
+    return this.month(month).replace(/^./, (initial) => initial.toUpperCase());
+  }
+
   shortMonth(month: string): string {
     return this.#date(month, 'MMM');
   }

@@ -6,12 +6,15 @@ import express, { Router, type Request, type RequestHandler, type Response } fro
 
 import { assets } from './assets';
 import { chooseLanguage } from './language';
+import { OFFICE_PAGES } from './office/pages';
+import { signInPage } from './office/sign-in';
+import { admitAdministrator, officeLanguage } from './office/visit';
 import type { Page, PageContext, Visit } from './page';
 import { ErrorPage } from './public/error';
 import { PUBLIC_PAGES } from './public/pages';
 import { assertSameOrigin, draw, submitForm } from './serve';
 import { ApiError } from '../errors';
-import { toApiError } from '../http/errors';
+import { answerNotFound, toApiError } from '../http/errors';
 import { translator } from '../i18n';
 
 // The longest form holds the terms of use.
@@ -78,5 +81,7 @@ export function pagesRouter(newContext: () => PageContext): Router {
     language: (request) => chooseLanguage(request, LANGUAGES),
     admit: anyone,
   });
+  mount({ pages: [signInPage], language: officeLanguage, admit: anyone });
+  mount({ pages: [...OFFICE_PAGES, { path: '/office/*rest', view: answerNotFound }], language: officeLanguage, admit: admitAdministrator });
   return router;
 }

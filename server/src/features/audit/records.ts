@@ -1,6 +1,7 @@
 import type { Language } from '@ospiva/contract';
 
 import type { BusinessLabelRecord } from '../businesses/records';
+import type { RemovablePart } from '../moderation/records';
 import type { Operator, PlatformSettings } from '../settings/records';
 
 export type AuditAction =
@@ -9,10 +10,10 @@ export type AuditAction =
   | `terms.${Language}`
   | `administrator_${'added' | 'removed' | 'signed_in'}`
   | `business_${'verified' | 'unverified' | 'suspended' | 'restored'}`
+  | `removed.${RemovablePart | 'message'}`
   | 'report_closed'
   | 'email_changed'
   | 'payment_requested'
-  | 'requests_retried'
   | 'payment_recorded'
   | 'entry_reversed'
   | 'voucher_credited'

@@ -20,6 +20,17 @@ export class OverviewQueries extends Queries {
     return row?.time_zone;
   }
 
+  /** The months of the first stay and of the first registration, where there are any. */
+  async firstMonths(): Promise<string[]> {
+    const arrivals = await this.knex('stays')
+      .where({ voided: false })
+      .orderBy('arrival')
+      .limit(1)
+      .pluck('arrival');
+    const sales = await this.knex('commission_totals').orderBy('month').limit(1).pluck('month');
+    return [...arrivals.map((day) => day.slice(0, 7)), ...sales];
+  }
+
   salesIn(months: string[]): Promise<MonthSales[]> {
     return this.knex('commission_totals')
       .whereIn('month', months)

@@ -1,3 +1,5 @@
+import { formatCents } from '@ospiva/contract';
+
 import type { Operator, PlatformSettings, Terms } from './records';
 import type { AdminContext } from '../../context';
 import { ApiError } from '../../errors';
@@ -11,7 +13,12 @@ interface SettingsGroup<Values> {
   write(stores: AdminStores, values: Values, previous: Values): Promise<void>;
 }
 
-/** Saves the values that differ from those stored, and logs each with the one that it replaces. */
+/** The only number among the settings is the rate, in cents. */
+function forLog(value: string | number | null = null): string | null {
+  return typeof value === 'number' ? formatCents(value) : value;
+}
+
+/** Saves the changes, and logs each value that differs with the one that it replaces. */
 function change<Values extends Partial<Record<keyof Values, string | number | null>>>(
   context: AdminContext,
   changes: NoInfer<Partial<Values>>,
@@ -23,8 +30,8 @@ function change<Values extends Partial<Record<keyof Values, string | number | nu
     const entries = (Object.keys(changes) as (keyof Values & string)[])
       .map((key) => ({
         action: `${group.name}.${key}` as AuditAction,
-        before: previous[key]?.toString(),
-        after: changes[key]?.toString(),
+        before: forLog(previous[key]),
+        after: forLog(changes[key]),
       }))
       .filter(({ before, after }) => before !== after);
     await group.write(stores, { ...previous, ...changes }, previous);

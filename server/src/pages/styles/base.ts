@@ -31,8 +31,9 @@ blockquote, .typed { white-space: pre-line; overflow-wrap: anywhere; }
 
 .stack, .card, form { display: flex; flex-direction: column; gap: 16px; }
 .row { display: flex; flex-flow: row wrap; align-items: center; gap: 8px 12px; }
+:is(.row, .columns):empty { display: none; }
 .spread { justify-content: space-between; }
-.columns { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 22rem), 1fr)); align-items: start; gap: 16px; }
+.columns { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 22rem), 1fr)); gap: 16px; }
 .card { padding: clamp(16px, 3vw, 24px); border: 1px solid var(--border); border-radius: 18px; background: var(--page); box-shadow: 0 2px 8px rgba(122, 70, 48, 0.06); }
 .notice { padding: 12px 16px; border: 1px solid; border-radius: 12px; color: var(--ink); background: var(--tint); }
 .notice a { color: inherit; font-weight: 600; }

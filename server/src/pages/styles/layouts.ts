@@ -17,6 +17,7 @@ const backOffice = `
 .office > header { display: flex; flex-direction: column; gap: 8px; padding: 12px 16px; border-bottom: 1px solid var(--border); background: var(--page); }
 .office > main { width: 100%; max-width: 76rem; padding: clamp(16px, 3vw, 32px); }
 .office > footer { gap: 4px; padding: 16px; }
+.reading { max-width: 44rem; }
 .menu { display: flex; flex-wrap: wrap; gap: 2px; }
 .menu a { display: flex; align-items: center; min-height: 44px; padding: 0 12px; border-radius: 14px; color: var(--text); font-weight: 600; text-decoration: none; }
 .menu a:hover { background: var(--primary-tint); }
@@ -35,14 +36,14 @@ const backOffice = `
 .figures .card:first-child { --soft: var(--page); border: 0; color: var(--page); background: var(--primary); }
 .tasks { padding: 0; list-style: none; }
 .tasks li + li { border-top: 1px solid var(--border); }
-.tasks a { display: flex; align-items: center; gap: 12px; min-height: 48px; color: inherit; text-decoration: none; }
+.tasks a { display: flex; align-items: center; gap: 12px; min-height: 48px; padding: 8px 0; color: inherit; text-decoration: none; }
 .tasks a:hover { color: var(--primary); }
 .tasks a::after { content: ''; flex: none; width: 8px; height: 8px; margin: 0 4px 0 auto; border: solid var(--primary); border-width: 2px 2px 0 0; rotate: 45deg; }
 .tasks .badge { flex: none; min-width: 2.25rem; text-align: center; }
 .chart { display: grid; grid-auto-columns: 1fr; grid-auto-flow: column; gap: clamp(3px, 0.6vw, 8px); padding-top: 4px; border-top: 1px dashed var(--field-border); }
 .chart > div { display: grid; grid-template: 11rem auto / 100%; place-items: end center; color: var(--soft); font-size: clamp(0.625rem, 2.8vw, 0.75rem); white-space: nowrap; }
 .chart i { width: 100%; min-height: 3px; border-radius: 6px 6px 2px 2px; background: var(--primary); }
-.chart > :last-child i { background: var(--sun); }
+.chart > :last-child i { background: #F2644B; }
 .picture { max-width: 100%; height: 8rem; border: 1px solid var(--border); border-radius: 12px; object-fit: contain; }
 progress { width: 100%; height: 24px; accent-color: var(--primary); }
 
@@ -56,6 +57,8 @@ progress { width: 100%; height: 24px; accent-color: var(--primary); }
 .table tbody :is(a, small) { overflow-wrap: anywhere; }
 .table .number { font-variant-numeric: tabular-nums; text-align: right; }
 .table td.number { white-space: nowrap; }
+form:has(:checked) .for-picked { position: sticky; bottom: 16px; box-shadow: 0 8px 24px rgba(22, 33, 62, 0.16); }
+.table time { white-space: nowrap; }
 .picked { display: flex; align-items: center; }
 .picked > :first-child { flex: 0 0 44px; }
 @media (max-width: 48rem) {

@@ -1,0 +1,60 @@
+import { setOfficeCookie, clearCookie } from './cookie';
+import { OFFICE_LANGUAGES, SIGN_IN_PATH, type OfficeVisit } from './visit';
+import { sendOfficeCode, signInToOffice } from '../../features/administrators/sign-in';
+import { readForm } from '../../read-form';
+import { hrefTo } from '../links';
+import type { Page } from '../page';
+import { Brand } from '../parts/brand';
+import { Card } from '../parts/card';
+import { addressForm, codeForm, CodeForms } from '../parts/code-forms';
+import { Document } from '../parts/document';
+import { RefusalNotice } from '../parts/form';
+import { LanguageLinks } from '../parts/language-links';
+
+export const signInPage: Page = {
+  path: SIGN_IN_PATH,
+  view: async ({ t }) => (
+    <Document title={t('office.name')}>
+      <div className="site narrow">
+        <header className="row spread">
+          <Brand />
+          <LanguageLinks offered={OFFICE_LANGUAGES} />
+        </header>
+        <main className="stack">
+          <div className="banner">
+            <h1>{t('office.name')}</h1>
+            <p>{t('office.signIn.lead')}</p>
+          </div>
+          <RefusalNotice />
+          <Card>
+            <CodeForms
+              sentTo={(email) => t('office.signIn.sent', { email })}
+              submit={t('office.signIn.submit')}
+              look="ticket"
+            />
+          </Card>
+        </main>
+      </div>
+    </Document>
+  ),
+  forms: {
+    async sendCode(visit) {
+      const { request, language } = visit;
+      const { email } = readForm(addressForm, request.body);
+      await sendOfficeCode(visit, { email, language }, request.ip ?? '');
+      return signInPage.view(visit);
+    },
+    async enterCode(visit) {
+      const { request, response } = visit;
+      const typed = readForm(codeForm, request.body);
+      setOfficeCookie(response, await signInToOffice(visit, typed, request.ip ?? ''));
+      response.redirect(303, hrefTo(visit, '/office'));
+    },
+  },
+};
+
+export async function signOut(visit: OfficeVisit): Promise<void> {
+  await visit.db.administrators.deleteSession(visit.sessionHash);
+  clearCookie(visit.response, 'session');
+  visit.response.redirect(303, hrefTo(visit, SIGN_IN_PATH));
+}
