@@ -1,3 +1,14 @@
 import type { Page } from '../page';
+import { deleteAccountPage } from './delete-account';
+import { getPage } from './get';
+import { privacyPage } from './privacy';
+import { supportPage } from './support';
+import { termsPage } from './terms';
 
-export const PUBLIC_PAGES: Page[] = [];
+export const PUBLIC_PAGES: Page[] = [
+  getPage,
+  supportPage,
+  termsPage,
+  privacyPage,
+  deleteAccountPage,
+];
