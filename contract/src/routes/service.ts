@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
+import { byId, type RouteGroup } from './route';
 import * as field from '../inputs/fields';
 import { reportForm } from '../inputs/office';
 import { id } from '../records/values';
-import { LANGUAGES } from '../vocabulary';
-import { byId, type RouteGroup } from './route';
 
 /** The server's public pages. Each is HTML, and takes `?language=`. */
 export const PAGE_PATHS = {
@@ -23,14 +22,6 @@ export const serviceRoutes = {
     method: 'get',
     path: '/health',
     access: 'anyone',
-  },
-  getPrivacyPage: {
-    summary: 'What is stored, who sees it and how to delete it',
-    method: 'get',
-    path: '/privacy',
-    access: 'anyone',
-    query: z.object({ language: z.enum(LANGUAGES).optional() }),
-    serves: 'text/html',
   },
   reportBusiness: {
     summary: "Report a business's listing, or an invitation from it, to the administrator",

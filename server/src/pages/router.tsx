@@ -82,6 +82,10 @@ export function pagesRouter(newContext: () => PageContext): Router {
     admit: anyone,
   });
   mount({ pages: [signInPage], language: officeLanguage, admit: anyone });
-  mount({ pages: [...OFFICE_PAGES, { path: '/office/*rest', view: answerNotFound }], language: officeLanguage, admit: admitAdministrator });
+  mount({
+    pages: [...OFFICE_PAGES, { path: '/office/*rest', view: answerNotFound }],
+    language: officeLanguage,
+    admit: admitAdministrator,
+  });
   return router;
 }

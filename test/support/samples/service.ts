@@ -1,6 +1,5 @@
 export const serviceSamples = {
   checkHealth: () => ({}),
-  getPrivacyPage: () => ({}),
   reportBusiness: ({ guest, shop }) => ({
     by: guest,
     id: shop.id,

@@ -23,7 +23,9 @@ export class ModerationQueries extends Queries {
   }
 
   listIds({ marks = {}, words = [], ownerEmail }: BusinessFilter): Promise<string[]> {
-    const query = this.#byName().where(marks).modify(containingWords, 'business.search_text', words);
+    const query = this.#byName()
+      .where(marks)
+      .modify(containingWords, 'business.search_text', words);
     if (ownerEmail) query.where('owner.email', ownerEmail);
     return query.pluck('business.id');
   }

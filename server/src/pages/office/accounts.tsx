@@ -25,7 +25,12 @@ export const accountsPage: OfficePage = {
         <Card title={t('office.mailbox.title')}>
           <p>{t('office.mailbox.lead')}</p>
           <Form name="changeEmail" look="ticket" submit={t('office.mailbox.review')}>
-            <EmailField name="oldEmail" label={t('office.mailbox.old')} autoComplete="off" required />
+            <EmailField
+              name="oldEmail"
+              label={t('office.mailbox.old')}
+              autoComplete="off"
+              required
+            />
             <EmailField name="email" label={t('office.mailbox.new')} autoComplete="off" required />
           </Form>
         </Card>
@@ -54,7 +59,10 @@ export const accountsPage: OfficePage = {
             <Card title={t('office.mailbox.question')}>
               <Facts
                 facts={[
-                  [t('office.listing.type'), t(`office.roles.${user.isStaff ? 'staff' : user.role}`)],
+                  [
+                    t('office.listing.type'),
+                    t(`office.roles.${user.isStaff ? 'staff' : user.role}`),
+                  ],
                   [t('office.mailbox.name'), user.name !== business?.name && user.name],
                   [t('office.business'), business?.name],
                   [t('office.mailbox.old'), displayEmail(oldEmail)],

@@ -38,7 +38,9 @@ function Report({ id, business, invitation, closed, ...report }: ReportRecord): 
       <p className="typed">{report.reason}</p>
       {invitation && (
         <blockquote>
-          <small>{t(invitation.message ? 'office.reports.message' : 'office.reports.noMessage')}</small>
+          <small>
+            {t(invitation.message ? 'office.reports.message' : 'office.reports.noMessage')}
+          </small>
           {invitation.message}
         </blockquote>
       )}

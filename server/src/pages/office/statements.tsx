@@ -33,7 +33,12 @@ export const statementsPage: OfficePage = {
               submit={t('office.statement.download')}
             >
               <div className="fields">
-                <Field name="month" label={t('office.month')} options={options} initial={lastMonth} />
+                <Field
+                  name="month"
+                  label={t('office.month')}
+                  options={options}
+                  initial={lastMonth}
+                />
                 <Field
                   name="through"
                   label={t('office.statement.through')}

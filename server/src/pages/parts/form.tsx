@@ -60,7 +60,9 @@ export function ConfirmedForm({
 }: FormProps & { label: string; consequence: string }): ReactElement {
   return (
     <details className="action" open={useRefused(form) !== undefined}>
-      <summary className={form.look === 'destructive' ? 'button danger' : 'button'}>{label}</summary>
+      <summary className={form.look === 'destructive' ? 'button danger' : 'button'}>
+        {label}
+      </summary>
       <Form {...form}>
         <p>{consequence}</p>
         {children}

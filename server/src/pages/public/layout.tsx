@@ -8,11 +8,12 @@ import { Document } from '../parts/document';
 import { LanguageLinks } from '../parts/language-links';
 
 /** A link to a public page, by its name, in the reader's language. */
-export function PublicLink({ to }: { to: PageName }): ReactElement {
+export function PublicLink({ to, className }: { to: PageName; className?: string }): ReactElement {
   const visit = useVisit();
   const path = PAGE_PATHS[to];
   return (
     <a
+      className={className}
       href={hrefTo(visit, path, { language: visit.language })}
       aria-current={path === visit.request.path ? 'page' : undefined}
     >

@@ -3,6 +3,7 @@ import { v7 as newId } from 'uuid';
 
 import { RequestStatus } from './request';
 import { listBalances } from '../../../features/balances/service';
+import { requestAddress } from '../../../features/payment-requests/records';
 import { requestPayments } from '../../../features/payment-requests/service';
 import { hrefTo } from '../../links';
 import { Card } from '../../parts/card';
@@ -68,10 +69,10 @@ export const newRequestPage: OfficePage = {
             columns={[
               {
                 heading: t('office.roles.merchant'),
-                cell: ({ name, billing, email }) => (
+                cell: (merchant) => (
                   <>
-                    {name}
-                    <small>{displayEmail(billing?.email ?? email ?? '')}</small>
+                    {merchant.name}
+                    <small>{displayEmail(requestAddress(merchant) ?? '')}</small>
                   </>
                 ),
               },

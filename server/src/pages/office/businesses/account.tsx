@@ -15,7 +15,7 @@ import { Link } from '../parts/navigation';
 import { Table } from '../parts/table';
 import { confirm, idInPath, useOffice, type OfficePage } from '../visit';
 
-const TONES: Record<MonthStatus, Tone> = { open: 'warning', partPaid: 'info', paid: 'success' };
+const TONES: Record<MonthStatus, Tone> = { open: 'info', partPaid: 'warning', paid: 'success' };
 
 function Months({ merchantId, months }: MerchantAccount): ReactElement {
   const { t, format } = useOffice();
@@ -49,7 +49,9 @@ function Months({ merchantId, months }: MerchantAccount): ReactElement {
             kind: 'number',
             cell: ({ lines }) =>
               lines.map(({ voucherCount, rateCents }) => (
-                <p key={rateCents}>{`${format.count(voucherCount)} × ${format.money(rateCents)}`}</p>
+                <p
+                  key={rateCents}
+                >{`${format.count(voucherCount)} × ${format.money(rateCents)}`}</p>
               )),
           },
           {

@@ -89,7 +89,11 @@ export function Entries({ entries }: MerchantAccount): ReactElement {
             kind: 'number',
             cell: ({ amountCents }) => format.money(amountCents),
           },
-          { heading: t('office.action'), kind: 'buttons', cell: (entry) => <Reversal {...entry} /> },
+          {
+            heading: t('office.action'),
+            kind: 'buttons',
+            cell: (entry) => <Reversal {...entry} />,
+          },
         ]}
       />
     </Card>

@@ -3,7 +3,7 @@ import { v7 as newId } from 'uuid';
 
 import { BusinessFrame, findSubject } from './frame';
 import { orNotFound } from '../../../errors';
-import { listAccountVouchers } from '../../../features/balances/service';
+import { listAccountVouchers } from '../../../features/commission/account';
 import type { LedgerEntryRecord } from '../../../features/ledger/records';
 import { creditVoucher } from '../../../features/ledger/service';
 import { Card } from '../../parts/card';
@@ -102,7 +102,11 @@ export const vouchersPage: OfficePage = {
                 kind: 'number',
                 cell: ({ commissionCents }) => money(commissionCents),
               },
-              { heading: t('office.action'), kind: 'buttons', cell: (each) => <Credit {...each} /> },
+              {
+                heading: t('office.action'),
+                kind: 'buttons',
+                cell: (each) => <Credit {...each} />,
+              },
             ]}
           />
           <Pager nextCursor={page.nextCursor} />

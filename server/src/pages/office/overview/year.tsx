@@ -56,13 +56,11 @@ export function YearCards({ year, monthsSoFar, children }: Props): ReactElement 
     { through: addMonths(latest.month, -12), label: t('office.year.earlier') },
     { through: addMonths(latest.month, 12), label: t('office.year.later') },
   ].filter(({ through }) => monthsSoFar.includes(through));
-  const columns = MEASURES.map(
-    (measure): Column<MonthFigures> => ({
-      heading: t(`office.measures.${measure}`),
-      kind: 'number',
-      cell: (figures) => show(format, measure, figures[measure]),
-    }),
-  );
+  const columns = MEASURES.map((measure): Column<MonthFigures> => ({
+    heading: t(`office.measures.${measure}`),
+    kind: 'number',
+    cell: (figures) => show(format, measure, figures[measure]),
+  }));
 
   return (
     <>
