@@ -10,7 +10,6 @@ import { customerHandlers } from './customers/handlers';
 import { directoryHandlers } from './directory/handlers';
 import { homeHandlers } from './home/handlers';
 import { idempotencyHandlers } from './idempotency/handlers';
-import { privacyHandlers } from './privacy/handlers';
 import { profileHandlers } from './profile/handlers';
 import { stayHandlers } from './stays/handlers';
 import { tillHandlers } from './till/handlers';
@@ -28,7 +27,6 @@ export const handlers: Handlers = {
   ...homeHandlers,
   ...idempotencyHandlers,
   ...pictureHandlers,
-  ...privacyHandlers,
   ...profileHandlers,
   ...reportHandlers,
   ...staffHandlers,
