@@ -11,7 +11,7 @@ interface Grant {
 export const PERMISSIONS = {
   useSession: { roles: [null, ...ROLES], staff: BUSINESS_ROLES },
   manageAccount: { roles: ROLES, staff: BUSINESS_ROLES },
-  changeOwnName: { roles: ROLES },
+  editProfile: { roles: ROLES },
   joinStaff: { roles: [null] },
   viewHome: { roles: ROLES, staff: BUSINESS_ROLES },
   browseDirectory: { roles: ROLES, staff: BUSINESS_ROLES },

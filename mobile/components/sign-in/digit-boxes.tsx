@@ -14,6 +14,13 @@ interface Props {
   onChange(digits: string): void;
 }
 
+function readDigits(text: string, before: string): string {
+  const digits = text.normalize('NFKC').replace(/\D/g, '');
+  // A whole code that is pasted behind a few typed digits replaces them.
+  const added = text.startsWith(before) ? digits.slice(before.length) : digits;
+  return (added.length >= DIGITS ? added : digits).slice(0, DIGITS);
+}
+
 /** Six boxes under one unseen field, which takes typing, paste and autofill. */
 export function DigitBoxes({ label, value, onChange }: Props): ReactNode {
   return (
@@ -36,10 +43,12 @@ export function DigitBoxes({ label, value, onChange }: Props): ReactNode {
         value={value}
         // No maxLength: it would cut a pasted "123 456" short before the space is dropped.
         onChangeText={(text) =>
-          onChange(text.normalize('NFKC').replace(/\D/g, '').slice(0, DIGITS))
+          onChange(readDigits(text, value))
         }
         autoFocus
-        caretHidden
+        // Not caretHidden, with which Android offers no Paste.
+        cursorColor="transparent"
+        selectionColor="transparent"
         inputMode="numeric"
         autoComplete="one-time-code"
         style={styles.unseen}

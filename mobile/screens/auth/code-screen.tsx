@@ -1,77 +1,59 @@
-import { LIMITS } from '@ospiva/contract';
+import { displayEmail, LIMITS } from '@ospiva/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DigitBoxes } from '@/components/sign-in/digit-boxes';
 import { Lead } from '@/components/sign-in/lead';
-import { Body, Button, FailureNotice, Screen, toast } from '@/components/ui';
-import { useNow } from '@/hooks/use-now';
-import { useLanguage } from '@/i18n';
+import { ResendButton } from '@/components/sign-in/resend-button';
+import { Body, Button, FailureNotice, Screen, WriteButton } from '@/components/ui';
 import type { SignInRoutes } from '@/navigation/entry-navigators';
 import type { ScreenProps } from '@/navigation/routes';
-import { wasRefused } from '@/services/api/failure';
-import { useRuntime } from '@/store/runtime';
-import { useWrite } from '@/store/writes';
-
-const RESEND_WAIT_SECONDS = 60;
-
-function ResendButton({ email }: { email: string }): ReactNode {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const now = useNow(1000).getTime();
-  const [sentAt, setSentAt] = useState(now);
-  const resend = useWrite('requestSignInCode', () => {
-    setSentAt(now);
-    toast(t('signIn.resent'));
-  });
-  const seconds = RESEND_WAIT_SECONDS - Math.round((now - sentAt) / 1000);
-  return (
-    <>
-      <FailureNotice error={resend.error} />
-      <Button
-        variant="text"
-        label={seconds > 0 ? t('signIn.resendIn', { seconds }) : t('signIn.resend')}
-        disabled={seconds > 0}
-        busy={resend.isPending}
-        onPress={() => resend.mutate({ body: { email, language } })}
-      />
-    </>
-  );
-}
+import { failedWith } from '@/services/api/failure';
+import { deviceModel } from '@/services/device-model';
+import { useSignIn } from '@/store/sign-in';
 
 export function CodeScreen({ navigation, route }: ScreenProps<SignInRoutes, 'Code'>): ReactNode {
   const { t } = useTranslation();
-  const { session } = useRuntime();
-  const { email } = route.params;
+  const { email, justSent = false } = route.params;
   const [digits, setDigits] = useState('');
-  const { mutate, isPending, error } = useWrite('signIn', (reply) => session.begin(reply));
+  const signIn = useSignIn();
 
-  const signIn = (code: string): void =>
-    mutate(
-      { body: { email, code } },
-      { onError: (failure) => wasRefused(failure) && setDigits('') },
-    );
-  const onChange = (typed: string): void => {
-    if (isPending || typed === digits) return;
-    setDigits(typed);
-    if (typed.length === LIMITS.signInCodeDigits) signIn(typed);
+  const submit = async (code: string): Promise<void> => {
+    const { status, wasUnconfirmed } = await signIn.send({ body: { email, code, deviceModel } });
+    if (status !== 'refused') return;
+    setDigits('');
+    // The try that got no answer used the code up, so there is no email left to wait for.
+    if (wasUnconfirmed) navigation.setParams({ justSent: false });
   };
+  const onChange = (typed: string): void => {
+    if (signIn.status === 'sending' || typed === digits) return;
+    setDigits(typed);
+    if (typed.length === LIMITS.signInCodeDigits) void submit(typed);
+  };
+  const startAfresh = (): void => {
+    signIn.dismiss();
+    setDigits('');
+  };
+  const isUsedUp = signIn.wasUnconfirmed && failedWith(signIn.error, 'wrong_sign_in_code');
 
   return (
     <Screen title={t('signIn.title')}>
       <Body>
-        <Lead title={t('signIn.codeTitle')} detail={t('signIn.codeDetail', { email })} />
+        <Lead title={t('signIn.codeTitle')} detail={t('signIn.codeDetail', { email: displayEmail(email) })} />
         <DigitBoxes label={t('signIn.code')} value={digits} onChange={onChange} />
-        <FailureNotice error={error} />
-        {(isPending || (error && !wasRefused(error))) && (
-          <Button
-            label={t(isPending ? 'signIn.signingIn' : 'common.tryAgain')}
-            busy={isPending}
-            onPress={() => signIn(digits)}
+        {digits.length === LIMITS.signInCodeDigits ? (
+          <WriteButton
+            write={signIn}
+            label={t(signIn.status === 'unsent' ? 'common.tryAgain' : 'signIn.signingIn')}
+            retryLabel={t('common.tryAgain')}
+            doubt={t('signIn.notSignedInYet')}
+            onPress={() => submit(digits)}
           />
+        ) : (
+          <FailureNotice error={signIn.error} detail={isUsedUp ? t('signIn.usedUp') : undefined} />
         )}
-        <ResendButton email={email} />
-        <Button variant="text" label={t('signIn.changeEmail')} onPress={navigation.goBack} />
+        <ResendButton key={String(justSent)} email={email} justSent={justSent} onResend={startAfresh} />
+        <Button variant="text" label={t('signIn.changeEmail')} onPress={() => navigation.popTo('Email')} />
       </Body>
     </Screen>
   );

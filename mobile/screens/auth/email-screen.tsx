@@ -1,53 +1,43 @@
-import { emailForm } from '@ospiva/contract';
+import { displayEmail, emailForm } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EMAIL_FIELD } from '@/components/sign-in/email-field';
 import { Lead } from '@/components/sign-in/lead';
-import { Body, Button, FailureNotice, Footer, FormField, Screen } from '@/components/ui';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { Body, Button, Footer, FormField, Screen, WriteButton } from '@/components/ui';
+import { useWriteForm } from '@/hooks/use-write-form';
 import { useLanguage } from '@/i18n';
 import type { SignInRoutes } from '@/navigation/entry-navigators';
 import type { ScreenProps } from '@/navigation/routes';
-import { useWrite } from '@/store/writes';
+import { useAddressAwaitingCode, useSendCode } from '@/store/sign-in';
 
 export function EmailScreen({ navigation }: ScreenProps<SignInRoutes, 'Email'>): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const request = useWrite('requestSignInCode');
-  const { form, submit, failure, saving } = useSchemaForm(
-    emailForm,
-    { email: '' },
-    async ({ email }) => {
-      await request.mutateAsync({ body: { email, language } });
-      navigation.navigate('Code', { email });
+  const sending = useSendCode();
+  const { form, submit, state } = useWriteForm({
+    schema: emailForm,
+    defaultValues: { email: displayEmail(useAddressAwaitingCode() ?? '') },
+    write: sending,
+    async send({ email }) {
+      const { status } = await sending.send({ body: { email, language } });
+      if (status !== 'done') return;
+      // Another address typed after Back is a new request, not an edit of this one.
+      sending.dismiss();
+      navigation.navigate('Code', { email, justSent: true });
     },
-  );
+  });
+  const skipSending = form.handleSubmit(({ email }) => navigation.navigate('Code', { email }));
 
   return (
     <Screen title={t('signIn.title')}>
       <Body>
         <Lead title={t('signIn.emailTitle')} detail={t('signIn.emailDetail')} />
-        <FormField
-          form={form}
-          name="email"
-          label={t('signIn.email')}
-          icon="mail"
-          autoFocus
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="send"
-          onSubmitEditing={submit}
-        />
+        <FormField {...EMAIL_FIELD} form={form} name="email" label={t('signIn.email')} autoFocus onSubmitEditing={submit} />
+        <Button variant="text" label={t('signIn.haveCode')} onPress={skipSending} />
       </Body>
       <Footer>
-        <FailureNotice error={failure} />
-        <Button
-          label={t(failure ? 'common.tryAgain' : 'signIn.sendCode')}
-          busy={saving}
-          onPress={submit}
-        />
+        <WriteButton write={state} label={t('signIn.sendCode')} retryLabel={t('common.tryAgain')} doubt={t('signIn.mayBeSent')} onPress={submit} />
       </Footer>
     </Screen>
   );

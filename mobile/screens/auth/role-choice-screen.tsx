@@ -1,22 +1,26 @@
 import { ROLES } from '@ospiva/contract';
-import { useFocusEffect } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RolePicture } from '@/components/brand/pictures';
 import { Wordmark } from '@/components/brand/wordmark';
 import { Lead } from '@/components/sign-in/lead';
-import { Body, Button, Card, Column, Icon, Row, Screen, TabHeader, Text } from '@/components/ui';
+import { StaffInvitations } from '@/components/staff/staff-invitations';
+import { LegalLinks } from '@/components/support/legal-links';
+import { Body, Button, Card, Column, Icon, IconLine, Row, Screen, SectionTitle, TabHeader, Text } from '@/components/ui';
 import type { SetUpRoutes } from '@/navigation/entry-navigators';
 import type { ScreenProps } from '@/navigation/routes';
-import { useAccountExits, useProfileRecovery } from '@/store/account';
+import { useEnterAppIfSetUp, useSignOut } from '@/store/account';
+import { useStaffInvitations } from '@/store/staff';
 
 export function RoleChoiceScreen({
   navigation,
 }: ScreenProps<SetUpRoutes, 'RoleChoice'>): ReactNode {
   const { t } = useTranslation();
-  const { signOut } = useAccountExits();
-  useFocusEffect(useProfileRecovery());
+  const signOut = useSignOut();
+  const invitations = useStaffInvitations().data?.items ?? [];
+  const isInvited = invitations.length > 0;
+  useEnterAppIfSetUp();
 
   return (
     <Screen>
@@ -30,7 +34,9 @@ export function RoleChoiceScreen({
         />
       </TabHeader>
       <Body>
-        <Lead title={t('roles.question')} detail={t('roles.final')} />
+        <Lead title={t(isInvited ? 'staff.join.title' : 'roles.question')} detail={t(isInvited ? 'staff.join.detail' : 'roles.final')} />
+        <StaffInvitations invitations={invitations} />
+        {isInvited && (<><LegalLinks /><SectionTitle>{t('staff.join.otherwise')}</SectionTitle></>)}
         {ROLES.map((role) => (
           <Card key={role} onPress={() => navigation.navigate('ProfileSetUp', { role })}>
             <Row>
@@ -45,6 +51,7 @@ export function RoleChoiceScreen({
             </Row>
           </Card>
         ))}
+{!isInvited && (<><IconLine icon="staff">{t('staff.join.notInvited')}</IconLine><LegalLinks /></>)}
       </Body>
     </Screen>
   );

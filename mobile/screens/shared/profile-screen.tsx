@@ -1,50 +1,54 @@
-import { formatPhone } from '@ospiva/contract';
+import { can, formatPhone } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountMenu } from '@/components/account/account-menu';
 import { BusinessPortrait } from '@/components/businesses/business-portrait';
-import { AccountMenu } from '@/components/profile/account-menu';
+import { BillingRow } from '@/components/commission/billing-rows';
 import { ListingPreview } from '@/components/profile/listing-preview';
-import { Body, Button, IconLine, Notice, Portrait, Screen, Text } from '@/components/ui';
+import { SupportMenu } from '@/components/support/support-menu';
+import { Body, Button, IconLine, MenuRow, Notice, Portrait, Screen, SectionTitle, Text } from '@/components/ui';
 import type { EveryoneRoutes, ScreenProps } from '@/navigation/routes';
 import { useHome } from '@/store/home';
 import { useUser } from '@/store/runtime';
 
 export function ProfileScreen({ navigation }: ScreenProps<EveryoneRoutes, 'Profile'>): ReactNode {
   const { t } = useTranslation();
-  const { role, name, phone } = useUser();
+  const user = useUser();
   const business = useHome().data?.business;
+  const ownBusiness = can(user, 'editBusiness') ? business : null;
   return (
     <Screen title={t('profile.title')}>
       <Body>
-        {business ? (
-          <BusinessPortrait business={business} />
+        {ownBusiness ? (
+          <BusinessPortrait business={ownBusiness} />
         ) : (
-          <Portrait name={name}>
-            {phone && <IconLine icon="phone">{formatPhone(phone)}</IconLine>}
+          <Portrait name={user.name}>
+            {user.phone && <IconLine icon="phone">{formatPhone(user.phone)}</IconLine>}
+            {business && <Text ink="neutral" centered>{t('staff.worksAt', { business: business.name })}</Text>}
           </Portrait>
         )}
-        {business?.description ? (
-          <Text variant="detail" centered numberOfLines={4}>
-            {business.description}
+        {ownBusiness?.description ? (
+          <Text variant="detail" numberOfLines={4}>
+            {ownBusiness.description}
           </Text>
         ) : null}
-        <Button
-          variant="outline"
-          icon="edit"
-          label={t('profile.edit')}
-          onPress={() => navigation.navigate('EditProfile')}
-        />
-        {business && <ListingPreview business={business} />}
-        {role === 'customer' && (
-          <Notice
-            tone="primary"
-            icon="privacy"
-            title={t('profile.whoSeesTitle')}
-            detail={t('profile.whoSees')}
-          />
+        {can(user, 'editProfile') && (
+          <Button variant="outline" icon="edit" label={t('profile.edit')} onPress={() => navigation.navigate('EditProfile')} />
         )}
+        {ownBusiness && <ListingPreview business={ownBusiness} />}
+        {user.role === 'customer' && (
+          <Notice tone="primary" icon="privacy" title={t('profile.whoSeesTitle')} detail={t('profile.whoSees')} />
+        )}
+        {can(user, 'manageStaff') && (
+          <>
+            <SectionTitle>{t('profile.business')}</SectionTitle>
+            <MenuRow icon="staff" title={t('staff.title')} detail={t('staff.menuDetail')} onPress={() => navigation.navigate('Staff')} />
+          </>
+        )}
+        <BillingRow />
         <AccountMenu />
+        <SupportMenu />
         <Text variant="caption" ink="neutral" centered>
           {t('profile.credits')}
         </Text>

@@ -48,7 +48,7 @@ export function updateProfile(
   return writeProfile(context, async (stores, user) => {
     // The owner reads this name on each stay and sale.
     const isRenamed = changes.name !== undefined && changes.name !== user.name;
-    if (isRenamed && !can(user, 'changeOwnName')) throw new ApiError('name_set_by_owner');
+    if (isRenamed && !can(user, 'editProfile')) throw new ApiError('name_set_by_owner');
     await stores.users.update(user.id, changes);
   });
 }
