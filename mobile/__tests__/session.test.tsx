@@ -1,11 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { STORAGE_KEYS } from '@/constants/storage';
 import { ApiClient } from '@/services/api/client';
 import { createTransport } from '@/services/api/transport';
 
 import storedByFirstRelease from './fixtures/storage-v1.json';
 import { FAULTS, serverThatIs } from './support/broken-server';
-import { deviceOf, launch, see, tap } from './support/launch';
+import { deviceOf, fill, launch, see, tap } from './support/launch';
 
 const { town } = standIn;
 
@@ -13,9 +14,16 @@ async function clientWithLapsedToken() {
   const device = deviceOf(await town.customer());
   const send = jest.fn(createTransport(standIn.url));
   const api = new ApiClient(send, device.tokenStore);
-  await api.resume();
+  await api.restoreTokens();
   await standIn.wait(16);
   return { api, device, send };
+}
+
+async function signOut() {
+  await tap('Profile');
+  await tap('Sign out');
+  await see('Sign out on this phone?');
+  await tap('Sign out');
 }
 
 test('calls that meet a lapsed token together cause one refresh', async () => {
@@ -32,7 +40,7 @@ test('a refresh that ends after a sign-out stores no tokens', async () => {
   const { api, device, send } = await clientWithLapsedToken();
   const transport = createTransport(standIn.url);
   send.mockImplementation(async (name, ...rest) => {
-    if (name === 'refreshTokens') await api.end();
+    if (name === 'refreshTokens') await api.clearTokens();
     return transport(name, ...rest);
   });
   await expect(api.call('getHome', {})).rejects.toThrow('not_signed_in');
@@ -75,10 +83,7 @@ test('signing out ends the session and leaves no code or name on the phone', asy
   const { guest, voucher } = await town.sceneWithVoucher();
   const device = launch(deviceOf(guest));
   await waitFor(() => expect(JSON.stringify(device.stored)).toContain(voucher.code));
-  await tap('Profile');
-  await tap(/Sign out/);
-  await see('Sign out on this phone?');
-  await tap('Sign out');
+  await signOut();
 
   await tap('Sign in');
   await see("What's your email?");
@@ -86,8 +91,54 @@ test('signing out ends the session and leaves no code or name on the phone', asy
     new RegExp(`Anna|${guest.code}|${voucher.code}`),
   );
   expect(device.crashReporter.identify).toHaveBeenLastCalledWith(null);
-  expect((await guest.get('/me')).status).toBe(401);
+  await waitFor(async () => expect((await guest.get('/me')).status).toBe(401));
 });
+
+test('signing out does not wait for a silent server', async () => {
+  const device = launch(deviceOf(await town.customer()), await serverThatIs('silent'));
+  await signOut();
+  expect(screen.getByText('Stay local, pay less')).toBeOnTheScreen();
+  expect(device.tokens).toBeNull();
+});
+
+test('signing out with a lapsed access token still ends the session', async () => {
+  const { api, device } = await clientWithLapsedToken();
+  const { tokens } = device;
+  await Promise.all([api.revokeSession(), api.clearTokens()]);
+  expect(device.tokens).toBeNull();
+  await expect(town.refresh(tokens)).rejects.toThrow('401');
+});
+
+test('a phone that another one signed out is told so', async () => {
+  const guest = await town.customer();
+  await (await town.signIn(guest.email)).delete('/auth/sessions');
+  launch(deviceOf(guest));
+  await see('Another phone on your account signed this one out.');
+});
+
+test('a keystore that fails is reported, and its user can sign in again', async () => {
+  const guest = await town.customer();
+  const fail = () => Promise.reject(new Error('Could not decrypt'));
+  const device = launch({ ...deviceOf(guest), tokenStore: { read: fail, write: fail, clear: fail } });
+  await tap('Sign in');
+  expect(device.crashReporter.report).toHaveBeenCalledWith(new Error('Could not decrypt'));
+  await fill('Email', guest.email);
+  await tap('I already have a code');
+  await fill('Six-digit code', await town.requestCode(guest.email));
+  await see('No active stay');
+});
+
+test.each(['{"name":"Anna', '{"name":"Anna","role":"pilot"}'])(
+  'the stored user %s is reported without its contents, and counts as signed out',
+  async (stored) => {
+    const device = deviceOf(await town.customer());
+    device.stored[STORAGE_KEYS.user] = stored;
+    launch(device);
+    await see('Stay local, pay less');
+    expect(String(device.crashReporter.report.mock.calls)).toMatch(/^Error: Stored user unreadable: \w+$/);
+    expect(device.tokens).toBeNull();
+  },
+);
 
 test('a crash is reported, and Restart brings the app back', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);

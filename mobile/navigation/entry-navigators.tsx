@@ -10,7 +10,11 @@ import { WelcomeScreen } from '@/screens/auth/welcome-screen';
 
 import { useStackOptions } from './stack-options';
 
-export type SignInRoutes = { Welcome: undefined; Email: undefined; Code: { email: string; justSent?: boolean } };
+export type SignInRoutes = {
+  Welcome: undefined;
+  Email: undefined;
+  Code: { email: string; justSent?: boolean };
+};
 export type SetUpRoutes = { RoleChoice: undefined; ProfileSetUp: { role: Role } };
 
 const SignIn = createNativeStackNavigator<SignInRoutes>();

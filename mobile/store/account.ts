@@ -106,6 +106,9 @@ export function useSignOut(): () => Promise<void> {
 /** Whether a sale or a check-in waits on Home, which signing out would discard. */
 export function useHasUnfinishedWork(): boolean {
   return useStore(useRuntime().attempts.store, (attempts) =>
-    attempts.some(({ stored, status }) => stored === 'untilDismissed' && status !== 'done' && status !== 'refused'),
+    attempts.some(
+      ({ stored, status }) =>
+        stored === 'untilDismissed' && status !== 'done' && status !== 'refused',
+    ),
   );
 }

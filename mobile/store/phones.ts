@@ -10,14 +10,18 @@ export function usePhones(): UseQueryResult<Page<Session>> {
 }
 
 function keepPhones(client: QueryClient, isKept: (phone: Session) => boolean): void {
-  client.setQueryData(readKey('listSessions', {}), (page) => page && { ...page, items: page.items.filter(isKept) });
+  client.setQueryData(
+    readKey('listSessions', {}),
+    (page) => page && { ...page, items: page.items.filter(isKept) },
+  );
 }
 
 const signOutPhone = defineWrite({
   route: 'endSession',
   changes: ['listSessions'],
   readResult: async () => undefined,
-  onSuccess: (_reply, { queryClient }, { params }) => keepPhones(queryClient, ({ id }) => id !== params.id),
+  onSuccess: (_reply, { queryClient }, { params }) =>
+    keepPhones(queryClient, ({ id }) => id !== params.id),
 });
 
 export function useSignOutPhone(id: string, onDone: OnDone<'endSession'>): Write<'endSession'> {
@@ -31,6 +35,8 @@ const signOutOtherPhones = defineWrite({
   onSuccess: (_reply, { queryClient }) => keepPhones(queryClient, ({ current }) => current),
 });
 
-export function useSignOutOtherPhones(onDone: OnDone<'endOtherSessions'>): Write<'endOtherSessions'> {
+export function useSignOutOtherPhones(
+  onDone: OnDone<'endOtherSessions'>,
+): Write<'endOtherSessions'> {
   return useWrite(signOutOtherPhones, { subject: 'others', onDone });
 }

@@ -76,7 +76,9 @@ export class Session {
       return stored === null ? undefined : storedUser.parse(JSON.parse(stored));
     } catch (error) {
       // The parser's own message may quote the user's details.
-      this.device.crashReporter.report(new Error(`Stored user unreadable: ${(error as Error).name}`));
+      this.device.crashReporter.report(
+        new Error(`Stored user unreadable: ${(error as Error).name}`),
+      );
       return undefined;
     }
   }

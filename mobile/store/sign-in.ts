@@ -21,13 +21,18 @@ interface CodeRequest {
 async function readAwaitedAddress(storage: CacheStorage): Promise<string | null> {
   const stored = await storage.getItem(STORAGE_KEYS.codeRequest);
   const request = JSON.parse(stored ?? 'null') as CodeRequest | null;
-  return request && dayjs().diff(request.sentAt, 'minute') < REMEMBERED_MINUTES ? request.email : null;
+  return request && dayjs().diff(request.sentAt, 'minute') < REMEMBERED_MINUTES
+    ? request.email
+    : null;
 }
 
 /** Where a sign-in code was last sent. The phone may close the app while its user reads the email. */
 export function useAddressAwaitingCode(): string | null {
   const { cacheStorage } = useRuntime().device;
-  const { data } = useQuery({ queryKey: AWAITED_KEY, queryFn: () => readAwaitedAddress(cacheStorage) });
+  const { data } = useQuery({
+    queryKey: AWAITED_KEY,
+    queryFn: () => readAwaitedAddress(cacheStorage),
+  });
   return data ?? null;
 }
 
@@ -40,7 +45,9 @@ const sendCode = defineWrite({
     queryClient.setQueryData(AWAITED_KEY, email);
     const request: CodeRequest = { email, sentAt: Date.now() };
     // Without it the address only has to be typed again.
-    await device.cacheStorage.setItem(STORAGE_KEYS.codeRequest, JSON.stringify(request)).catch(() => undefined);
+    await device.cacheStorage
+      .setItem(STORAGE_KEYS.codeRequest, JSON.stringify(request))
+      .catch(() => undefined);
   },
 });
 

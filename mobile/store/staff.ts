@@ -14,7 +14,10 @@ export function useStaff(): UseQueryResult<Page<StaffMember>> {
 }
 
 function updateList(client: QueryClient, change: (staff: StaffMember[]) => StaffMember[]): void {
-  client.setQueryData(readKey('listStaff', {}), (page) => page && { ...page, items: change(page.items) });
+  client.setQueryData(
+    readKey('listStaff', {}),
+    (page) => page && { ...page, items: change(page.items) },
+  );
 }
 
 const inviteStaff = defineWrite({
@@ -34,10 +37,15 @@ const resendInvitation = defineWrite({
   changes: ['listStaff'],
   readResult: (api, id) => api.call('getStaffMember', { params: { id } }),
   onSuccess: (member, { queryClient }) =>
-    updateList(queryClient, (staff) => staff.map((each) => (each.id === member.id ? member : each))),
+    updateList(queryClient, (staff) =>
+      staff.map((each) => (each.id === member.id ? member : each)),
+    ),
 });
 
-export function useResendStaffInvitation(id: string, onDone: OnDone<'resendStaffInvitation'>): Write<'resendStaffInvitation'> {
+export function useResendStaffInvitation(
+  id: string,
+  onDone: OnDone<'resendStaffInvitation'>,
+): Write<'resendStaffInvitation'> {
   return useWrite(resendInvitation, { subject: id, onDone });
 }
 

@@ -67,6 +67,12 @@ export const STRANGERS = {
   getWriteStatus: { new: SUCCESS, ...everyRole(SUCCESS) },
   listCustomers: businesses(SUCCESS),
   getCustomer: businesses(NOT_THEIRS),
+  listLedgerEntries: { merchant: SUCCESS },
+  getStatement: { merchant: SUCCESS },
+  emailStatement: { merchant: '409 empty_statement' },
+  listCountries: { merchant: SUCCESS },
+  getBilling: { merchant: NOT_THEIRS },
+  saveBilling: { merchant: NOT_THEIRS },
   getCommission: { merchant: SUCCESS },
   listCommissionVouchers: { merchant: SUCCESS },
 };
@@ -79,7 +85,7 @@ export const REFUSED = {
 
 /** A stranger's list is empty on every other route. */
 export const LISTS_FOR_ANYONE = [
-  'listBusinesses',
+  'listBusinesses', 'listCountries',
   'listInvitableMerchants',
   'listMerchantTowns',
   'listSessions',

@@ -25,7 +25,10 @@ export const accountErrors = {
   profile_required: [403, 'Choose a role and set up your profile first'],
   profile_exists: [403, 'This account already has a role, and it cannot change'],
   wrong_role: [403, 'Your role cannot do this'],
-  business_suspended: [403, 'Your business is suspended. Contact the Ospiva administrator through Help, in Profile.'],
+  business_suspended: [
+    403,
+    'Your business is suspended. Contact the Ospiva administrator through Help, in Profile.',
+  ],
 
   email_unchanged: [400, 'The account already has this address'],
   email_taken: [409, 'This address belongs to another Ospiva account'],

@@ -2,10 +2,10 @@ import { toASCII, toUnicode } from 'punycode/punycode.js';
 
 import { failure, type Result } from '../errors';
 import { LIMITS } from '../limits';
+import { stripInvisible } from './text';
 
-/** What keyboards and clipboards put in place of plain characters, or add unseen. */
+/** What keyboards and clipboards put in place of plain characters. */
 const SUBSTITUTIONS: [RegExp, string][] = [
-  [/[\u00ad\u061c\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufeff\ufffc]|[\ufe00-\ufe0f]/g, ''],
   [/[\u00b4\u02bc\u2018\u2019\u2032]/g, "'"],
   [/[\u2010-\u2013\u2212]/g, '-'],
   // Smart punctuation joins two hyphens, as in `xn--`, into one long dash.
@@ -21,7 +21,7 @@ const DOMAIN_CHARACTERS = /^[a-z\d.\u00b7\u00df-\u1fff\u3005-\ud7ff\u{10000}-\u{
 
 /** The bare address in `Anna <anna@example.com>`, `mailto:anna@example.com` or `anna@example. com,`. */
 function bareAddress(typed: string): string {
-  const text = SUBSTITUTIONS.reduce((all, [from, to]) => all.replace(from, to), typed)
+  const text = SUBSTITUTIONS.reduce((all, [from, to]) => all.replace(from, to), stripInvisible(typed))
     .normalize('NFKC')
     .toLowerCase();
   return (/^[^<>]*<([^<>]+)>[^<>@]*$/.exec(text)?.[1] ?? text)

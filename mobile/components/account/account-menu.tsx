@@ -31,10 +31,17 @@ export function AccountMenu(): ReactNode {
   return (
     <>
       <SectionTitle>{t('profile.account')}</SectionTitle>
-      <MenuRow icon="mail" title={t('emailChange.title')} detail={displayEmail(email)} onPress={() => navigate('NewEmail')} />
+      <MenuRow
+        icon="mail"
+        title={t('emailChange.title')}
+        detail={displayEmail(email)}
+        onPress={() => navigate('NewEmail')}
+      />
       <MenuRow icon="phones" title={t('phones.title')} onPress={() => navigate('Phones')} />
       <LanguageChoice>
-        {(name, open) => <MenuRow icon="globe" title={t('profile.language')} detail={name} onPress={open} />}
+        {(name, open) => (
+          <MenuRow icon="globe" title={t('profile.language')} detail={name} onPress={open} />
+        )}
       </LanguageChoice>
       <MenuRow icon="signOut" tone="neutral" title={t('profile.signOut')} onPress={askToSignOut} />
       <DeleteAccountRow />

@@ -42,7 +42,9 @@ export function DeleteAccountRow(): ReactNode {
   const kind = isStaff ? 'staff' : role;
   return (
     <ConfirmedAction
-      control={(ask) => <MenuRow icon="remove" tone="danger" title={t('deletion.title')} onPress={ask} />}
+      control={(ask) => (
+        <MenuRow icon="remove" tone="danger" title={t('deletion.title')} onPress={ask} />
+      )}
       icon="remove"
       title={t('deletion.question')}
       message={t(`deletion.${kind}`)}

@@ -9,7 +9,11 @@ import { useSignOutPhone } from '@/store/phones';
 
 import { ConfirmedAction } from './confirmed-action';
 
-export function PhoneCard({ phone: { id, current, deviceModel, lastUsedAt } }: { phone: Session }): ReactNode {
+export function PhoneCard({
+  phone: { id, current, deviceModel, lastUsedAt },
+}: {
+  phone: Session;
+}): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const signOut = useSignOutPhone(id, () => toast(t('phones.signedOut')));
@@ -28,7 +32,16 @@ export function PhoneCard({ phone: { id, current, deviceModel, lastUsedAt } }: {
       </Row>
       {!current && (
         <ConfirmedAction
-          control={(ask) => <Button compact variant="outline" tone="neutral" icon="signOut" label={t('phones.signOut')} onPress={ask} />}
+          control={(ask) => (
+            <Button
+              compact
+              variant="outline"
+              tone="neutral"
+              icon="signOut"
+              label={t('phones.signOut')}
+              onPress={ask}
+            />
+          )}
           icon="signOut"
           title={t('phones.question', { model })}
           message={t('phones.consequence')}

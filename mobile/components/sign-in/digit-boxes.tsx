@@ -42,9 +42,7 @@ export function DigitBoxes({ label, value, onChange }: Props): ReactNode {
         aria-label={label}
         value={value}
         // No maxLength: it would cut a pasted "123 456" short before the space is dropped.
-        onChangeText={(text) =>
-          onChange(readDigits(text, value))
-        }
+        onChangeText={(text) => onChange(readDigits(text, value))}
         autoFocus
         // Not caretHidden, with which Android offers no Paste.
         cursorColor="transparent"

@@ -3,7 +3,19 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Button, Card, Column, ConfirmDialog, IconButton, IconLine, Row, Text, toast, WriteNotice } from '@/components/ui';
+import {
+  Avatar,
+  Button,
+  Card,
+  Column,
+  ConfirmDialog,
+  IconButton,
+  IconLine,
+  Row,
+  Text,
+  toast,
+  WriteNotice,
+} from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 import { isUnconfirmed } from '@/store/attempts';
 import { useRemoveStaff, useResendStaffInvitation } from '@/store/staff';
@@ -13,7 +25,11 @@ function InvitationState({ status, emailStatus, expiresOn }: StaffMember): React
   const format = useFormat();
   if (!expiresOn) return null;
   if (status === 'expired') {
-    return <IconLine icon="waiting" ink="warning">{t('staff.state.expired')}</IconLine>;
+    return (
+      <IconLine icon="waiting" ink="warning">
+        {t('staff.state.expired')}
+      </IconLine>
+    );
   }
   const hasFailed = emailStatus === 'failed' || emailStatus === 'rejected';
   return (
@@ -41,9 +57,13 @@ export function StaffCard({ member }: { member: StaffMember }): ReactNode {
         <Avatar name={name} />
         <Column fill>
           <Text variant="strong">{name}</Text>
-          <Text variant="detail" ink="neutral">{displayEmail(member.email)}</Text>
+          <Text variant="detail" ink="neutral">
+            {displayEmail(member.email)}
+          </Text>
         </Column>
-        {isSettled && status === 'joined' && <IconButton icon="remove" label={t('staff.remove.label', { name })} onPress={ask} />}
+        {isSettled && status === 'joined' && (
+          <IconButton icon="remove" label={t('staff.remove.label', { name })} onPress={ask} />
+        )}
       </Row>
       {isSettled && <InvitationState {...member} />}
       <WriteNotice write={resend} />
@@ -58,7 +78,14 @@ export function StaffCard({ member }: { member: StaffMember }): ReactNode {
             style={styles.action}
             onPress={() => resend.send({ params: { id } })}
           />
-          <Button compact variant="text" tone="danger" label={t('staff.withdraw.confirm')} style={styles.action} onPress={ask} />
+          <Button
+            compact
+            variant="text"
+            tone="danger"
+            label={t('staff.withdraw.confirm')}
+            style={styles.action}
+            onPress={ask}
+          />
         </Row>
       )}
       {asking && (

@@ -2,7 +2,16 @@ import type { StaffInvitation } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Card, Column, Notice, Row, Text, VerifiedBadge, WriteButton } from '@/components/ui';
+import {
+  Avatar,
+  Card,
+  Column,
+  Notice,
+  Row,
+  Text,
+  VerifiedBadge,
+  WriteButton,
+} from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 import { useJoinStaff } from '@/store/staff';
 
@@ -23,7 +32,9 @@ export function StaffInvitations({ invitations }: { invitations: StaffInvitation
             <Avatar {...business} size={56} />
             <Column fill gap="xs">
               <Text variant="strong">{business.name}</Text>
-              <Text variant="detail" ink="neutral">{format.address(business)}</Text>
+              <Text variant="detail" ink="neutral">
+                {format.address(business)}
+              </Text>
               <Row>
                 <VerifiedBadge verified={business.verified} />
               </Row>

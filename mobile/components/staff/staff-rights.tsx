@@ -12,7 +12,9 @@ export function StaffRights(): ReactNode {
   return (
     <Card>
       <Text variant="strong">{t('staff.rights.title')}</Text>
-      <IconLine icon="done" ink="success">{t(`staff.rights.${role}.can`)}</IconLine>
+      <IconLine icon="done" ink="success">
+        {t(`staff.rights.${role}.can`)}
+      </IconLine>
       <IconLine icon="lock">{t(`staff.rights.${role}.cannot`)}</IconLine>
       <IconLine icon="history">{t(`staff.rights.${role}.recorded`)}</IconLine>
     </Card>

@@ -10,7 +10,10 @@ import { useWriteForm } from '@/hooks/use-write-form';
 import type { EveryoneRoutes, ScreenProps } from '@/navigation/routes';
 import { useChangeEmail } from '@/store/account';
 
-export function EmailCodesScreen({ navigation, route }: ScreenProps<EveryoneRoutes, 'EmailCodes'>): ReactNode {
+export function EmailCodesScreen({
+  navigation,
+  route,
+}: ScreenProps<EveryoneRoutes, 'EmailCodes'>): ReactNode {
   const { t } = useTranslation();
   const { from, to } = route.params;
   const change = useChangeEmail();
@@ -44,7 +47,12 @@ export function EmailCodesScreen({ navigation, route }: ScreenProps<EveryoneRout
               inputMode="numeric"
               autoComplete="one-time-code"
             />
-            <ResendButton justSent email={email} reason="emailChange" onResend={() => form.clearErrors(name)} />
+            <ResendButton
+              justSent
+              email={email}
+              reason="emailChange"
+              onResend={() => form.clearErrors(name)}
+            />
           </Card>
         ))}
       </Body>

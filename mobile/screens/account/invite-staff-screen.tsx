@@ -10,7 +10,9 @@ import { useWriteForm } from '@/hooks/use-write-form';
 import type { EveryoneRoutes, ScreenProps } from '@/navigation/routes';
 import { useInviteStaff } from '@/store/staff';
 
-export function InviteStaffScreen({ navigation }: ScreenProps<EveryoneRoutes, 'InviteStaff'>): ReactNode {
+export function InviteStaffScreen({
+  navigation,
+}: ScreenProps<EveryoneRoutes, 'InviteStaff'>): ReactNode {
   const { t } = useTranslation();
   const invitation = useInviteStaff();
   const { form, submit, state, dirty } = useWriteForm({
@@ -30,8 +32,25 @@ export function InviteStaffScreen({ navigation }: ScreenProps<EveryoneRoutes, 'I
     <Screen title={t('staff.invite')}>
       <Body>
         <Text ink="neutral">{t('staff.inviteDetail', { days: LIMITS.staffInvitationDays })}</Text>
-        <FormField form={form} name="name" next="email" label={t('profile.name')} icon="person" autoFocus autoComplete="off" autoCapitalize="words" />
-        <FormField {...EMAIL_FIELD} form={form} name="email" label={t('signIn.email')} hint={t('staff.emailHint')} autoComplete="off" onSubmitEditing={submit} />
+        <FormField
+          form={form}
+          name="name"
+          next="email"
+          label={t('profile.name')}
+          icon="person"
+          autoFocus
+          autoComplete="off"
+          autoCapitalize="words"
+        />
+        <FormField
+          {...EMAIL_FIELD}
+          form={form}
+          name="email"
+          label={t('signIn.email')}
+          hint={t('staff.emailHint')}
+          autoComplete="off"
+          onSubmitEditing={submit}
+        />
         <StaffRights />
       </Body>
       <Footer>

@@ -19,10 +19,14 @@ export function NewEmailScreen({ navigation }: ScreenProps<EveryoneRoutes, 'NewE
   const language = useLanguage();
   const from = useUser().email;
   const sending = useSendCode();
-  const isMailboxGone = sending.request?.body.email === from && failedWith(sending.error, 'email_rejected');
+  const isMailboxGone =
+    sending.request?.body.email === from && failedWith(sending.error, 'email_rejected');
 
   const { form, submit, state } = useWriteForm({
-    schema: emailForm.refine(({ email }) => email !== from, { path: ['email'], params: { code: 'email_unchanged' } }),
+    schema: emailForm.refine(({ email }) => email !== from, {
+      path: ['email'],
+      params: { code: 'email_unchanged' },
+    }),
     defaultValues: { email: '' },
     // The old address's rejection is no fault of what was typed.
     write: isMailboxGone ? { ...sending, error: undefined } : sending,
@@ -40,13 +44,34 @@ export function NewEmailScreen({ navigation }: ScreenProps<EveryoneRoutes, 'NewE
   return (
     <Screen title={t('emailChange.title')}>
       <Body>
-        <Lead title={t('emailChange.newTitle')} detail={t('emailChange.newDetail', { email: displayEmail(from) })} />
-        <FormField {...EMAIL_FIELD} form={form} name="email" label={t('emailChange.newAddress')} onSubmitEditing={submit} />
-        {isMailboxGone && <Notice urgent tone="failure" icon="alert" title={t('emailChange.mailboxGone')} />}
-        <MenuRow icon="help" title={t('emailChange.lostTitle')} detail={t('emailChange.lostDetail')} onPress={() => openPage('support')} />
+        <Lead
+          title={t('emailChange.newTitle')}
+          detail={t('emailChange.newDetail', { email: displayEmail(from) })}
+        />
+        <FormField
+          {...EMAIL_FIELD}
+          form={form}
+          name="email"
+          label={t('emailChange.newAddress')}
+          onSubmitEditing={submit}
+        />
+        {isMailboxGone && (
+          <Notice urgent tone="failure" icon="alert" title={t('emailChange.mailboxGone')} />
+        )}
+        <MenuRow
+          icon="help"
+          title={t('emailChange.lostTitle')}
+          detail={t('emailChange.lostDetail')}
+          onPress={() => openPage('support')}
+        />
       </Body>
       <Footer>
-        <WriteButton write={state} label={t('emailChange.sendCodes')} doubt={t('signIn.mayBeSent')} onPress={submit} />
+        <WriteButton
+          write={state}
+          label={t('emailChange.sendCodes')}
+          doubt={t('signIn.mayBeSent')}
+          onPress={submit}
+        />
       </Footer>
     </Screen>
   );

@@ -40,7 +40,12 @@ export function PhonesScreen({ navigation }: ScreenProps<EveryoneRoutes, 'Phones
             ))}
             {items.length > 1 && <SignOutOthers />}
             {items.length > 1 && mayHire && (
-              <MenuRow icon="staff" title={t('phones.sharedTitle')} detail={t('phones.sharedDetail')} onPress={() => navigation.navigate('Staff')} />
+              <MenuRow
+                icon="staff"
+                title={t('phones.sharedTitle')}
+                detail={t('phones.sharedDetail')}
+                onPress={() => navigation.navigate('Staff')}
+              />
             )}
           </>
         )}

@@ -32,14 +32,24 @@ export function StaffScreen({ navigation }: ScreenProps<EveryoneRoutes, 'Staff'>
             </>
           ) : (
             <>
-              <Section title={t('staff.invited')} members={items.filter(({ status }) => status !== 'joined')} />
-              <Section title={t('staff.joined')} members={items.filter(({ status }) => status === 'joined')} />
+              <Section
+                title={t('staff.invited')}
+                members={items.filter(({ status }) => status !== 'joined')}
+              />
+              <Section
+                title={t('staff.joined')}
+                members={items.filter(({ status }) => status === 'joined')}
+              />
             </>
           )
         }
       </LoadedBody>
       <Footer>
-        <Button icon="add" label={t('staff.invite')} onPress={() => navigation.navigate('InviteStaff')} />
+        <Button
+          icon="add"
+          label={t('staff.invite')}
+          onPress={() => navigation.navigate('InviteStaff')}
+        />
       </Footer>
     </Screen>
   );

@@ -39,7 +39,10 @@ export function CodeScreen({ navigation, route }: ScreenProps<SignInRoutes, 'Cod
   return (
     <Screen title={t('signIn.title')}>
       <Body>
-        <Lead title={t('signIn.codeTitle')} detail={t('signIn.codeDetail', { email: displayEmail(email) })} />
+        <Lead
+          title={t('signIn.codeTitle')}
+          detail={t('signIn.codeDetail', { email: displayEmail(email) })}
+        />
         <DigitBoxes label={t('signIn.code')} value={digits} onChange={onChange} />
         {digits.length === LIMITS.signInCodeDigits ? (
           <WriteButton
@@ -52,8 +55,17 @@ export function CodeScreen({ navigation, route }: ScreenProps<SignInRoutes, 'Cod
         ) : (
           <FailureNotice error={signIn.error} detail={isUsedUp ? t('signIn.usedUp') : undefined} />
         )}
-        <ResendButton key={String(justSent)} email={email} justSent={justSent} onResend={startAfresh} />
-        <Button variant="text" label={t('signIn.changeEmail')} onPress={() => navigation.popTo('Email')} />
+        <ResendButton
+          key={String(justSent)}
+          email={email}
+          justSent={justSent}
+          onResend={startAfresh}
+        />
+        <Button
+          variant="text"
+          label={t('signIn.changeEmail')}
+          onPress={() => navigation.popTo('Email')}
+        />
       </Body>
     </Screen>
   );

@@ -33,11 +33,24 @@ export function EmailScreen({ navigation }: ScreenProps<SignInRoutes, 'Email'>):
     <Screen title={t('signIn.title')}>
       <Body>
         <Lead title={t('signIn.emailTitle')} detail={t('signIn.emailDetail')} />
-        <FormField {...EMAIL_FIELD} form={form} name="email" label={t('signIn.email')} autoFocus onSubmitEditing={submit} />
+        <FormField
+          {...EMAIL_FIELD}
+          form={form}
+          name="email"
+          label={t('signIn.email')}
+          autoFocus
+          onSubmitEditing={submit}
+        />
         <Button variant="text" label={t('signIn.haveCode')} onPress={skipSending} />
       </Body>
       <Footer>
-        <WriteButton write={state} label={t('signIn.sendCode')} retryLabel={t('common.tryAgain')} doubt={t('signIn.mayBeSent')} onPress={submit} />
+        <WriteButton
+          write={state}
+          label={t('signIn.sendCode')}
+          retryLabel={t('common.tryAgain')}
+          doubt={t('signIn.mayBeSent')}
+          onPress={submit}
+        />
       </Footer>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { Profile } from '@ospiva/contract';
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BusinessForm } from '@/components/profile/business-form';
@@ -9,7 +9,7 @@ import { useLanguage } from '@/i18n';
 import type { SetUpRoutes } from '@/navigation/entry-navigators';
 import type { ScreenProps } from '@/navigation/routes';
 import { failedWith } from '@/services/api/failure';
-import { useProfileRecovery } from '@/store/account';
+import { useEnterAppIfSetUp } from '@/store/account';
 import { useRuntime } from '@/store/runtime';
 import { useWrite } from '@/store/writes';
 
@@ -17,15 +17,12 @@ export function ProfileSetUpScreen({ route }: ScreenProps<SetUpRoutes, 'ProfileS
   const { t } = useTranslation();
   const { session } = useRuntime();
   const language = useLanguage();
-  const recoverProfile = useProfileRecovery();
   const creation = useWrite('createProfile');
   const update = useWrite('updateBusiness');
   const { role } = route.params;
   const created = creation.data;
 
-  useEffect(() => {
-    if (failedWith(creation.error, 'profile_exists')) recoverProfile();
-  }, [creation.error, recoverProfile]);
+  useEnterAppIfSetUp(failedWith(creation.error, 'profile_exists'));
 
   const enter = ({ user }: Profile): void => void session.update(user);
   return (

@@ -7,7 +7,19 @@ import { Wordmark } from '@/components/brand/wordmark';
 import { Lead } from '@/components/sign-in/lead';
 import { StaffInvitations } from '@/components/staff/staff-invitations';
 import { LegalLinks } from '@/components/support/legal-links';
-import { Body, Button, Card, Column, Icon, IconLine, Row, Screen, SectionTitle, TabHeader, Text } from '@/components/ui';
+import {
+  Body,
+  Button,
+  Card,
+  Column,
+  Icon,
+  IconLine,
+  Row,
+  Screen,
+  SectionTitle,
+  TabHeader,
+  Text,
+} from '@/components/ui';
 import type { SetUpRoutes } from '@/navigation/entry-navigators';
 import type { ScreenProps } from '@/navigation/routes';
 import { useEnterAppIfSetUp, useSignOut } from '@/store/account';
@@ -34,9 +46,17 @@ export function RoleChoiceScreen({
         />
       </TabHeader>
       <Body>
-        <Lead title={t(isInvited ? 'staff.join.title' : 'roles.question')} detail={t(isInvited ? 'staff.join.detail' : 'roles.final')} />
+        <Lead
+          title={t(isInvited ? 'staff.join.title' : 'roles.question')}
+          detail={t(isInvited ? 'staff.join.detail' : 'roles.final')}
+        />
         <StaffInvitations invitations={invitations} />
-        {isInvited && (<><LegalLinks /><SectionTitle>{t('staff.join.otherwise')}</SectionTitle></>)}
+        {isInvited && (
+          <>
+            <LegalLinks />
+            <SectionTitle>{t('staff.join.otherwise')}</SectionTitle>
+          </>
+        )}
         {ROLES.map((role) => (
           <Card key={role} onPress={() => navigation.navigate('ProfileSetUp', { role })}>
             <Row>
@@ -51,7 +71,12 @@ export function RoleChoiceScreen({
             </Row>
           </Card>
         ))}
-{!isInvited && (<><IconLine icon="staff">{t('staff.join.notInvited')}</IconLine><LegalLinks /></>)}
+        {!isInvited && (
+          <>
+            <IconLine icon="staff">{t('staff.join.notInvited')}</IconLine>
+            <LegalLinks />
+          </>
+        )}
       </Body>
     </Screen>
   );

@@ -23,11 +23,20 @@ export function WelcomeScreen({ navigation }: ScreenProps<SignInRoutes, 'Welcome
     <Screen>
       <TabHeader title={<Wordmark />}>
         <LanguageChoice>
-          {(name, open) => <Button compact variant="outline" tone="neutral" icon="globe" label={name} onPress={open} />}
+          {(name, open) => (
+            <Button
+              compact
+              variant="outline"
+              tone="neutral"
+              icon="globe"
+              label={name}
+              onPress={open}
+            />
+          )}
         </LanguageChoice>
       </TabHeader>
       <Body centered>
-<SignedOutNotice />
+        <SignedOutNotice />
         <View style={styles.picture}>
           <View style={StyleSheet.absoluteFill}>
             <StreetPicture />
@@ -40,11 +49,17 @@ export function WelcomeScreen({ navigation }: ScreenProps<SignInRoutes, 'Welcome
             <Text variant="label">{t(`welcome.steps.${step}`)}</Text>
           </Row>
         ))}
-<LegalLinks />
+        <LegalLinks />
       </Body>
       <Footer>
         <Button label={t('signIn.title')} onPress={() => navigation.navigate('Email')} />
-{email && <Button variant="text" label={t('signIn.haveCode')} onPress={() => navigation.navigate('Code', { email })} />}
+        {email && (
+          <Button
+            variant="text"
+            label={t('signIn.haveCode')}
+            onPress={() => navigation.navigate('Code', { email })}
+          />
+        )}
       </Footer>
     </Screen>
   );

@@ -7,7 +7,17 @@ import { BusinessPortrait } from '@/components/businesses/business-portrait';
 import { BillingRow } from '@/components/commission/billing-rows';
 import { ListingPreview } from '@/components/profile/listing-preview';
 import { SupportMenu } from '@/components/support/support-menu';
-import { Body, Button, IconLine, MenuRow, Notice, Portrait, Screen, SectionTitle, Text } from '@/components/ui';
+import {
+  Body,
+  Button,
+  IconLine,
+  MenuRow,
+  Notice,
+  Portrait,
+  Screen,
+  SectionTitle,
+  Text,
+} from '@/components/ui';
 import type { EveryoneRoutes, ScreenProps } from '@/navigation/routes';
 import { useHome } from '@/store/home';
 import { useUser } from '@/store/runtime';
@@ -25,7 +35,11 @@ export function ProfileScreen({ navigation }: ScreenProps<EveryoneRoutes, 'Profi
         ) : (
           <Portrait name={user.name}>
             {user.phone && <IconLine icon="phone">{formatPhone(user.phone)}</IconLine>}
-            {business && <Text ink="neutral" centered>{t('staff.worksAt', { business: business.name })}</Text>}
+            {business && (
+              <Text ink="neutral" centered>
+                {t('staff.worksAt', { business: business.name })}
+              </Text>
+            )}
           </Portrait>
         )}
         {ownBusiness?.description ? (
@@ -34,16 +48,31 @@ export function ProfileScreen({ navigation }: ScreenProps<EveryoneRoutes, 'Profi
           </Text>
         ) : null}
         {can(user, 'editProfile') && (
-          <Button variant="outline" icon="edit" label={t('profile.edit')} onPress={() => navigation.navigate('EditProfile')} />
+          <Button
+            variant="outline"
+            icon="edit"
+            label={t('profile.edit')}
+            onPress={() => navigation.navigate('EditProfile')}
+          />
         )}
         {ownBusiness && <ListingPreview business={ownBusiness} />}
         {user.role === 'customer' && (
-          <Notice tone="primary" icon="privacy" title={t('profile.whoSeesTitle')} detail={t('profile.whoSees')} />
+          <Notice
+            tone="primary"
+            icon="privacy"
+            title={t('profile.whoSeesTitle')}
+            detail={t('profile.whoSees')}
+          />
         )}
         {can(user, 'manageStaff') && (
           <>
             <SectionTitle>{t('profile.business')}</SectionTitle>
-            <MenuRow icon="staff" title={t('staff.title')} detail={t('staff.menuDetail')} onPress={() => navigation.navigate('Staff')} />
+            <MenuRow
+              icon="staff"
+              title={t('staff.title')}
+              detail={t('staff.menuDetail')}
+              onPress={() => navigation.navigate('Staff')}
+            />
           </>
         )}
         <BillingRow />

@@ -7,8 +7,8 @@ import {
   type Tokens,
 } from '@ospiva/contract';
 
-import { deviceModel } from '@/services/device-model';
 import type { TokenStore } from '@/services/device/types';
+import { deviceModel } from '@/services/device-model';
 
 import { failedWith, localFailure } from './failure';
 import type { CallOptions, Transport } from './transport';

@@ -35,5 +35,3 @@ export async function signInVerifiedEmail(
     profile: orNotFound(await stores.users.findProfile(userId)),
   };
 }
-
-export const admitAddress = signInVerifiedEmail;

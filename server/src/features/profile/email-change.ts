@@ -10,6 +10,7 @@ import { sendMail } from '../../mail/mailer';
 import { recordAction } from '../audit/service';
 import { consumeCode, limitWrongTries, WrongCodeError } from '../auth/codes';
 import type { Stores } from '../queries';
+import { rememberSuspensionOf } from '../suspensions/service';
 
 type EmailChange = InputOf<'changeEmail'>['body'];
 
@@ -27,6 +28,7 @@ async function moveAccount(stores: Stores, user: UserRecord, email: string): Pro
   const holder = await lockByEmail(stores, email);
   // Signing in and never choosing a role does not make an account.
   if (holder && !holder.role) await eraseUser(stores, holder.id, 'signed_out_elsewhere');
+  await rememberSuspensionOf(stores, user.id);
   if (!(await stores.users.setEmail(user.id, email))) {
     throw ApiError.from({ code: 'email_taken', field: 'email' });
   }
