@@ -119,7 +119,10 @@ test('a phone that another one signed out is told so', async () => {
 test('a keystore that fails is reported, and its user can sign in again', async () => {
   const guest = await town.customer();
   const fail = () => Promise.reject(new Error('Could not decrypt'));
-  const device = launch({ ...deviceOf(guest), tokenStore: { read: fail, write: fail, clear: fail } });
+  const device = launch({
+    ...deviceOf(guest),
+    tokenStore: { read: fail, write: fail, clear: fail },
+  });
   await tap('Sign in');
   expect(device.crashReporter.report).toHaveBeenCalledWith(new Error('Could not decrypt'));
   await fill('Email', guest.email);
@@ -135,7 +138,9 @@ test.each(['{"name":"Anna', '{"name":"Anna","role":"pilot"}'])(
     device.stored[STORAGE_KEYS.user] = stored;
     launch(device);
     await see('Stay local, pay less');
-    expect(String(device.crashReporter.report.mock.calls)).toMatch(/^Error: Stored user unreadable: \w+$/);
+    expect(String(device.crashReporter.report.mock.calls)).toMatch(
+      /^Error: Stored user unreadable: \w+$/,
+    );
     expect(device.tokens).toBeNull();
   },
 );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { serverThatIs } from './support/broken-server';
 import { deviceOf, fill, launch, see, tap } from './support/launch';
@@ -80,7 +80,8 @@ test('after Back and a restart, the code in the inbox can be used without asking
 
 test('running out of tries says for how long, and a resend clears the old error', async () => {
   const email = town.newEmail();
-  for (let count = 0; count < 10; count++) await standIn.anyone.post('/auth/session', { email, code: '000000' });
+  for (let count = 0; count < 10; count++)
+    await standIn.anyone.post('/auth/session', { email, code: '000000' });
   launch(deviceOf());
   await tap('Sign in');
   await fill('Email', email);

@@ -2,7 +2,10 @@ import { expect, test } from './support/fixtures';
 import { cutLinkAt } from './support/link';
 import { openSale } from './support/steps';
 
-test('a waiter is hired, registers a voucher, and is removed with the app open', async ({ town, phoneOf }) => {
+test('a waiter is hired, registers a voucher, and is removed with the app open', async ({
+  town,
+  phoneOf,
+}) => {
   const { guest, shop, voucher } = await town.sceneWithVoucher();
   const owner = await phoneOf(shop);
   await owner.tap('Profile');
@@ -41,8 +44,13 @@ test('a waiter is hired, registers a voucher, and is removed with the app open',
 
   await waiter.tap('Confirm');
   await waiter.see('You were signed out', /The owner removed you from the staff/);
-  expect(await waiter.page.evaluate(() => JSON.stringify(sessionStorage))).not.toMatch(/Anna|Marco|Token/);
-  expect((await guest.read('/vouchers')).items.map(({ status }) => status)).toEqual(['active', 'registered']);
+  expect(await waiter.page.evaluate(() => JSON.stringify(sessionStorage))).not.toMatch(
+    /Anna|Marco|Token/,
+  );
+  expect((await guest.read('/vouchers')).items.map(({ status }) => status)).toEqual([
+    'active',
+    'registered',
+  ]);
   await owner.page.reload();
   await owner.see(/Former staff/);
 });

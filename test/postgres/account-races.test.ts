@@ -17,7 +17,9 @@ const SIGNED_OUT = '401 not_signed_in';
 /** The outcomes of two requests, of which the first sets out this many milliseconds earlier. */
 const race = (headStart, first, other) =>
   Promise.all(
-    [sleep(Math.max(0, -headStart)).then(first), sleep(Math.max(0, headStart)).then(other)].map(outcome),
+    [sleep(Math.max(0, -headStart)).then(first), sleep(Math.max(0, headStart)).then(other)].map(
+      outcome,
+    ),
   );
 
 test('the sign-in rules hold across processes', async () => {
@@ -32,7 +34,10 @@ test('the sign-in rules hold across processes', async () => {
   });
 
   const ask = (phone) => phone.post('/auth/code', { email }, network);
-  expect(await tally(crowd(20, client(url), ask))).toEqual({ 204: 5, '429 too_many_sign_in_codes': 15 });
+  expect(await tally(crowd(20, client(url), ask))).toEqual({
+    204: 5,
+    '429 too_many_sign_in_codes': 15,
+  });
   expect(await site.sql('select from sign_in_codes')).toHaveLength(1);
 
   const phone = client(url, sessions.find(({ status }) => status === 200).body.accessToken);
@@ -40,36 +45,44 @@ test('the sign-in rules hold across processes', async () => {
   expect(await outcome(phone.via(second.url).get('/me'))).toBe(SIGNED_OUT);
 });
 
-test.each(['vouchers', 'users'])('a removal racing a sale has one whole outcome (slow %s)', async (table) => {
-  onTestFinished(await dawdle(`after update on ${table}`));
-  for (const headStart of HEAD_STARTS) {
-    const { guest, shop, voucher } = await town.sceneWithVoucher();
-    const waiter = await hire(town, shop);
-    const salesNow = async () => (await shop.read('/home')).latestVouchers;
-    let salesAtRemoval;
+test.each(['vouchers', 'users'])(
+  'a removal racing a sale has one whole outcome (slow %s)',
+  async (table) => {
+    onTestFinished(await dawdle(`after update on ${table}`));
+    for (const headStart of HEAD_STARTS) {
+      const { guest, shop, voucher } = await town.sceneWithVoucher();
+      const waiter = await hire(town, shop);
+      const salesNow = async () => (await shop.read('/home')).latestVouchers;
+      let salesAtRemoval;
 
-    const [sale, removal] = await race(
-      headStart,
-      () => waiter.post(`/vouchers/${voucher.id}/register`, { code: voucher.code, purchaseAmount: 45 }, withKey()),
-      async () => {
-        const reply = await shop.via(second.url).delete(`/staff/${waiter.staffId}`);
-        salesAtRemoval = await salesNow();
-        return reply;
-      },
-    );
-    const sales = await salesNow();
-    expect([removal, sales]).toEqual(['204', salesAtRemoval]);
-    expect([
-      ['200', 'registered', '1.00', ['Former staff']],
-      [SIGNED_OUT, 'active', '0.00', []],
-    ]).toContainEqual([
-      sale,
-      (await guest.read(`/vouchers/${voucher.id}`)).status,
-      (await shop.read('/home')).commissionOwed,
-      sales.map(({ registeredBy }) => registeredBy.name),
-    ]);
-  }
-});
+      const [sale, removal] = await race(
+        headStart,
+        () =>
+          waiter.post(
+            `/vouchers/${voucher.id}/register`,
+            { code: voucher.code, purchaseAmount: 45 },
+            withKey(),
+          ),
+        async () => {
+          const reply = await shop.via(second.url).delete(`/staff/${waiter.staffId}`);
+          salesAtRemoval = await salesNow();
+          return reply;
+        },
+      );
+      const sales = await salesNow();
+      expect([removal, sales]).toEqual(['204', salesAtRemoval]);
+      expect([
+        ['200', 'registered', '1.00', ['Former staff']],
+        [SIGNED_OUT, 'active', '0.00', []],
+      ]).toContainEqual([
+        sale,
+        (await guest.read(`/vouchers/${voucher.id}`)).status,
+        (await shop.read('/home')).commissionOwed,
+        sales.map(({ registeredBy }) => registeredBy.name),
+      ]);
+    }
+  },
+);
 
 test.each([
   ['withdrawal', (id) => `/staff/${id}`],
@@ -86,7 +99,9 @@ test.each([
       () => shop.via(second.url).delete(pathFor(id)),
     );
     expect(`${joining}, ${ending}`).toMatch(/^(200|404 not_found), 20[04]$/);
-    expect(await site.sql('select from users where employer_id = $1 and not deleted', [shop.id])).toEqual([]);
+    expect(
+      await site.sql('select from users where employer_id = $1 and not deleted', [shop.id]),
+    ).toEqual([]);
   }
 });
 
@@ -95,7 +110,10 @@ test('someone who accepts two invitations at once joins one business', async () 
   const owners = await Promise.all([town.host(), town.merchant()]);
   const invitations = await Promise.all(owners.map((owner) => inviteStaff(town, owner, { email })));
   const join = (phone, index) => phone.post(`/staff/${invitations[index].id}/accept`);
-  expect(await tally(crowd(2, await town.signIn(email), join))).toEqual({ 200: 1, '403 profile_exists': 1 });
+  expect(await tally(crowd(2, await town.signIn(email), join))).toEqual({
+    200: 1,
+    '403 profile_exists': 1,
+  });
 });
 
 test('invitations sent together stop at 30 staff', async () => {

@@ -71,7 +71,12 @@ test('the administrator moves an account off a lost mailbox, and every phone is 
   for (const phone of [shop, thief]) expect(await signOutReason(phone)).toBe('email_changed');
   expect(api.mailTo(from).at(-1).text).toContain('The Ospiva administrator changed');
   expect(await api.knex('audit_log').where({ user_id: shop.user.id })).toMatchObject([
-    { action: 'email_changed', administrator: 'office@example.com', old_value: from, new_value: to },
+    {
+      action: 'email_changed',
+      administrator: 'office@example.com',
+      old_value: from,
+      new_value: to,
+    },
   ]);
   expect((await (await town.signIn(to)).read('/me')).business).toEqual(shop.business);
   expect((await town.signIn(from)).user).toBeNull();

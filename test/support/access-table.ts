@@ -85,7 +85,8 @@ export const REFUSED = {
 
 /** A stranger's list is empty on every other route. */
 export const LISTS_FOR_ANYONE = [
-  'listBusinesses', 'listCountries',
+  'listBusinesses',
+  'listCountries',
   'listInvitableMerchants',
   'listMerchantTowns',
   'listSessions',

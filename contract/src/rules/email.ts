@@ -21,7 +21,10 @@ const DOMAIN_CHARACTERS = /^[a-z\d.\u00b7\u00df-\u1fff\u3005-\ud7ff\u{10000}-\u{
 
 /** The bare address in `Anna <anna@example.com>`, `mailto:anna@example.com` or `anna@example. com,`. */
 function bareAddress(typed: string): string {
-  const text = SUBSTITUTIONS.reduce((all, [from, to]) => all.replace(from, to), stripInvisible(typed))
+  const text = SUBSTITUTIONS.reduce(
+    (all, [from, to]) => all.replace(from, to),
+    stripInvisible(typed),
+  )
     .normalize('NFKC')
     .toLowerCase();
   return (/^[^<>]*<([^<>]+)>[^<>@]*$/.exec(text)?.[1] ?? text)

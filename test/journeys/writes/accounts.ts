@@ -10,20 +10,22 @@ async function openFromProfile(phone, row) {
   return phone;
 }
 
-const signingOut = (label, question) => async ({ town, phoneOf }) => {
-  const guest = await town.customer();
-  const other = await town.signIn(guest.email);
-  const phone = await openFromProfile(await phoneOf(guest), 'Signed-in phones');
-  await phone.see('This phone');
-  await phone.tap(label);
-  await phone.see(question);
-  return {
-    phone,
-    send: () => phone.tap(label),
-    happened: () => isSignedOut(other),
-    done: () => phone.see('Your account is signed in on this phone only.'),
+const signingOut =
+  (label, question) =>
+  async ({ town, phoneOf }) => {
+    const guest = await town.customer();
+    const other = await town.signIn(guest.email);
+    const phone = await openFromProfile(await phoneOf(guest), 'Signed-in phones');
+    await phone.see('This phone');
+    await phone.tap(label);
+    await phone.see(question);
+    return {
+      phone,
+      send: () => phone.tap(label),
+      happened: () => isSignedOut(other),
+      done: () => phone.see('Your account is signed in on this phone only.'),
+    };
   };
-};
 
 export const cases = {
   refreshTokens: 'The client sends it by itself, and can repeat it.',
