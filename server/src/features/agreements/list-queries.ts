@@ -8,7 +8,6 @@ import {
 } from './queries';
 import type { AgreementFilter, AgreementKey, AgreementList, Party } from './records';
 import { Queries, type PreparedStatement } from '../../db/queries';
-import { containingWords } from '../../db/search';
 import type { Slice } from '../../paging';
 
 interface ListRow {
@@ -19,13 +18,18 @@ interface ListRow {
 
 // Hand-written and prepared, because planning it takes longer than running it. As one statement,
 // its counts and its rows are also of the same moment.
-function listStatement(own: BusinessRole): PreparedStatement {
+function listStatement(own: BusinessRole, isSearch: boolean): PreparedStatement {
+  const partnerId = `${partnerRole(own)}_id`;
+  const hasEveryWord = `(
+    select bool_and(strpos(search_text, word) > 0)
+    from businesses, unnest(cast(:words as text[])) word where id = ${partnerId}
+  )`;
   return {
-    name: `${own}-agreements`,
+    name: `${own}-agreements${isSearch ? '-search' : ''}`,
     sql: `
       with matching as (
         select id, status, email_sent, email_sending_until from agreements
-        where ${own}_id = :businessId and (cast(:found as uuid[]) is null or id = any(:found))
+        where ${own}_id = :businessId and ${isSearch ? hasEveryWord : 'true'}
       ), agreement_count as (
         select status, email_sent, email_sending_until, count(*) from matching group by 1, 2, 3
       ), sortable as (
@@ -47,7 +51,7 @@ function listStatement(own: BusinessRole): PreparedStatement {
       ), page as (
         select agreement, partner, place, vouchers from chosen
         join agreement_summaries agreement on agreement.id = chosen.id
-        join business_summaries partner on partner.id = agreement.${partnerRole(own)}_id
+        join business_summaries partner on partner.id = agreement.${partnerId}
       )
       select
         (select json_agg(page order by place desc, vouchers desc, (agreement).id desc) from page) as page,
@@ -56,22 +60,17 @@ function listStatement(own: BusinessRole): PreparedStatement {
   };
 }
 
-const LISTS = {
-  accommodation: listStatement('accommodation'),
-  merchant: listStatement('merchant'),
-};
-
 export class AgreementListQueries extends Queries {
   async list(
     party: Party,
     { statuses, byUse, words, now }: AgreementFilter,
     { after, limit }: Slice<AgreementKey>,
   ): Promise<AgreementList> {
-    const found = words.length > 0 ? await this.#search(party, words) : null;
+    const statement = listStatement(party.type, words.length > 0);
     const [place, vouchers, id] = after ?? [null, null, null];
-    const filter = { businessId: party.id, found, statuses: [...statuses], byUse, now };
+    const filter = { businessId: party.id, words, statuses: [...statuses], byUse, now };
     const slice = { place, vouchers, id, limit };
-    const [row] = (await this.run(LISTS[party.type], { ...filter, ...slice })) as [ListRow];
+    const [row] = (await this.run(statement, { ...filter, ...slice })) as [ListRow];
     return {
       rows: (row.page ?? []).map((each) => ({
         agreement: toAgreement(each),
@@ -80,13 +79,5 @@ export class AgreementListQueries extends Queries {
       counts: toAgreementCounts(row.counts ?? [], now),
       currency: row.currency,
     };
-  }
-
-  #search({ id, type }: Party, words: string[]): Promise<string[]> {
-    return this.knex('agreements')
-      .join('businesses as partner', 'partner.id', `${partnerRole(type)}_id`)
-      .where(`${type}_id`, id)
-      .modify(containingWords, 'partner.search_text', words)
-      .pluck('agreements.id');
   }
 }
