@@ -1,6 +1,7 @@
 import { INNS, SHOPS, type Place } from './businesses';
 import { LOGINS } from './logins';
 import type { Resident } from './resident';
+import { addStaff } from './staff';
 import type { Town } from './town';
 
 const SEASON_DAYS = 130;
@@ -100,4 +101,5 @@ export async function playSeason(town: Town): Promise<void> {
   await town.buy(guest, nth(shops, 2), 68);
   town.goTo(0);
   await town.activate(guest, nth(shops, 0));
+  await addStaff(town, nth(inns, 0), nth(shops, 0));
 }

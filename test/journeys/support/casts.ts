@@ -14,7 +14,9 @@ export const CASTS = {
   async demo({ knex, town }) {
     await seedIfEmpty(knex);
     const [guest, host, shop] = await Promise.all(
-      Object.values(LOGINS).map(({ email }) => town.signIn(email)),
+      [LOGINS.customer, LOGINS.accommodation, LOGINS.merchant].map(({ email }) =>
+        town.signIn(email),
+      ),
     );
     return { guest, host, shop };
   },
