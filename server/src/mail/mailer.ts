@@ -42,11 +42,3 @@ export async function sendMail(
     return error instanceof MailError ? error.outcome : 'failed';
   }
 }
-
-/** Sends a message and says whether it went. */
-export async function trySending(
-  context: { mailer: Mailer; log: Logger },
-  mail: Mail,
-): Promise<boolean> {
-  return (await sendMail(context, mail)) === 'sent';
-}
