@@ -3,27 +3,31 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { colors } from './constants/palette';
-import { en, it } from './i18n/catalogues';
+import { de, en, it } from './i18n/catalogues';
 import { version } from './package.json';
 import { readApiUrl } from './services/api/address';
 
-const { EXPO_PUBLIC_API_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST, NODE_ENV } = process.env;
+const { BUILD_NUMBER = '1', GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
 const APP_ID = 'app.ospiva.mobile';
 
 // Stops the build, which is better than stopping the app at its launch.
-if (EXPO_PUBLIC_API_URL) readApiUrl(EXPO_PUBLIC_API_URL, NODE_ENV === 'production');
+if (process.env.NODE_ENV === 'production') readApiUrl(process.env.EXPO_PUBLIC_API_URL, true);
+if (!/^[1-9]\d*$/.test(BUILD_NUMBER)) throw new Error('BUILD_NUMBER must be a whole number from 1');
 
-const firebasePlugins = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
-
-function permissionTexts({ permissions }: typeof en): { ios: Record<string, string> } {
+function permissionTexts({ permissions }: Pick<typeof en, 'permissions'>): {
+  ios: Record<string, string>;
+} {
   return {
     ios: {
       NSCameraUsageDescription: permissions.camera,
       NSPhotoLibraryUsageDescription: permissions.photos,
       NSLocationWhenInUseUsageDescription: permissions.location,
+      NSMotionUsageDescription: permissions.motion,
     },
   };
 }
+
+const locales = { en: permissionTexts(en), it: permissionTexts(it), de: permissionTexts(de) };
 
 const config: ExpoConfig = {
   name: 'Ospiva',
@@ -33,15 +37,17 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  locales: { en: permissionTexts(en), it: permissionTexts(it) },
+  locales,
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
     googleServicesFile: GOOGLE_SERVICES_PLIST,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     googleServicesFile: GOOGLE_SERVICES_JSON,
     // The cache holds the guest's codes, which should not be copied to a cloud backup.
     allowBackup: false,
@@ -64,7 +70,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: colors.page },
     ],
-    ['expo-localization', { supportedLocales: ['en', 'it'] }],
+    ['expo-localization', { supportedLocales: Object.keys(locales) }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-camera',
@@ -81,12 +87,22 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: en.permissions.location,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never asked for, but the library links the motion API, and Apple refuses that with no text.
+        motionUsagePermission: en.permissions.motion,
       },
     ],
-    // Firebase's iOS libraries are linked whether or not its files are given.
-    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-    ...(GOOGLE_SERVICES_JSON || GOOGLE_SERVICES_PLIST ? firebasePlugins : []),
+    [
+      'expo-build-properties',
+      {
+        ios: {
+          // Firebase's iOS libraries are linked whether or not its files are given.
+          useFrameworks: 'dynamic',
+          // Without scenes, an app built with Xcode 27 stops at launch.
+          enableSceneSupport: true,
+        },
+      },
+    ],
+    './plugins/with-firebase.ts',
   ],
 };
 

@@ -1,8 +1,9 @@
-// Crashlytics adds an Xcode step that uploads symbols, and that step needs the Firebase file.
+const { existsSync } = require('node:fs');
+
+// Crashlytics adds an Xcode step that uploads symbols, and that step fails without this file.
+const hasFirebase = existsSync(`${__dirname}/ios/GoogleService-Info.plist`);
 const withoutSymbolUpload = { platforms: { ios: { scriptPhases: [] } } };
 
 module.exports = {
-  dependencies: process.env.GOOGLE_SERVICES_PLIST
-    ? {}
-    : { '@react-native-firebase/crashlytics': withoutSymbolUpload },
+  dependencies: hasFirebase ? {} : { '@react-native-firebase/crashlytics': withoutSymbolUpload },
 };

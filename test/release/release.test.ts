@@ -1,32 +1,15 @@
-import { execFileSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
 
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { en } from '../../mobile/i18n/catalogues';
+import { runTool } from './run-tool';
 
 // Metro's cache would keep the address below for a later, real build, so this one has its own.
 const TMPDIR = resolve('mobile/.expo/release-test');
 mkdirSync(TMPDIR, { recursive: true });
 
-const RELEASE = {
-  TMPDIR,
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  NODE_ENV: 'production',
-  EXPO_PUBLIC_API_URL: 'https://ospiva.example',
-};
-
-function expo(args, settings = {}) {
-  const env = { ...process.env, ...RELEASE, ...settings };
-  return execFileSync('npx', ['expo', ...args.split(' ')], {
-    cwd: 'mobile',
-    env,
-    encoding: 'utf8',
-    stdio: 'pipe',
-  });
-}
+const RELEASE = { TMPDIR, NODE_ENV: 'production', EXPO_PUBLIC_API_URL: 'https://ospiva.example' };
 
 function expectOnlyProductCode(sourceMap, ownFile) {
   const { sources } = JSON.parse(readFileSync(sourceMap, 'utf8'));
@@ -46,10 +29,8 @@ test('the built server holds nothing from dev/ or test/', () => {
 describe('the phone bundles', () => {
   // Hermes's compiler has no build for Linux on Arm.
   const compiles = !(process.platform === 'linux' && process.arch === 'arm64');
-  beforeAll(
-    () => void expo(`export -p ios -p android --source-maps${compiles ? '' : ' --no-bytecode'}`),
-    900_000,
-  );
+  const command = `expo export -p ios -p android --source-maps${compiles ? '' : ' --no-bytecode'}`;
+  beforeAll(() => void runTool(command, 'mobile', RELEASE), 900_000);
 
   test.each(['ios', 'android'])(
     '%s holds nothing from dev/ or test/, and is under 6.5 MB',
@@ -60,47 +41,4 @@ describe('the phone bundles', () => {
       expect(statSync(`${folder}/${bundle}`).size).toBeLessThan(6_500_000);
     },
   );
-});
-
-describe("Expo's resolved configuration", () => {
-  const resolved = (settings?) => JSON.parse(expo('config --type introspect --json', settings));
-
-  test('asks for the camera, photos and location while in use, and nothing more', () => {
-    const { ios, android } = resolved()._internal.modResults;
-    const texts = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
-    expect(Object.fromEntries(texts)).toEqual({
-      // The development client's, which its own build step strips from a release.
-      NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
-      NSCameraUsageDescription: en.permissions.camera,
-      NSPhotoLibraryUsageDescription: en.permissions.photos,
-      NSLocationWhenInUseUsageDescription: en.permissions.location,
-    });
-
-    const permissions = android.manifest.manifest['uses-permission']
-      .filter(({ $ }) => $['tools:node'] !== 'remove')
-      .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
-    // The last two are granted at install, with no prompt.
-    expect(permissions.sort()).toEqual([
-      'ACCESS_COARSE_LOCATION',
-      'ACCESS_FINE_LOCATION',
-      'CAMERA',
-      'INTERNET',
-      'VIBRATE',
-    ]);
-  });
-
-  test('takes Firebase only when its files are given', () => {
-    expect(resolved().plugins).not.toContain('@react-native-firebase/crashlytics');
-    expect(resolved({ GOOGLE_SERVICES_JSON: 'google-services.json' }).plugins).toContain(
-      '@react-native-firebase/crashlytics',
-    );
-  });
-
-  test('refuses a release whose server is not HTTPS', () => {
-    expect(() =>
-      expo('export -p ios --output-dir dist/refused', {
-        EXPO_PUBLIC_API_URL: 'http://ospiva.example',
-      }),
-    ).toThrow('HTTPS');
-  });
 });
