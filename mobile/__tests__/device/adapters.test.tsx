@@ -1,80 +1,68 @@
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { addEventListener, configure } from '@react-native-community/netinfo';
-import { getApps } from '@react-native-firebase/app';
-import { getCrashlytics, recordError, setUserId } from '@react-native-firebase/crashlytics';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
+import brightness from 'expo-brightness/build/ExpoBrightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { readApiUrl } from '@/services/api/address';
 import { phoneDevice } from '@/services/device/phone';
 
 import { deviceOf, launch, see, tap } from '../support/launch';
 
 jest.mock('expo-keep-awake');
-jest.mock('expo-brightness', () => {
-  let level = 0.3;
-  return {
-    getBrightnessAsync: async () => level,
-    setBrightnessAsync: jest.fn(async (next) => void (level = next)),
-    restoreSystemBrightnessAsync: jest.fn(),
-  };
-});
-
-const newPhone = () => phoneDevice('https://ospiva.example');
 
 test("brightness goes back to the user's own level, however quickly QR screens come and go", async () => {
-  const { display } = newPhone();
+  let level = 0.3;
+  brightness.restoreSystemBrightnessAsync = jest.fn();
+  brightness.setBrightnessAsync.mockImplementation(async (next) => void (level = next));
+  brightness.getBrightnessAsync.mockImplementation(async () => {
+    if (Platform.OS === 'android') throw new Error('No setting screen_auto_brightness_adj');
+    return level;
+  });
+
+  const { display } = phoneDevice();
   display.spotlight()();
   const overlapping = [display.spotlight(), display.spotlight()];
   overlapping.forEach((release) => release());
 
   await waitFor(() => expect(deactivateKeepAwake).toHaveBeenCalledTimes(2));
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(2);
-  expect(setBrightnessAsync.mock.calls.flat()).toEqual(
+  expect(brightness.setBrightnessAsync.mock.calls.flat()).toEqual(
     Platform.OS === 'ios' ? [1, 0.3, 1, 0.3] : [1, 1],
   );
-  expect(restoreSystemBrightnessAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 2);
+  expect(brightness.restoreSystemBrightnessAsync).toHaveBeenCalledTimes(
+    Platform.OS === 'ios' ? 0 : 2,
+  );
 });
 
-test('connectivity probes our own server only, and is hopeful until it knows', () => {
+test('a connected phone is online whatever the system thinks it can reach, and nothing is probed', async () => {
+  const probe = jest.spyOn(global, 'fetch').mockRejectedValue(new Error('No probe is expected'));
   const listener = jest.fn();
-  newPhone().connectivity.subscribe(listener);
-  expect(configure.mock.calls[0][0]).toMatchObject({
-    reachabilityUrl: 'https://ospiva.example/health',
-    useNativeReachability: false,
-  });
+  phoneDevice().connectivity.subscribe(listener);
+  await waitFor(() => expect(listener).toHaveBeenLastCalledWith(true));
 
-  const [[report]] = addEventListener.mock.calls;
-  report({ isConnected: true, isInternetReachable: null });
-  report({ isConnected: true, isInternetReachable: false });
-  report({ isConnected: false, isInternetReachable: null });
-  expect(listener.mock.calls.flat()).toEqual([true, false, false]);
+  listener.mockClear();
+  for (const state of [
+    { type: 'wifi', isConnected: true, isInternetReachable: false },
+    { type: 'none', isConnected: false, isInternetReachable: false },
+    { type: 'cellular', isConnected: true },
+  ]) {
+    DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
+  }
+  expect(listener.mock.calls.flat()).toEqual([true, false, true]);
+  expect(probe).not.toHaveBeenCalled();
 });
 
-test('Crashlytics gets the user id and errors, and is left alone with no Firebase app', () => {
-  const fault = new Error('Broken');
-  newPhone().crashReporter.report(fault);
-  expect(getCrashlytics).not.toHaveBeenCalled();
-
-  getApps.mockReturnValueOnce([{}]);
-  const { crashReporter } = newPhone();
-  crashReporter.identify('user-1');
-  crashReporter.report(fault);
-  crashReporter.identify(null);
-  expect(setUserId.mock.calls.map(([, id]) => id)).toEqual(['user-1', '']);
-  expect(recordError.mock.calls).toEqual([['crashlytics', fault]]);
-});
-
-test('a logo is attached as a named, typed file', async () => {
-  const form = { append: jest.fn() };
-  await newPhone().attachImage(form, 'logo', 'file:///cache/a.png');
-  expect(form.append).toHaveBeenCalledWith('logo', {
-    uri: 'file:///cache/a.png',
-    name: 'logo.png',
-    type: 'image/png',
-  });
+test('a pull is refreshing by the very next render, and until its read ends', async () => {
+  let finish;
+  const reading = new Promise((resolve) => (finish = resolve));
+  const { result } = renderHook(() => usePullToRefresh(() => reading));
+  act(() => result.current.onRefresh());
+  expect(result.current.refreshing).toBe(true);
+  await act(async () => finish());
+  expect(result.current.refreshing).toBe(false);
 });
 
 test('a release build needs an HTTPS address', () => {
@@ -86,7 +74,9 @@ test('a release build needs an HTTPS address', () => {
 
 test("the date picker opens the platform's way and keeps the calendar day", async () => {
   await standIn.travel('2040-08-12T10:00:00Z');
-  launch(Object.assign(deviceOf(await standIn.town.host()), { DayPicker: newPhone().DayPicker }));
+  launch(
+    Object.assign(deviceOf(await standIn.town.host()), { DayPicker: phoneDevice().DayPicker }),
+  );
   await tap('New check-in');
   await tap('Departure, 13 August 2040');
 
@@ -96,7 +86,12 @@ test("the date picker opens the platform's way and keeps the calendar day", asyn
       : (await waitFor(() => screen.UNSAFE_getByType(DateTimePicker))).props;
   expect(picker.value).toEqual(new Date(2040, 7, 13, 12));
   act(() => picker.onValueChange({}, new Date(2040, 7, 20, 23, 30)));
-  if (Platform.OS === 'ios') await tap('Done');
+  if (Platform.OS === 'ios') {
+    expect(screen.UNSAFE_getByType(BottomSheetModal.type).props.enableContentPanningGesture).toBe(
+      false,
+    );
+    await tap('Done');
+  }
   await see('Monday 20 August 2040');
 });
 

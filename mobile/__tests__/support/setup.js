@@ -1,11 +1,9 @@
 const { notifyManager, onlineManager, timeoutManager } = require('@tanstack/react-query');
 const { act, configure } = require('@testing-library/react-native');
+const { NativeModules } = require('react-native');
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock(
   'react-native-safe-area-context',
@@ -17,12 +15,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock('expo-crypto', () => require('node:crypto'));
-jest.mock('@react-native-firebase/app', () => ({ getApps: jest.fn(() => []) }));
-jest.mock('@react-native-firebase/crashlytics', () => ({
-  getCrashlytics: jest.fn(() => 'crashlytics'),
-  recordError: jest.fn(),
-  setUserId: jest.fn(),
-}));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
@@ -32,6 +24,14 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+
+// NetInfo and Firebase run their own JavaScript: online, in a build given no Firebase files.
+NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({ type: 'wifi', isConnected: true });
+NativeModules.NativeRNFBTurboApp = {
+  NATIVE_FIREBASE_APPS: [],
+  addListener() {},
+  removeListeners() {},
+};
 
 // Hermes has none of these, so the app must do without them here too.
 for (const name of [

@@ -38,11 +38,13 @@ export function BehindSheets({ children }: { children: ReactNode }): ReactNode {
 interface SheetProps {
   title: string;
   onClose(): void;
+  /** For content with drags of its own, such as a wheel, which would otherwise move the sheet. */
+  dragsByHandleOnly?: boolean;
   children: ReactNode;
 }
 
 /** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, dragsByHandleOnly, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const modal = useRef<BottomSheetModal>(null);
   const { top } = useSafeAreaInsets();
@@ -68,6 +70,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     <BottomSheetModal
       ref={modal}
       onDismiss={onClose}
+      enableContentPanningGesture={!dragsByHandleOnly}
       stackBehavior="push"
       topInset={top + space.xl}
       keyboardBlurBehavior="restore"

@@ -35,7 +35,7 @@ export function DayPicker({ label, value, onChange, children }: DayPickerProps):
         {children}
       </Touchable>
       {sheetOpen && (
-        <Sheet title={label} onClose={() => setSheetOpen(false)}>
+        <Sheet title={label} dragsByHandleOnly onClose={() => setSheetOpen(false)}>
           <DateTimePicker
             {...picker}
             display="inline"

@@ -21,7 +21,8 @@ function enqueue(change: () => Promise<unknown>): void {
 }
 
 async function brighten(): Promise<void> {
-  usersBrightness = await getBrightnessAsync();
+  // Android needs no level to go back to, and reading one can throw there.
+  if (Platform.OS === 'ios') usersBrightness = await getBrightnessAsync();
   await Promise.all([setBrightnessAsync(1), activateKeepAwakeAsync(AWAKE_TAG)]);
 }
 

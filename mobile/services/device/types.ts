@@ -49,7 +49,7 @@ export interface Device {
   DayPicker: ComponentType<DayPickerProps>;
   /** The text input to use inside a bottom sheet, so that the sheet clears the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
-  /** Adds a local PNG file to a multipart form. */
+  /** Adds a local PNG or JPEG file to a multipart form. */
   attachImage(form: FormData, field: string, uri: string): Promise<void>;
   /** Opens the system share sheet. */
   share(message: string): Promise<void>;
