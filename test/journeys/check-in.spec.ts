@@ -68,7 +68,7 @@ test("a guest's message is pasted whole, and the next guest is typed too", async
   await expect(phone.field("Guest's code")).toHaveValue('');
   await phone.fill("Guest's code", jonas.code.slice(1));
   await phone.tap('Check in');
-  await phone.see(/too short/);
+  await phone.see('This code has 9 characters, and needs 10. Check it.');
   await phone.fill("Guest's code", jonas.code);
   await phone.tap('Check in');
   await phone.see('Check-in recorded', 'Jonas Keller');

@@ -43,7 +43,7 @@ test('an ambiguous amount is questioned, and a mistyped one corrected on a phone
   await phone.see('€405.00');
 
   await till.tap('Correct amount');
-  await till.see('The bill of Anna Keller is registered as €450.00.');
+  await till.see("Anna Keller's bill was registered as €450.00.");
   await till.fill('Purchase amount', '€ 45');
   await till.tap('Save');
   await till.see('Amount corrected', '€45.00', '€40.50');
