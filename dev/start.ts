@@ -11,6 +11,7 @@ import { seedIfEmpty } from './town/seed';
 import { createApp } from '../server/src/app';
 import { connectForRequests, withMigratedDatabase } from '../server/src/db/connection';
 import { startSendingPaymentRequests } from '../server/src/features/payment-requests/sender';
+import { redrawPicture } from '../server/src/features/pictures/image';
 import { postgresDatabase } from '../server/src/features/queries';
 import { createLog } from '../server/src/log';
 
@@ -24,7 +25,14 @@ async function start(): Promise<void> {
   const database = postgresDatabase(connectForRequests(url));
   const mailer = new Inbox(({ to, subject }) => console.log(`Email to ${to}: ${subject}`));
   const log = createLog().child({}, { level: 'warn' });
-  const parts = { database, mailer, clock: () => new Date(), config: { publicUrl }, log };
+  const parts = {
+    database,
+    mailer,
+    redrawPicture,
+    clock: () => new Date(),
+    config: { publicUrl },
+    log,
+  };
   startSendingPaymentRequests(parts);
   const api = express()
     .use(

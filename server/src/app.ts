@@ -4,6 +4,7 @@ import helmet from 'helmet';
 import type { Logger } from 'pino';
 
 import { handlers } from './features/handlers';
+import type { RedrawPicture } from './features/pictures/child-process';
 import type { AdminDatabase } from './features/queries';
 import { answerError, answerNotFound } from './http/errors';
 import { logRequests } from './http/request-log';
@@ -16,18 +17,27 @@ import { RateLimiter } from './rate-limits';
 export interface AppParts {
   database: AdminDatabase;
   mailer: Mailer;
+  redrawPicture: RedrawPicture;
   clock: () => Date;
   config: { publicUrl: string; trustProxy?: number | string };
   log: Logger;
 }
 
-export function createApp({ database, mailer, clock, config, log }: AppParts): Express {
+export function createApp({
+  database,
+  mailer,
+  redrawPicture,
+  clock,
+  config,
+  log,
+}: AppParts): Express {
   const rateLimiter = new RateLimiter(database.rateLimiter);
   const { publicUrl, trustProxy = 'loopback' } = config;
   const newContext = (): PageContext => ({
     db: database,
     mailer,
     rateLimiter,
+    redrawPicture,
     log,
     publicUrl,
     now: clock(),

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Actor } from './features/auth/records';
 import type { BusinessRecord } from './features/businesses/records';
 import type { IdempotencyKey } from './features/idempotency/records';
+import type { RedrawPicture } from './features/pictures/child-process';
 import type { AdminDatabase, Database } from './features/queries';
 import type { Mailer } from './mail/mailer';
 import type { RateLimiter } from './rate-limits';
@@ -12,6 +13,7 @@ export interface Context {
   db: Database;
   mailer: Mailer;
   rateLimiter: RateLimiter;
+  redrawPicture: RedrawPicture;
   log: Logger;
   publicUrl: string;
   now: Date;

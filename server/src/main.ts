@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { join } from 'node:path';
 
 import { createHttpTerminator } from 'http-terminator';
 
@@ -7,6 +8,7 @@ import { connectForRequests, withMigratedDatabase } from './db/connection';
 import { fail } from './fail';
 import { startHousekeeping } from './features/housekeeping/service';
 import { startSendingPaymentRequests } from './features/payment-requests/sender';
+import { redrawInChildProcess } from './features/pictures/child-process';
 import { postgresDatabase } from './features/queries';
 import { createHttpServer } from './http/server';
 import { createLog } from './log';
@@ -24,6 +26,7 @@ async function serve(): Promise<void> {
   const parts = {
     database,
     mailer,
+    redrawPicture: redrawInChildProcess(join(__dirname, 'redraw.js')),
     clock: () => new Date(),
     config: { publicUrl: settings.PUBLIC_URL, trustProxy: settings.TRUST_PROXY },
     log,

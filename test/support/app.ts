@@ -12,6 +12,7 @@ import { connectForRequests, withMigratedDatabase } from '../../server/src/db/co
 import { cleanUp } from '../../server/src/features/housekeeping/service';
 import { setBusinessActive } from '../../server/src/features/moderation/service';
 import { sendPaymentRequests } from '../../server/src/features/payment-requests/sender';
+import { redrawPicture } from '../../server/src/features/pictures/image';
 import { postgresDatabase } from '../../server/src/features/queries';
 import { setCommissionRate } from '../../server/src/features/settings/service';
 import { MailError } from '../../server/src/mail/mailer';
@@ -103,6 +104,7 @@ export async function runApp(backend, { files = undefined, dump = undefined } = 
   const parts = {
     database: app.database,
     mailer: { send },
+    redrawPicture,
     clock: app.now,
     config: { publicUrl: url, trustProxy: 1 },
     log: pino({ level: 'error' }),
