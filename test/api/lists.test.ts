@@ -70,10 +70,10 @@ describe('the directory', () => {
     const closed = await town.partnerOf(host, { name: 'Closed' });
     await ok(closed.patch(`/businesses/${closed.id}`, { closedUntil: town.day(30) }));
     await town.invite(host, await town.merchant());
-    expect(await guest.readAll('/businesses?partners=true')).toEqual([]);
+    expect(await guest.readAll(`/businesses?partnersOf=${host.id}`)).toEqual([]);
 
     await town.checkIn(host, guest, town.day(2), town.day(4));
-    expect(await guest.readAll('/businesses?partners=true')).toMatchObject([
+    expect(await guest.readAll(`/businesses?partnersOf=${host.id}`)).toMatchObject([
       { name: 'Closed', canActivate: false, activationRefusal: { code: 'merchant_closed' } },
       { name: 'Open', canActivate: false, activationRefusal: { code: 'stay_not_started' } },
     ]);

@@ -17,21 +17,24 @@ describe.each([
   const url = `${kind}Url`;
   const upload = async (host, bytes, headers?) => (await ok(send(host, kind, bytes, headers)))[url];
 
-  test('is stored whole, upright, small and without metadata, and served cacheably', async () => {
-    const host = await town.host();
-    const sideways = picture(2000, 1000)
-      .withMetadata({ orientation: 6 })
-      .withExifMerge({ IFD0: { Artist: 'Lucia' } });
-    const address = await upload(host, await sideways.jpeg().toBuffer());
-    expect((await host.read('/me')).business[url]).toBe(address);
+  test.each(['jpeg', 'png'])(
+    'from a %s is stored whole, upright, small and without metadata',
+    async (format) => {
+      const host = await town.host();
+      const sideways = picture(2000, 1000)
+        .withMetadata({ orientation: 6 })
+        .withExifMerge({ IFD0: { Artist: 'Lucia' } });
+      const address = await upload(host, await sideways.toFormat(format).toBuffer());
+      expect((await host.read('/me')).business[url]).toBe(address);
 
-    const response = await fetch(address);
-    expect(response.headers.get('cache-control')).toContain('immutable');
-    expect(response.headers.get('cross-origin-resource-policy')).toBe('cross-origin');
-    const stored = await sharp(await response.arrayBuffer()).metadata();
-    expect(stored).toMatchObject({ format: 'webp', width: side / 2, height: side });
-    expect(stored.exif).toBeUndefined();
-  });
+      const response = await fetch(address);
+      expect(response.headers.get('cache-control')).toContain('immutable');
+      expect(response.headers.get('cross-origin-resource-policy')).toBe('cross-origin');
+      const stored = await sharp(await response.arrayBuffer()).metadata();
+      expect(stored).toMatchObject({ format: 'webp', width: side / 2, height: side });
+      expect(stored.exif).toBeUndefined();
+    },
+  );
 
   test('loses its address when it is replaced or removed', async () => {
     const host = await town.host();

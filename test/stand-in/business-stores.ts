@@ -67,16 +67,5 @@ export function businessStores(t: Tables) {
         return picture && Buffer.from(picture.image);
       },
     },
-
-    logos: {
-      async replace(businessId, logo) {
-        t.logos = without(t.logos, { businessId }).concat(logo ? { ...logo, businessId } : []);
-        find(t.businesses, { id: businessId }).logoId = logo?.id ?? null;
-      },
-      async findImage(id) {
-        const logo = find(t.logos, { id });
-        return logo && Buffer.from(logo.image);
-      },
-    },
   };
 }

@@ -28,9 +28,11 @@ export const businessRoutes = {
         .wholeNumber(2 ** 31 - 1)
         .optional()
         .describe('Only the one with this number'),
-      partners: field.flag
+      partnersOf: field.id
         .optional()
-        .describe("Only partners of the hosts of the customer's current and upcoming stays"),
+        .describe(
+          'Only partners of this host, with whom the customer has a current or upcoming stay',
+        ),
       usable: field.flag.optional().describe('Only merchants where the customer can activate'),
       ownCityFirst: field.flag.optional().describe("Start with the city of the viewer's business"),
       ...field.paging,

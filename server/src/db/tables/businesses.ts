@@ -31,8 +31,6 @@ export interface BusinessRow extends BusinessProfileColumns {
   active: boolean;
   verified: boolean;
   closed: boolean;
-  statement_name: string | null;
-  statement_address: string | null;
 }
 
 export type BusinessLabelRow = Pick<BusinessRow, 'id' | 'name' | 'category' | 'logo_id' | 'closed'>;
@@ -58,6 +56,5 @@ declare module 'knex/types/tables' {
     business_labels: BusinessLabelRow;
     business_summaries: BusinessSummaryRow;
     pictures: { id: string; business_id: string; kind: PictureKind; image: Buffer };
-    logos: { id: string; business_id: string; image: Buffer };
   }
 }

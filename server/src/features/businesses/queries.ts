@@ -103,15 +103,7 @@ export class BusinessQueries extends Queries {
     await this.knex('businesses').where({ id }).update({ verified: false });
   }
 
-  /** One that has registered vouchers keeps its name and address for statements. */
   async close(id: string, blankProfile: BusinessProfile): Promise<void> {
-    await this.knex('businesses')
-      .where({ id })
-      .whereExists(this.knex('commission_totals').where({ merchant_id: id }))
-      .update({
-        statement_name: this.knex.ref('name'),
-        statement_address: this.knex.raw("address || ', ' || city"),
-      });
     await this.knex('businesses')
       .where({ id })
       .update({ closed: true, active: false, verified: false, ...toColumns(blankProfile) });

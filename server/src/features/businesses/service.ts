@@ -10,8 +10,10 @@ import {
 import type { BusinessContext } from '../../context';
 import { ApiError, orNotFound } from '../../errors';
 import { dayIn, endOfDay, knownZone } from '../../zones';
+import { keepDebtor, keepIdentityIfChanged } from '../debtors/service';
 import { writeOnce } from '../idempotency/service';
 import type { Stores } from '../queries';
+import { inheritSuspension, rememberSuspension } from '../suspensions/service';
 import { endActiveVouchers } from '../vouchers/service';
 
 const MERCHANT_FIELDS = ['category', 'discountPercent', 'conditions', 'closedUntil'] as const;
@@ -26,13 +28,14 @@ function checkProfile(type: BusinessRole, profile: BusinessProfile): BusinessPro
   return { ...profile, timeZone };
 }
 
-export function openBusiness(
+export async function openBusiness(
   stores: Stores,
   { ownerId, type }: Omit<BusinessIdentity, 'id'>,
   form: Partial<BusinessProfile> & { timeZone: string },
 ): Promise<void> {
   const profile = checkProfile(type, { ...BLANK_PROFILE, ...form });
-  return stores.businesses.insert({ id: newId(), ownerId, type }, profile);
+  await stores.businesses.insert({ id: newId(), ownerId, type }, profile);
+  await inheritSuspension(stores, ownerId);
 }
 
 /**
@@ -85,6 +88,7 @@ export function updateBusiness(
     if (changes.closedUntil && changes.closedUntil < dayIn(context.now, profile.timeZone)) {
       throw ApiError.from({ code: 'reopening_in_past', field: 'closedUntil' });
     }
+    await keepIdentityIfChanged(stores, current, profile, context.now);
     await stores.businesses.update(current.id, profile);
     if (VERIFIED_FIELDS.some((field) => profile[field] !== current[field])) {
       await stores.businesses.removeVerification(current.id);
@@ -105,5 +109,7 @@ export async function closeBusiness(stores: Stores, id: string, now: Date): Prom
   else await stores.agreements.eraseMessagesOf(id);
   await stores.pictures.replace(id, 'logo', null);
   await stores.pictures.replace(id, 'cover', null);
+  await rememberSuspension(stores, business);
+  if (business.type === 'merchant') await keepDebtor(stores, business, now);
   await stores.businesses.close(id, { ...BLANK_PROFILE, timeZone: business.timeZone });
 }

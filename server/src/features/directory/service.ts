@@ -59,12 +59,13 @@ async function listCityFirst(
 
 /** The hosts to whose partners the query confines the list, if it does. */
 function hostsAskedFor(
-  { usable, partners }: DirectoryQuery,
+  { usable, partnersOf }: DirectoryQuery,
   { stays }: Viewer,
   now: Date,
 ): string[] | undefined {
-  if (!usable && !partners) return undefined;
+  if (!usable && !partnersOf) return undefined;
   return stays
+    .filter((stay) => !partnersOf || stay.accommodationId === partnersOf)
     .filter((stay) => {
       const status = statusAt(stay, now);
       return usable ? status === 'active' && stay.accommodationOpen : status !== 'ended';

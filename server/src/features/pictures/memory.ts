@@ -15,10 +15,30 @@ function hasQuarterColour(jpeg: Buffer): boolean {
 }
 
 /** What decoding keeps in memory for each pixel. A plain JPEG or PNG is read a strip at a time. */
-export function bytesHeldPerPixel(metadata: Metadata, header: Buffer): number {
+export function bytesHeldPerPixel(metadata: Metadata, file: Buffer): number {
   const { format, channels, depth, isProgressive } = metadata;
-  if (format === 'webp') return header.toString('latin1', 12, 16) === 'VP8 ' ? 0 : 5;
+  if (format === 'webp') return file.toString('latin1', 12, 16) === 'VP8 ' ? 0 : 5;
   if (!isProgressive) return 0;
   if (format === 'png') return channels * (depth === 'ushort' ? 2 : 1);
-  return hasQuarterColour(header) ? 3 : channels * 2;
+  return hasQuarterColour(file) ? 3 : channels * 2;
+}
+
+const PNG_SIGNATURE_BYTES = 8;
+const CHUNK_FRAME_BYTES = 12;
+const COLOUR_PROFILE_BYTES = 8 * 1024;
+
+/**
+ * Cuts the text chunks and any outsize colour profile out of a PNG, in place. The decoder would
+ * inflate them all, to as much as a thousand times their size.
+ */
+export function withoutPngText(png: Buffer): Buffer {
+  let length = PNG_SIGNATURE_BYTES;
+  for (let at = length; at + CHUNK_FRAME_BYTES <= png.length;) {
+    const size = CHUNK_FRAME_BYTES + png.readUInt32BE(at);
+    const type = png.toString('latin1', at + 4, at + 8);
+    const dropped = /tEXt|zTXt|iTXt/.test(type) || (type === 'iCCP' && size > COLOUR_PROFILE_BYTES);
+    if (!dropped) length += png.copy(png, length, at, Math.min(at + size, png.length));
+    at += size;
+  }
+  return png.subarray(0, length);
 }
