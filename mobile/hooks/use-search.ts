@@ -1,3 +1,4 @@
+import { stripInvisible } from '@ospiva/contract';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
@@ -10,6 +11,6 @@ export interface Search {
 
 export function useSearch(): Search {
   const [typed, setTyped] = useState('');
-  const [settled] = useDebounce(typed.trim(), 250);
+  const [settled] = useDebounce(stripInvisible(typed).trim(), 250);
   return { typed, setTyped, q: settled || undefined };
 }

@@ -1,5 +1,7 @@
 import { expect, test } from './support/fixtures';
+import { ok } from '../support/client';
 
+const SEARCH = 'Search name, place or offer';
 const HERE = { latitude: 42, longitude: 12 };
 
 /** Shops named by number. The higher the number, the nearer; every tenth has no position. */
@@ -34,7 +36,11 @@ test('5,000 businesses sort by distance as a whole, with no more rows mounted th
     await expect(phone.control(nearest)).toBeInViewport();
     await phone.audit();
     mounted.push(await phone.control(/^Shop \d/).count());
-    for (const request of phone.requests) expect(request.url()).not.toMatch(/lat|lng|position/);
+    for (const request of phone.requests)
+      expect(request.url()).not.toMatch(/lat|lng|position|number/);
+    const sizes = await Promise.all(phone.sent('GET', '/places').map((request) => request.sizes()));
+    expect(sizes).toHaveLength(1);
+    expect(sizes[0].responseBodySize).toBeLessThan(150_000);
   }
   expect(mounted[1]).toBe(mounted[0]);
   expect(mounted[0]).toBeLessThan(30);
@@ -51,6 +57,12 @@ test('without location the list is by name, pages on, and filters', async ({
   const phone = await phoneOf(guest);
   const rows = phone.control(/ · /);
   await phone.tap('Directory', 'tab');
+  await expect(rows).toHaveText([/Trattoria/]);
+  await phone.fill(SEARCH, 'dellorso');
+  await expect(rows).toHaveText([/Caffè/]);
+  await expect(phone.control('10% off, not available to you now', 'img')).toBeVisible();
+  await phone.tap('Clear search');
+  await phone.tap('All', 'radio');
   await phone.tap('Near me', 'checkbox');
   await phone.see('Location is off, so the list is in name order.');
   await expect(rows.first()).toContainText('Caffè dell’Orso');
@@ -61,15 +73,83 @@ test('without location the list is by name, pages on, and filters', async ({
     await expect(phone.control(/Trattoria/)).toBeVisible({ timeout: 300 });
   }).toPass();
 
-  await phone.fill('Search by name or city', "CAFFE dell'orso");
-  await expect(rows).toHaveText([/Caffè/]);
-  await phone.tap('Clear search');
-  await phone.tap('With your stay', 'checkbox');
+  await phone.tap('Partners', 'radio');
   await expect(rows).toHaveText([/Trattoria/]);
   await phone.tap('Café', 'radio');
-  await phone.see('Nothing matches');
+  await phone.see("None of your host's partners is of this kind.");
+  await phone.tap('See all merchants');
+  await expect(rows).toHaveText([/Caffè/]);
   await phone.tap('Accommodations', 'tab');
   await expect(rows).toHaveText([/Casa Lucia/]);
+});
+
+test('by distance the list follows changes and deletions, and goes back to name order', async ({
+  town,
+  phoneOf,
+}) => {
+  const guest = await town.customer();
+  const far = await town.merchant({ name: 'Al Lago', lat: 42.1, lng: 12 });
+  const near = await town.merchant({ name: 'Vicino', lat: 42.001, lng: 12 });
+  const phone = await phoneOf(guest, { geolocation: HERE, permissions: ['geolocation'] });
+  const rows = phone.control(/ · /);
+  await phone.tap('Directory', 'tab');
+  await expect(rows).toHaveText([/Vicino/, /Al Lago/]);
+  await phone.tap('Near me', 'checkbox');
+  await expect(rows).toHaveText([/Al Lago/, /Vicino/]);
+  await phone.tap('Near me', 'checkbox');
+  await phone.tap(/Vicino.*110 m/);
+  await phone.see('Directions');
+
+  await ok(far.patch(`/businesses/${far.id}`, { discountPercent: 5 }));
+  await phone.tap('Back');
+  await phone.see('−5%');
+  await ok(near.delete('/me'));
+  await phone.tap(/Vicino/);
+  await phone.see('This is no longer available');
+  await expect(phone.control('Activate voucher')).toHaveCount(0);
+  await phone.tap('Back');
+  await expect(rows).toHaveText([/Al Lago/]);
+});
+
+test('a position that never comes is given up on', async ({ town, phoneOf }) => {
+  const phone = await phoneOf(await town.customer(), {
+    geolocation: HERE,
+    permissions: ['geolocation'],
+  });
+  await phone.page.evaluate(() => (navigator.geolocation.getCurrentPosition = () => undefined));
+  await phone.tap('Directory', 'tab');
+  await phone.see('No merchants yet');
+  await phone.tap('Near me', 'checkbox');
+  await phone.page.clock.fastForward(10_000);
+  await phone.see('Your position could not be found, so the list is in name order.');
+});
+
+test("a host's partners and their pages are on the phone from the check-in on", async ({
+  town,
+  phoneOf,
+}) => {
+  const [guest, host] = [await town.customer(), await town.host()];
+  await town.partnerOf(host, { name: 'Forno Aurora', openingHours: 'Daily 7–13' });
+  const phone = await phoneOf(guest);
+  await phone.tap('My QR');
+  await town.checkIn(host, guest, town.day(2), town.day(4));
+  await phone.hasStored('Daily 7–13');
+
+  await phone.relaunchOffline();
+  await phone.see("Your host's partners");
+  await phone.tap('See all');
+  await phone.fill(SEARCH, 'aurora');
+  await phone.see("Only your host's partners are saved on this phone.");
+  await phone.tap(/Forno Aurora/);
+  await phone.see('Daily 7–13', 'Directions', "You're offline");
+});
+
+test('a guest whose host has no partners is told so', async ({ town, phoneOf }) => {
+  const guest = await town.customer();
+  await town.checkIn(await town.host(), guest);
+  const phone = await phoneOf(guest);
+  await phone.tap('Directory', 'tab');
+  await phone.see('Your host has no partners right now');
 });
 
 test('each Home is drawn from one request', async ({ town, phoneOf }) => {
@@ -83,6 +163,8 @@ test('each Home is drawn from one request', async ({ town, phoneOf }) => {
     await phone.see(sign);
     await phone.audit();
     const calls = phone.requests.filter((request) => request.resourceType() === 'xhr');
-    expect(calls.map((request) => new URL(request.url()).pathname)).toEqual(['/home']);
+    // A guest's phone then fetches the host's partners, which Home does not wait for.
+    const paths = person === guest ? ['/home', '/businesses'] : ['/home'];
+    expect(calls.map((request) => new URL(request.url()).pathname)).toEqual(paths);
   }
 });

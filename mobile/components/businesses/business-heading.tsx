@@ -1,8 +1,7 @@
 import type { BusinessSummary } from '@ospiva/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Avatar, Column, Row, Text } from '@/components/ui';
+import { Avatar, Column, DiscountTag, Row, Text, VerifiedMark } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 
 interface Props {
@@ -13,18 +12,20 @@ interface Props {
 
 /** How a business appears on any card: logo, name, kind, city and discount. */
 export function BusinessHeading({ business, children }: Props): ReactNode {
-  const { t } = useTranslation();
   const format = useFormat();
-  const { city, logoUrl, discountPercent, closed = false } = business;
+  const { city, verified, discountPercent, closed = false } = business;
   const name = format.name({ ...business, closed });
   return (
     <Row>
-      <Avatar name={name} logoUrl={logoUrl} size={56} />
+      <Avatar {...business} name={name} size={56} />
       <Column fill gap="xs">
         <Column>
-          <Text variant="strong" numberOfLines={2}>
-            {name}
-          </Text>
+          <Row gap="xs">
+            <Text variant="strong" numberOfLines={2}>
+              {name}
+            </Text>
+            {verified && <VerifiedMark />}
+          </Row>
           {!closed && (
             <Text variant="detail" ink="neutral" numberOfLines={1}>
               {`${format.kind(business)} · ${city}`}
@@ -33,11 +34,7 @@ export function BusinessHeading({ business, children }: Props): ReactNode {
         </Column>
         {children}
       </Column>
-      {discountPercent !== null && (
-        <Text variant="heading" ink="primary">
-          {t('common.minusPercent', { percent: discountPercent })}
-        </Text>
-      )}
+      {discountPercent !== null && <DiscountTag percent={discountPercent} />}
     </Row>
   );
 }

@@ -1,8 +1,8 @@
 import { CATEGORIES, type Category } from '@ospiva/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui';
+import { useFormat } from '@/i18n/format';
 
 interface Props {
   value: Category | undefined;
@@ -10,13 +10,13 @@ interface Props {
 }
 
 export function CategoryChips({ value, onPress }: Props): ReactNode {
-  const { t } = useTranslation();
+  const format = useFormat();
   return CATEGORIES.map((category) => (
     <Chip
       key={category}
       role="radio"
       icon={category === 'shop' ? 'bag' : category}
-      label={t(`categories.${category}`)}
+      label={format.kind({ category })}
       selected={category === value}
       onPress={() => onPress(category)}
     />

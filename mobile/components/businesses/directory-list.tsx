@@ -1,115 +1,125 @@
-import type { BusinessRole, Category, Listing } from '@ospiva/contract';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { BusinessRole, Category } from '@ospiva/contract';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { Badge, Button, Card, Chip, List, Notice, Row, SearchBox } from '@/components/ui';
-import { space } from '@/constants/theme';
+import { Button, Chip, ChipStrip, List, Notice, SearchBox, Text } from '@/components/ui';
+import type { MessageProps } from '@/components/ui/message';
+import { useDistanceOrder } from '@/hooks/use-distance-order';
 import { useSearch } from '@/hooks/use-search';
-import { useFormat } from '@/i18n/format';
 import { useStack, type CustomerRoutes } from '@/navigation/routes';
-import { useDirectory, useWhereabouts } from '@/store/directory';
+import type { PositionFailure } from '@/services/location';
+import { useDirectory } from '@/store/directory';
+import { usePartners } from '@/store/partners';
 import { useRuntime } from '@/store/runtime';
-import type { Located } from '@/utils/distance';
 
-import { BusinessHeading } from './business-heading';
 import { CategoryChips } from './category-chips';
+import { ListingCard } from './listing-card';
 
-function DirectoryRow({ listing }: { listing: Located<Listing> }): ReactElement {
+function NoPositionNotice({ failure }: { failure: PositionFailure }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
-  const navigation = useStack<CustomerRoutes>();
-  const { id, canActivate, metres } = listing;
+  const { device } = useRuntime();
   return (
-    <Card onPress={() => navigation.navigate('Business', { id })} style={styles.row}>
-      <BusinessHeading business={listing}>
-        {(canActivate || metres !== undefined) && (
-          <Row gap="xs" wrap>
-            {canActivate && <Badge tone="success" icon="done" label={t('directory.usable')} />}
-            {metres !== undefined && <Badge tone="neutral" label={format.distance(metres)} />}
-          </Row>
-        )}
-      </BusinessHeading>
-    </Card>
+    <Notice urgent tone="neutral" icon="position" title={t(`directory.noPosition.${failure}`)}>
+      {failure === 'denied' && (
+        <Button
+          compact
+          variant="outline"
+          label={t('common.openSettings')}
+          onPress={device.openSettings}
+        />
+      )}
+    </Notice>
   );
 }
 
-/** One tab of the directory. */
+/** One tab of the directory. With a stay, that of merchants opens on the host's partners. */
 export function DirectoryList({ type }: { type: BusinessRole }): ReactNode {
   const { t } = useTranslation();
-  const { device } = useRuntime();
+  const navigation = useStack<CustomerRoutes>();
   const search = useSearch();
   const [category, setCategory] = useState<Category>();
-  const [usable, setUsable] = useState(false);
-  const { position, locate, locating, unavailable } = useWhereabouts();
-  const { source, rows } = useDirectory({ type, q: search.q, category, usable }, position);
+  const [showAll, setShowAll] = useState(false);
+  const { position, failure, locating, toggle } = useDistanceOrder();
+  const isMerchants = type === 'merchant';
+  const partners = usePartners({ refresh: isMerchants });
 
-  const emptiness = usable ? 'noneUsable' : 'empty';
+  const hasStay = isMerchants && partners.stays.length > 0;
+  const partnersOnly = hasStay && !showAll && !search.q;
+  const filter = { type, q: search.q, category, partnersOnly, position };
+  const { source, rows, partial } = useDirectory(filter, partners);
+
+  const showPartners = (): void => {
+    setShowAll(false);
+    search.setTyped('');
+  };
+  const scope = partnersOnly ? 'partners' : type;
+  const empty: MessageProps = {
+    icon: 'noResults',
+    title: t(category ? 'directory.empty.category.title' : `directory.empty.${scope}.title`),
+    detail: category
+      ? t(`directory.empty.category.${partnersOnly ? 'partners' : 'merchant'}`)
+      : t(`directory.empty.${scope}.detail`),
+    action: partnersOnly
+      ? { label: t('directory.showAll'), icon: 'shop', onPress: () => setShowAll(true) }
+      : undefined,
+  };
+  const header = partial ? (
+    <Text variant="detail" ink="neutral">
+      {t('directory.storedOnly')}
+    </Text>
+  ) : (
+    failure && <NoPositionNotice failure={failure} />
+  );
+
   return (
     <>
       <SearchBox label={t('directory.search')} search={search} />
-      {(type === 'merchant' || !position) && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.strip}
-          contentContainerStyle={styles.chips}
-        >
-          {!position && (
+      <ChipStrip>
+        {hasStay && (
+          <>
             <Chip
-              icon="position"
-              label={t('directory.nearMe')}
-              selected={false}
-              busy={locating}
-              onPress={locate}
+              role="radio"
+              label={t('directory.partners')}
+              selected={partnersOnly}
+              onPress={showPartners}
             />
-          )}
-          {type === 'merchant' && (
-            <>
-              <Chip
-                icon="bed"
-                label={t('directory.usable')}
-                selected={usable}
-                onPress={() => setUsable(!usable)}
-              />
-              <CategoryChips
-                value={category}
-                onPress={(chosen) => setCategory(chosen === category ? undefined : chosen)}
-              />
-            </>
-          )}
-        </ScrollView>
-      )}
+            <Chip
+              role="radio"
+              label={t('directory.all')}
+              selected={!partnersOnly}
+              onPress={() => setShowAll(true)}
+            />
+          </>
+        )}
+        <Chip
+          icon="position"
+          label={t('directory.nearMe')}
+          selected={position !== undefined}
+          busy={locating}
+          onPress={toggle}
+        />
+        {isMerchants && (
+          <CategoryChips
+            value={category}
+            onPress={(chosen) => setCategory(chosen === category ? undefined : chosen)}
+          />
+        )}
+      </ChipStrip>
       <List
         source={source}
         items={rows}
-        renderItem={(listing) => <DirectoryRow listing={listing} />}
-        header={
-          unavailable && (
-            <Notice urgent tone="neutral" icon="position" title={t('directory.noPosition')}>
-              <Button
-                compact
-                variant="outline"
-                label={t('common.openSettings')}
-                onPress={device.openSettings}
-              />
-            </Notice>
-          )
-        }
-        filters={[search.q, category]}
-        empty={{
-          icon: 'noResults',
-          title: t(`directory.${emptiness}.title`),
-          detail: t(`directory.${emptiness}.detail`),
-        }}
+        renderItem={(row) => (
+          <ListingCard
+            layout="row"
+            listing={row}
+            onPress={() => navigation.navigate('Business', row.business)}
+          />
+        )}
+        header={header}
+        search={search.q}
+        filters={[category, scope, position && 'distance']}
+        empty={empty}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { padding: space.md },
-  strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
-});

@@ -17,16 +17,16 @@ export function PositionField({ lat = null, lng = null, onChange }: Props): Reac
   const { device } = useRuntime();
   const locating = useMutation({
     mutationFn: () => findPosition('ask'),
-    onSuccess: (found) => found && onChange(found.lat, found.lng),
+    onSuccess: ({ position }) => position && onChange(position.lat, position.lng),
   });
-  const unavailable = locating.data === null;
+  const failure = locating.data?.failure;
   const isSet = lat !== null && lng !== null;
 
   return (
     <Labelled
       label={t('position.label')}
       hint={t('position.hint')}
-      error={unavailable ? t('position.unavailable') : undefined}
+      error={failure && t(`position.${failure}`)}
     >
       {isSet && (
         <IconLine icon="done" ink="success">
@@ -51,7 +51,7 @@ export function PositionField({ lat = null, lng = null, onChange }: Props): Reac
             onPress={() => onChange(null, null)}
           />
         )}
-        {unavailable && (
+        {failure === 'denied' && (
           <Button
             compact
             variant="text"

@@ -1,39 +1,98 @@
+import { formatPhone, type Listing } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BusinessPortrait } from '@/components/businesses/business-portrait';
-import { Footer, HeroFigure, LoadedBody, Screen, SectionTitle, Text } from '@/components/ui';
+import { ContactActions } from '@/components/businesses/directions';
+import { ReportButton } from '@/components/support/report-button';
+import {
+  Card,
+  Column,
+  DiscountTag,
+  Footer,
+  HeroFigure,
+  IconLine,
+  LoadedBody,
+  Notice,
+  Row,
+  Screen,
+  SectionTitle,
+  Text,
+} from '@/components/ui';
 import { ActivationBar } from '@/components/vouchers/activation-bar';
 import type { EveryoneRoutes, ScreenProps } from '@/navigation/routes';
-import { useRead } from '@/store/reads';
+import { useBusiness } from '@/store/directory';
+import { useKnownHome } from '@/store/home';
 import { useUser } from '@/store/runtime';
+
+function Offer({ listing }: { listing: Listing }): ReactNode {
+  const { t } = useTranslation();
+  const { discountPercent: percent, conditions, activationRefusal } = listing;
+  if (percent === null) return null;
+
+  const label = t('business.offer');
+  const note = conditions ?? t('business.offerHint');
+  if (!activationRefusal) {
+    return <HeroFigure label={label} figure={t('common.percentOff', { percent })} note={note} />;
+  }
+  return (
+    <Card>
+      <Row>
+        <Column fill>
+          <Text variant="strong">{label}</Text>
+          <Text variant="detail" ink="neutral">
+            {note}
+          </Text>
+        </Column>
+        <DiscountTag percent={percent} unavailable />
+      </Row>
+    </Card>
+  );
+}
+
+function Section({ title, text }: { title: string; text: string | null }): ReactNode {
+  if (!text) return null;
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      <Text selectable>{text}</Text>
+    </>
+  );
+}
+
+function Details({ listing }: { listing: Listing }): ReactNode {
+  const { t } = useTranslation();
+  const isOwn = useKnownHome()?.business?.id === listing.id;
+  const { id, active, activationRefusal, description, openingHours, phone, website } = listing;
+  return (
+    <>
+      <BusinessPortrait business={listing} />
+      {!active && !activationRefusal && (
+        <Notice tone="warning" icon="alert" title={t('business.unavailable')} />
+      )}
+      <ContactActions business={listing} />
+      <Offer listing={listing} />
+      <Section title={t('business.hours')} text={openingHours} />
+      <Section title={t('business.about')} text={description} />
+      {(phone ?? website) && <SectionTitle>{t('business.contact')}</SectionTitle>}
+      {phone && <IconLine icon="phone">{formatPhone(phone)}</IconLine>}
+      {website && (
+        <IconLine icon="website" numberOfLines={1}>
+          {website.replace(/^https?:\/\//, '')}
+        </IconLine>
+      )}
+      {!isOwn && <ReportButton businessId={id} />}
+    </>
+  );
+}
 
 export function BusinessScreen({ route }: ScreenProps<EveryoneRoutes, 'Business'>): ReactNode {
   const { t } = useTranslation();
   const { role } = useUser();
-  const query = useRead('getBusiness', { params: route.params });
+  const query = useBusiness(route.params);
   return (
     <Screen title={query.data ? t(`roles.${query.data.type}.name`) : t('directory.title')}>
-      <LoadedBody query={query}>
-        {(business) => (
-          <>
-            <BusinessPortrait business={business} />
-            {business.discountPercent !== null && (
-              <HeroFigure
-                label={t('business.offer')}
-                figure={t('common.percentOff', { percent: business.discountPercent })}
-                note={t('business.offerHint')}
-              />
-            )}
-            {business.description !== '' && (
-              <>
-                <SectionTitle>{t('business.about')}</SectionTitle>
-                <Text>{business.description}</Text>
-              </>
-            )}
-          </>
-        )}
-      </LoadedBody>
+      <LoadedBody query={query}>{(listing) => <Details listing={listing} />}</LoadedBody>
       {role === 'customer' && query.data?.type === 'merchant' && (
         <Footer>
           <ActivationBar merchant={query.data} />
