@@ -2,7 +2,6 @@ import type { PictureKind } from '@ospiva/contract';
 import pLimit from 'p-limit';
 import { v7 as newId } from 'uuid';
 
-import { redrawPicture } from './image';
 import type { BusinessContext } from '../../context';
 import type { BusinessRecord } from '../businesses/records';
 import { changeOwnBusiness } from '../businesses/service';
@@ -16,6 +15,8 @@ export async function replacePicture(
   kind: PictureKind,
   path: string | undefined,
 ): Promise<BusinessRecord> {
-  const picture = path ? { id: newId(), image: await oneAtATime(redrawPicture, kind, path) } : null;
+  const picture = path
+    ? { id: newId(), image: await oneAtATime(context.redrawPicture, kind, path) }
+    : null;
   return changeOwnBusiness(context, (stores, { id }) => stores.pictures.replace(id, kind, picture));
 }
