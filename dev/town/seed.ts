@@ -3,6 +3,7 @@ import type { Knex } from 'knex';
 import { keepBooks } from './bookkeeping';
 import { playSeason } from './season';
 import { Town } from './town';
+import { redrawPicture } from '../../server/src/features/pictures/image';
 import { postgresDatabase } from '../../server/src/features/queries';
 import { createLog } from '../../server/src/log';
 import { RateLimiter } from '../../server/src/rate-limits';
@@ -19,6 +20,7 @@ export async function seedIfEmpty(knex: Knex): Promise<void> {
       rateLimiter: new RateLimiter(db.rateLimiter),
       mailer: new Inbox(),
       log: createLog(),
+      redrawPicture,
     };
     await playSeason(new Town({ ...parts, publicUrl: '', administrator: null, now: new Date() }));
     await keepBooks({ db, administrator: null, now: new Date() });
