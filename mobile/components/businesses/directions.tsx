@@ -6,7 +6,7 @@ import { Button, Notice, QuickAction, QuickActions } from '@/components/ui';
 import { useOpenLink } from '@/hooks/use-open-link';
 import { directionsUrl } from '@/utils/directions';
 
-function NoAppNotice(): ReactNode {
+export function NoAppNotice(): ReactNode {
   const { t } = useTranslation();
   return <Notice urgent tone="failure" icon="alert" title={t('business.cannotOpen')} />;
 }
