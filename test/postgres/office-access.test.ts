@@ -33,7 +33,9 @@ describe.each(OFFICE_PAGES)('$path', (page) => {
   test('sends a stranger and each app role to the sign-in page', async () => {
     for (const outsider of outsiders) {
       expect((await outsider.open(address)).path).toBe(SIGN_IN);
-      for (const form of forms) expect((await outsider.submit(address, form)).path).toBe(SIGN_IN);
+      for (const form of forms) {
+        expect((await outsider.submit(address, form)).path).toBe(`${SIGN_IN}?unsaved=true`);
+      }
     }
   });
 

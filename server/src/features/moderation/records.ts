@@ -1,15 +1,15 @@
 import type { BusinessRecord } from '../businesses/records';
 
 /** What the administrator can take off a listing. Its name and address are required. */
-export const REMOVABLE_PICTURES = ['logo', 'cover'] as const;
-export const REMOVABLE_TEXTS = [
+export const REMOVABLE_PARTS = [
+  'logo',
+  'cover',
   'description',
   'conditions',
   'openingHours',
   'phone',
   'website',
 ] as const;
-export const REMOVABLE_PARTS = [...REMOVABLE_PICTURES, ...REMOVABLE_TEXTS];
 export type RemovablePart = (typeof REMOVABLE_PARTS)[number];
 
 export interface BusinessEntry extends Pick<

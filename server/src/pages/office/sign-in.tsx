@@ -13,7 +13,7 @@ import { LanguageLinks } from '../parts/language-links';
 
 export const signInPage: Page = {
   path: SIGN_IN_PATH,
-  view: async ({ t }) => (
+  view: async ({ t, request }) => (
     <Document title={t('office.name')}>
       <div className="site narrow">
         <header className="row spread">
@@ -25,6 +25,7 @@ export const signInPage: Page = {
             <h1>{t('office.name')}</h1>
             <p>{t('office.signIn.lead')}</p>
           </div>
+          {request.query.unsaved && <p className="notice warning">{t('office.signIn.unsaved')}</p>}
           <RefusalNotice />
           <Card>
             <CodeForms

@@ -44,7 +44,10 @@ export async function admitAdministrator(visit: Visit): Promise<OfficeVisit | vo
   const { db, now, request, response } = visit;
   const sessionHash = digest(readCookie(request, 'session') ?? '');
   const administrator = await db.administrators.findBySession(sessionHash, now);
-  if (!administrator) return response.redirect(303, hrefTo(visit, SIGN_IN_PATH));
+  if (!administrator) {
+    const unsaved = request.method === 'POST';
+    return response.redirect(303, hrefTo(visit, SIGN_IN_PATH, { unsaved }));
+  }
 
   const notice = readCookie(request, 'notice');
   if (notice) clearCookie(response, 'notice');

@@ -4,6 +4,7 @@ import { getPage } from './get';
 import { privacyPage } from './privacy';
 import { supportPage } from './support';
 import { termsPage } from './terms';
+import { welcomePages } from '../welcome/pages';
 
 export const PUBLIC_PAGES: Page[] = [
   getPage,
@@ -11,4 +12,5 @@ export const PUBLIC_PAGES: Page[] = [
   termsPage,
   privacyPage,
   deleteAccountPage,
+  ...welcomePages,
 ];

@@ -38,19 +38,24 @@ blockquote, .typed { white-space: pre-line; overflow-wrap: anywhere; }
 .notice { padding: 12px 16px; border: 1px solid; border-radius: 12px; color: var(--ink); background: var(--tint); }
 .notice a { color: inherit; font-weight: 600; }
 .badge { display: inline-block; padding: 2px 8px; border-radius: 8px; color: var(--ink); background: var(--tint); font-size: 0.8125rem; font-weight: 600; white-space: nowrap; }
-.facts { display: grid; grid-template-columns: fit-content(40%) 1fr; gap: 8px 16px; }
+.facts dd + dt { margin-top: 8px; }
+@media (min-width: 30rem) {
+  .facts { display: grid; grid-template-columns: fit-content(40%) 1fr; align-items: baseline; column-gap: 16px; }
+}
 .facts dt { color: var(--soft); }
 
 .button { display: inline-flex; align-items: center; justify-content: center; width: fit-content; min-height: 44px; padding: 8px 18px; border: 1px solid; border-radius: 14px; color: var(--primary); background: var(--page); font: inherit; font-weight: 600; line-height: 1.25; text-align: center; text-decoration: none; cursor: pointer; }
 .button:hover { background: var(--primary-tint); }
 .button:active { opacity: 0.7; }
 .button.solid, .button.ticket { border: 0; color: var(--page); background: var(--primary); }
-.button.ticket { padding-right: 42px; background: linear-gradient(to left, var(--sun) 24px, var(--primary) 0); mask: radial-gradient(5px at right 24px top 5px, transparent 98%, black) 0 -5px; }
+.button.ticket { position: relative; min-height: 48px; padding-right: 62px; background: linear-gradient(to left, var(--sun) 44px, var(--primary) 0); mask: radial-gradient(5px at right 44px top 5px, transparent 98%, black) 0 -5px; }
+.button.ticket::after { content: ''; position: absolute; right: 19px; width: 10px; height: 10px; border: solid var(--text); border-width: 2px 2px 0 0; rotate: 45deg; }
 .button.ticket:focus-visible { mask: none; }
 .button.solid:hover, .button.ticket:hover { filter: brightness(0.92); }
 .button.danger { color: var(--ink); }
 .button.danger:hover { background: var(--tint); }
 .button.destructive { border: 0; color: var(--page); background: #C81E1E; }
+.chips { gap: 8px; }
 .chips a { display: inline-flex; align-items: center; min-height: 44px; padding: 0 14px; border: 1px solid var(--border); border-radius: 999px; color: var(--text); background: var(--page); font-size: 0.9375rem; text-decoration: none; }
 .chips a[aria-current] { border-color: var(--text); color: var(--page); background: var(--text); }
 

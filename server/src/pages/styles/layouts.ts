@@ -18,15 +18,15 @@ const backOffice = `
 .office > main { width: 100%; max-width: 76rem; padding: clamp(16px, 3vw, 32px); }
 .office > footer { gap: 4px; padding: 16px; }
 .reading { max-width: 44rem; }
-.menu { display: flex; flex-wrap: wrap; gap: 2px; }
-.menu a { display: flex; align-items: center; min-height: 44px; padding: 0 12px; border-radius: 14px; color: var(--text); font-weight: 600; text-decoration: none; }
+.menu { display: flex; flex-wrap: wrap; gap: 2px; font-size: 0.875rem; }
+.menu a { display: flex; align-items: center; min-height: 44px; padding: 0 0.65em; border-radius: 14px; color: var(--text); font-weight: 600; text-decoration: none; }
 .menu a:hover { background: var(--primary-tint); }
 .menu a[aria-current] { color: var(--page); background: var(--primary); }
-@media (min-width: 64rem) {
+@media (min-width: 64rem) and (min-height: 38rem) {
   .office { padding-left: 14rem; }
   .office > :is(header, footer) { position: fixed; bottom: 0; left: 0; width: 14rem; }
   .office > header { top: 0; gap: 24px; padding-top: 28px; border-right: 1px solid var(--border); }
-  .menu { flex-direction: column; }
+  .menu { flex-direction: column; font-size: 1rem; }
 }
 
 .figures { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 10rem), 1fr)); gap: 12px; }
@@ -53,7 +53,7 @@ progress { width: 100%; height: 24px; accent-color: var(--primary); }
 .table :is(th, td):last-child { padding-right: 0; }
 .table thead th { color: var(--soft); font-size: 0.8125rem; font-weight: 600; }
 .table tbody tr { border-top: 1px solid var(--border); }
-.table tbody th { font-weight: 600; }
+.table tbody th { min-width: 11rem; font-weight: 600; }
 .table tbody :is(a, small) { overflow-wrap: anywhere; }
 .table .number { font-variant-numeric: tabular-nums; text-align: right; }
 .table td.number { white-space: nowrap; }
@@ -61,6 +61,9 @@ form:has(:checked) .for-picked { position: sticky; bottom: 16px; box-shadow: 0 8
 .table time { white-space: nowrap; }
 .picked { display: flex; align-items: center; }
 .picked > :first-child { flex: 0 0 44px; }
+@media (min-width: 48.01rem) {
+  .table .unlabelled:last-child { max-width: 20rem; padding-left: 24px; text-align: right; }
+}
 @media (max-width: 48rem) {
   .table, .table tbody, .table tr, .table tbody th { display: block; }
   .table thead, .table td:has(> :empty) { display: none; }

@@ -91,7 +91,7 @@ export function Entries({ entries }: MerchantAccount): ReactElement {
           },
           {
             heading: t('office.action'),
-            kind: 'buttons',
+            kind: 'unlabelled',
             cell: (entry) => <Reversal {...entry} />,
           },
         ]}

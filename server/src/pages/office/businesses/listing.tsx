@@ -1,16 +1,12 @@
 import { CATEGORY_NAMES, displayEmail, fields } from '@ospiva/contract';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { z } from 'zod';
 
+import { Contents } from './contents';
 import { BusinessFrame, findSubject } from './frame';
 import { presentBusiness } from '../../../features/businesses/present';
 import type { BusinessRecord } from '../../../features/businesses/records';
-import {
-  REMOVABLE_PARTS,
-  REMOVABLE_PICTURES,
-  REMOVABLE_TEXTS,
-  type RemovablePart,
-} from '../../../features/moderation/records';
+import { REMOVABLE_PARTS } from '../../../features/moderation/records';
 import {
   identityDigest,
   removeFromListing,
@@ -25,6 +21,8 @@ import { Facts } from '../parts/facts';
 import { readListQuery } from '../parts/navigation';
 import { reportForms, ReportList } from '../reports';
 import { confirm, idInPath, useOffice, type OfficePage } from '../visit';
+
+const REPORTS_SHOWN = 3;
 
 const verificationForm = z.object({ verified: fields.flag, identity: z.string() });
 const suspensionForm = z.object({ active: fields.flag });
@@ -57,25 +55,6 @@ function Decisions({ business }: { business: BusinessRecord }): ReactElement {
   );
 }
 
-function Removable({ part, children }: { part: RemovablePart; children: ReactNode }): ReactNode {
-  const { t } = useOffice();
-  if (!children) return null;
-  const name = t(`office.listing.parts.${part}`);
-  return (
-    <Card title={name}>
-      <div className="typed">{children}</div>
-      <ConfirmedForm
-        name="remove"
-        subject={part}
-        look="destructive"
-        label={t('office.remove.open')}
-        consequence={t('office.remove.consequence')}
-        submit={t('office.remove.submit', { name: name.toLowerCase() })}
-      />
-    </Card>
-  );
-}
-
 function Listing({ business, email }: { business: BusinessRecord; email: string }): ReactElement {
   const visit = useOffice();
   const { t, format, language } = visit;
@@ -99,21 +78,7 @@ function Listing({ business, email }: { business: BusinessRecord; email: string 
         </Card>
         <Decisions business={business} />
       </div>
-      <div className="columns">
-        {REMOVABLE_PICTURES.map((part) => {
-          const url = listing[`${part}Url`];
-          return (
-            <Removable key={part} part={part}>
-              {url && <img className="picture" src={url} alt={business.name} />}
-            </Removable>
-          );
-        })}
-        {REMOVABLE_TEXTS.map((part) => (
-          <Removable key={part} part={part}>
-            {listing[part]}
-          </Removable>
-        ))}
-      </div>
+      <Contents {...listing} />
     </>
   );
 }
@@ -124,16 +89,18 @@ export const listingPage: OfficePage = {
     const subject = await findSubject(visit);
     const { business } = subject;
     const filter = { closed: false, businessId: business.id };
-    const reports = await listReports(visit, filter, readListQuery(visit));
+    const reports = await listReports(visit, filter, {
+      ...readListQuery(visit),
+      limit: REPORTS_SHOWN,
+    });
     return (
       <BusinessFrame {...subject}>
+        <ReportList {...reports} />
         {business.email ? (
           <Listing business={business} email={business.email} />
         ) : (
           <p className="notice neutral">{visit.t('office.listing.erased')}</p>
         )}
-        {reports.items.length > 0 && <h2>{visit.t('office.menu.reports')}</h2>}
-        <ReportList {...reports} />
       </BusinessFrame>
     );
   },

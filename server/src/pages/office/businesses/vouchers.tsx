@@ -104,7 +104,7 @@ export const vouchersPage: OfficePage = {
               },
               {
                 heading: t('office.action'),
-                kind: 'buttons',
+                kind: 'unlabelled',
                 cell: (each) => <Credit {...each} />,
               },
             ]}

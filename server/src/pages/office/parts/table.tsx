@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 export interface Column<Row> {
   heading: string;
   cell(row: Row): ReactNode;
-  /** Numbers are aligned to the right. A column of buttons shows no heading. */
-  kind?: 'number' | 'buttons';
+  /** Numbers are aligned to the right. An unlabelled column's heading is for screen readers. */
+  kind?: 'number' | 'unlabelled';
 }
 
 interface Props<Row> {
@@ -25,7 +25,7 @@ export function Table<Row>({ rows, columns, empty }: Props<Row>): ReactElement {
         <tr>
           {columns.map(({ heading, kind }) => (
             <th key={heading} scope="col" className={kind}>
-              <span className={kind === 'buttons' ? 'unseen' : undefined}>{heading}</span>
+              <span className={kind === 'unlabelled' ? 'unseen' : undefined}>{heading}</span>
             </th>
           ))}
         </tr>
@@ -38,7 +38,7 @@ export function Table<Row>({ rows, columns, empty }: Props<Row>): ReactElement {
               <td
                 key={heading}
                 className={kind}
-                data-label={kind === 'buttons' ? undefined : heading}
+                data-label={kind === 'unlabelled' ? undefined : heading}
               >
                 <div>{cell(row)}</div>
               </td>
