@@ -58,5 +58,3 @@ export function useToday(): { today: Day | undefined; home: UseQueryResult } {
 export function updateHome<V extends View>(client: QueryClient, changes: Partial<HomeOf<V>>): void {
   client.setQueryData<Home>(HOME_KEY, (home) => home && { ...home, ...changes });
 }
-
-export const amendHome = updateHome;

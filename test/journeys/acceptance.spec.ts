@@ -6,6 +6,7 @@ const statuses = async (guest) => (await guest.read('/vouchers')).items.map(({ s
 
 async function openMerchant(phone, name) {
   await phone.tap('Directory', 'tab');
+  await phone.tap('All', 'radio');
   await phone.tap(name);
 }
 

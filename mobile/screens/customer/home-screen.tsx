@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RolePicture } from '@/components/brand/pictures';
+import { PartnersPreview } from '@/components/businesses/partners-preview';
 import { HomeHeader } from '@/components/home/home-header';
 import { StayCard } from '@/components/stays/stay-card';
 import {
@@ -122,6 +123,7 @@ function Overview({ home }: { home: CustomerHome }): ReactNode {
       )}
       {nextStay && <StayCard stay={nextStay} named />}
       <CurrentVoucher home={home} />
+      <PartnersPreview />
       <MenuRow
         icon="wallet"
         tone="success"
