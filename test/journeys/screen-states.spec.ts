@@ -17,7 +17,7 @@ for (const [setUp, { words: t }] of Object.entries(SET_UPS)) {
     await phone.stop('role-choice', t.roles.question);
     await phone.tap(new RegExp(`^${t.roles.merchant.name}`));
     await phone.tap(t.common.save);
-    await phone.stop('set-up-merchant', t.profile.checkFields);
+    await phone.stop('set-up-merchant', t.listing.checkFields);
     await phone.back();
     await phone.tap(new RegExp(`^${t.roles.customer.name}`));
     await phone.stop('set-up-customer', t.profile.whoSeesTitle);
@@ -28,17 +28,13 @@ for (const [setUp, { words: t }] of Object.entries(SET_UPS)) {
     const guest = await open(await town.customer());
     await guest.stop('empty-guest-home', t.home.noStay.title);
     await guest.tap(t.directory.title, 'tab');
-    await guest.stop('empty-directory', t.directory.empty.title);
+    await guest.stop('empty-directory', t.directory.empty.merchant.title);
     await guest.tap(t.voucher.listTitle, 'tab');
     await guest.stop('empty-vouchers', t.voucher.noneYet);
 
     const host = await open(await town.host());
     await host.tap(t.profile.title);
-    await host.stop(
-      'empty-profile',
-      t.profile.missing.logo.title,
-      t.profile.missing.position.title,
-    );
+    await host.stop('empty-profile', t.listing.missing.cover.title);
     await host.back();
     await host.tap(t.customers.accommodation.title, 'tab');
     await host.stop('empty-guests', t.customers.accommodation.empty);

@@ -21,6 +21,8 @@ async function tourAsGuest(phone, t) {
   await phone.stop('guest-switch', t.voucher.switchExplanation);
   await phone.tap(t.voucher.keep);
   await phone.back();
+  await phone.tap(t.directory.all, 'radio');
+  await phone.stop('guest-directory-all', /^Forno/);
   await phone.tap(/Forno/);
   await phone.stop('guest-no-partnership', t.voucher.activate);
   await phone.back();
@@ -50,7 +52,8 @@ async function tourCheckIn(phone, t, { guest, walkIn }) {
   await phone.tap(t.scanner.typeCode);
   await phone.fill(t.scanner.customer.field, guest.user.customerCode);
   await phone.tap(t.scanner.customer.submit);
-  await phone.stop('host-overlap', t.stay.changeDeparture);
+  await phone.stop('host-overlap', t.scanner.anotherCode);
+  await phone.tap(t.scanner.anotherCode);
   await phone.fill(t.scanner.customer.field, walkIn.code);
   await phone.tap(t.scanner.customer.submit);
   await phone.stop('host-checked-in', t.checkIn.recorded);
@@ -74,8 +77,9 @@ async function tourAgreements(phone, t, server) {
   await phone.stop('host-agreement', t.agreements.timeline);
   await phone.back();
   await phone.tap(t.invite.title);
-  await phone.stop('host-invite', /^Forno/);
-  await phone.tap(/Forno/);
+  await phone.tap(/Forno/, 'checkbox');
+  await phone.stop('host-invite');
+  await phone.tap(t.invite.continue_one.replace('{{count}}', 1));
   await phone.stop('host-invitation', t.invite.nextTitle);
   server.mailWorks = false;
   await phone.tap(t.invite.send);
@@ -99,9 +103,9 @@ async function tourAsMerchant(phone, t, voucher) {
   await phone.tap(t.common.close);
   await phone.tap(t.common.done);
   await phone.tap(new RegExp(t.commission.owed));
-  await phone.stop('merchant-commission', t.commission.settledOutside);
+  await phone.stop('merchant-commission', t.commission.chart);
   await phone.tap(/×/);
-  await phone.stop('merchant-month', t.bill.purchase);
+  await phone.stop('merchant-month', t.commission.sources);
   await phone.back();
   await phone.back();
   await phone.tap(t.customers.merchant.title, 'tab');
@@ -115,7 +119,7 @@ async function tourAsMerchant(phone, t, voucher) {
 
 async function tourProfile(phone, t, role) {
   await phone.tap(t.profile.title);
-  await phone.stop(`${role}-profile`, t.profile.listing);
+  await phone.stop(`${role}-profile`, t.listing.title);
   await phone.tap(t.deletion.title);
   await phone.stop(`${role}-deletion`, t.deletion.question);
   await phone.tap(t.deletion.keep);
@@ -125,8 +129,8 @@ async function tourProfile(phone, t, role) {
   await phone.stop(`${role}-edit-end`);
   await phone.tap(new RegExp(t.timeZone.label));
   await expect(phone.field(t.timeZone.search)).toBeInViewport();
-  await phone.fill(t.timeZone.search, 'europe l');
-  await phone.stop(`${role}-time-zone`, 'Europe/Lisbon');
+  await phone.fill(t.timeZone.search, 'lisbon');
+  await phone.stop(`${role}-time-zone`, /Lisbon/);
 }
 
 for (const setUp of Object.keys(SET_UPS)) {

@@ -34,6 +34,21 @@ function doubleType() {
   }
 }
 
+/** Runs in the page. How many points of the screen on show are scrolled out of sight. */
+function hiddenHeight() {
+  const scrollers = document.querySelectorAll('[tabindex]:not([aria-hidden=true] *)');
+  return Math.max(...[...scrollers].map((each) => each.scrollHeight - each.clientHeight));
+}
+
+/** A picture from a phone tall enough to need no scrolling, within reason. */
+async function screenshotAtFullLength(page, path) {
+  const { width, height } = page.viewportSize();
+  const more = Math.min(await page.evaluate(hiddenHeight), 2 * height);
+  await page.setViewportSize({ width, height: height + more });
+  await page.screenshot({ path });
+  await page.setViewportSize({ width, height });
+}
+
 /** Opens phones whose `stop` audits the screen on show and saves a picture of it. */
 export function tourist(phoneOf, tour, setUp) {
   const { words, ...options } = SET_UPS[setUp];
@@ -47,8 +62,10 @@ export function tourist(phoneOf, tour, setUp) {
     });
     const snap = async (name) => {
       if (process.env.DOUBLE_TYPE) await phone.page.evaluate(doubleType);
-      await phone.page.screenshot({ path: `test-results/screens/${tour}-${setUp}/${name}.png` });
       expect.soft(await faultsOn(phone.page), name).toEqual([]);
+      const path = `test-results/screens/${tour}-${setUp}/${name}.png`;
+      if (process.env.FULL_LENGTH) await screenshotAtFullLength(phone.page, path);
+      else await phone.page.screenshot({ path });
     };
     return {
       ...phone,
