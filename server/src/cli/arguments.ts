@@ -1,9 +1,11 @@
-import { errorMessage, readEmail } from '@ospiva/contract';
+import { errorMessage, readEmail, type Result } from '@ospiva/contract';
 import { Argument, InvalidArgumentError } from 'commander';
 import dayjs from 'dayjs';
 import 'dayjs/locale/it.js';
 import customParseFormat from 'dayjs/plugin/customParseFormat.js';
 import { validate as isId } from 'uuid';
+
+import { readCurrency } from '../features/settings/forms';
 
 dayjs.extend(customParseFormat);
 
@@ -29,19 +31,16 @@ export function monthArgument(typed: string): string {
   return month.format('YYYY-MM');
 }
 
-export function currencyArgument(typed: string): string {
-  const currency = typed.trim().toUpperCase();
-  if (!Intl.supportedValuesOf('currency').includes(currency)) {
-    throw new InvalidArgumentError('Give an ISO 4217 currency code, such as EUR or CHF.');
-  }
-  return currency;
+function byRule(read: (typed: string) => Result<string>): (typed: string) => string {
+  return (typed) => {
+    const { value, error } = read(typed);
+    if (error) throw new InvalidArgumentError(errorMessage(error));
+    return value;
+  };
 }
 
-export function emailArgument(typed: string): string {
-  const { value, error } = readEmail(typed);
-  if (error) throw new InvalidArgumentError(errorMessage(error));
-  return value;
-}
+export const currencyArgument = byRule(readCurrency);
+export const emailArgument = byRule(readEmail);
 
 /** An id, and where to find it. */
 export function idArgument(source: string): Argument {

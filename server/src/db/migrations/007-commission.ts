@@ -88,6 +88,7 @@ insert into former_identities (merchant_id, name, address, vouchers_so_far)
 select id, statement_name, statement_address,
   (select coalesce(sum(voucher_count), 0) from commission_totals where merchant_id = businesses.id)
 from businesses where statement_name is not null;
+alter table businesses drop statement_name, drop statement_address;
 `;
 
 export const commission = ledger + debtors;

@@ -10,13 +10,14 @@ interface TotalsRow {
 }
 
 function toTotals(row: TotalsRow): BalanceTotals {
+  const byMonth = new Map<string, number>();
+  row.months?.forEach((month, index) => {
+    byMonth.set(month, (byMonth.get(month) ?? 0) + (row.month_cents?.[index] ?? 0));
+  });
   return {
     merchantId: row.id,
     timeZone: row.time_zone,
-    charges: (row.months ?? []).map((month, index) => ({
-      month,
-      totalCents: row.month_cents?.[index] ?? 0,
-    })),
+    charges: [...byMonth].map(([month, totalCents]) => ({ month, totalCents })),
     settledCents: row.settled_cents ?? 0,
   };
 }
@@ -25,15 +26,11 @@ export class BalanceQueries extends Queries {
   /** Of one merchant, or of all. */
   async listTotals(merchantId?: string): Promise<BalanceTotals[]> {
     const { knex } = this;
-    const months = knex('commission_totals')
-      .groupBy('merchant_id', 'month')
-      .select('merchant_id', 'month')
-      .sum({ cents: knex.raw('cast(voucher_count as bigint) * rate_cents') });
-    // A row for each merchant: one for each of its months would take far longer to transfer.
-    const charges = knex
-      .from(months.as('months'))
+    // A month may have several rows. Grouping by month as well would spill to disk, at twice the cost.
+    const charges = knex('commission_totals')
       .groupBy('merchant_id')
-      .select('merchant_id', knex.raw('json_agg(month) as months, json_agg(cents) as month_cents'));
+      .select('merchant_id', knex.raw('json_agg(month) as months'))
+      .select(knex.raw('json_agg(cast(voucher_count as bigint) * rate_cents) as month_cents'));
     const entries = knex('ledger_entries')
       .groupBy('merchant_id')
       .select('merchant_id')

@@ -7,18 +7,24 @@ import type { BillingRow, FormerIdentityRow } from '../../db/tables/commission';
 import { toBilling } from '../billing/queries';
 import type { BusinessRecord } from '../businesses/records';
 
+/** Between two vouchers, so that endless renaming cannot slow the administrator's pages. */
+const MOST_CHANGES_KEPT = 20;
+
 export class DebtorQueries extends Queries {
   /** Saves the merchant's name, address and billing details, if it has ever registered a voucher. */
   async keepIdentity(merchant: BusinessRecord, now: Date): Promise<void> {
     const own = { merchant_id: merchant.id };
     const [total] = await this.knex('commission_totals').where(own).sum({ count: 'voucher_count' });
     if (!total?.count) return;
+    const sinceLastVoucher = { ...own, vouchers_so_far: total.count };
+    const kept = await this.knex('former_identities').where(sinceLastVoucher).pluck('position');
+    if (kept.length >= MOST_CHANGES_KEPT) return;
+
     await this.knex('former_identities').insert({
-      ...own,
+      ...sinceLastVoucher,
       name: merchant.name,
       address: fullAddress(merchant),
       billing: await this.knex('billing_details').where(own).first(),
-      vouchers_so_far: total.count,
       replaced_at: now,
     });
   }

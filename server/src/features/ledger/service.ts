@@ -18,6 +18,7 @@ import { ApiError, orNotFound } from '../../errors';
 import { readForm } from '../../read-form';
 import { dayIn, monthIn } from '../../zones';
 import { recordAction } from '../audit/service';
+import type { BalanceTotals } from '../balances/records';
 import { forgetContactIfSettled } from '../debtors/service';
 import type { AdminStores } from '../queries';
 
@@ -143,6 +144,21 @@ export async function creditVoucher(
   });
 }
 
+/** A payment of what is open up to a month. Its note names the months, in no language. */
+function paymentThrough(through: string, totals: BalanceTotals, now: Date): NewEntry {
+  const open = settleMonths(totals.charges, totals.settledCents).filter(
+    ({ month, openCents }) => month <= through && openCents > 0,
+  );
+  return {
+    id: newId(),
+    kind: 'payment',
+    merchantId: totals.merchantId,
+    amountCents: totalOpenCents(open),
+    day: dayIn(now, totals.timeZone),
+    note: [...new Set([open.at(-1)?.month, open[0]?.month])].join(' – '),
+  };
+}
+
 /** Records, for every merchant, a payment of whatever is open up to the end of a month. */
 export async function settleThrough(
   context: AdminContext,
@@ -154,11 +170,7 @@ export async function settleThrough(
   return db.transaction(async (stores) => {
     await stores.ledger.lock();
     const payments = (await stores.balances.listTotals())
-      .map(({ merchantId, timeZone, charges, settledCents }): NewEntry => {
-        const months = settleMonths(charges, settledCents).filter(({ month }) => month <= through);
-        const amountCents = totalOpenCents(months);
-        return { id: newId(), kind: 'payment', merchantId, amountCents, day: dayIn(now, timeZone) };
-      })
+      .map((totals) => paymentThrough(through, totals, now))
       .filter(({ amountCents }) => amountCents > 0);
 
     if (payments.length > 0) {

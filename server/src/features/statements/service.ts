@@ -2,7 +2,6 @@ import { Readable } from 'node:stream';
 
 import { statementForm, sumBy } from '@ospiva/contract';
 import { stringify } from 'csv-stringify';
-import dayjs from 'dayjs';
 import type { z } from 'zod';
 
 import { BALANCE_COLUMNS, MERCHANT_COLUMNS, VOUCHER_COLUMNS, type Sheet } from './columns';
@@ -14,17 +13,16 @@ import { readForm } from '../../read-form';
 import type { MerchantBalance } from '../balances/records';
 import { listBalances } from '../balances/service';
 import { sumMonth } from '../commission/account';
+import { monthsBetween } from '../overview/months';
 import type { AdminStores } from '../queries';
 
 const MOST_MONTHS = 120;
 
 function monthsFrom(first: string, last: string): string[] {
-  const length = dayjs(last).diff(first, 'month') + 1;
-  if (length < 1 || length > MOST_MONTHS) {
-    const details = { limit: MOST_MONTHS };
-    throw ApiError.from({ code: 'invalid_month_range', details, field: 'through' });
-  }
-  return Array.from({ length }, (_, index) => dayjs(first).add(index, 'month').format('YYYY-MM'));
+  const months = monthsBetween(first, last).reverse();
+  if (months.length > 0 && months.length <= MOST_MONTHS) return months;
+  const details = { limit: MOST_MONTHS };
+  throw ApiError.from({ code: 'invalid_month_range', details, field: 'through' });
 }
 
 interface Scope {
