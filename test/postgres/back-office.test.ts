@@ -1,10 +1,15 @@
-import { parse } from 'csv-parse/sync';
-import { expect, test } from 'vitest';
+import { readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { expect, onTestFinished, test } from 'vitest';
 
 import { monthArgument } from '../../server/src/cli/arguments';
 import { startApi } from '../support/api';
 import { ok } from '../support/client';
+import { csvRows } from '../support/commission';
 import { runBuilt } from '../support/processes';
+import { startSmtp } from '../support/smtp';
 
 const { api, town } = await startApi();
 
@@ -12,11 +17,7 @@ const admin = (...args) => runBuilt('admin', { DATABASE_URL: api.databaseUrl }, 
 
 function statement(...options) {
   const delimiter = options.includes('--semicolons') ? ';' : ',';
-  return parse(admin('statement', '--month', '2027-08', ...options).stdout, {
-    bom: true,
-    columns: true,
-    delimiter,
-  });
+  return csvRows(admin('statement', '--month', '2027-08', ...options).stdout, delimiter);
 }
 
 test('--help needs no database and names every command', () => {
@@ -31,6 +32,7 @@ test('the rate is read as people type it, and bad input changes nothing', () => 
     ['1.234', 'ambiguous'],
     ['-1', 'negative'],
     ['0.505', 'two decimals'],
+    ['0,80 CHF', 'in EUR, not CHF'],
     ['lots', 'Enter an amount'],
     ['99999999999', 'at most'],
   ]) {
@@ -39,6 +41,7 @@ test('the rate is read as people type it, and bad input changes nothing', () => 
       stderr: expect.stringContaining(reason),
     });
   }
+  expect(admin('commission', 'set', '0,80', 'CHF').stderr).toContain('in EUR, not CHF');
   expect(admin('commission', 'show').stdout).toContain('0.50 EUR');
 });
 
@@ -61,7 +64,7 @@ test('a month is read as people type it', () => {
 
 test('the currency can change until a voucher is registered', async () => {
   const { shop, voucher } = await town.sceneWithVoucher();
-  expect(admin('currency', 'set', 'francs').stderr).toContain('ISO 4217');
+  expect(admin('currency', 'set', 'francs').stderr).toContain('currency code');
   expect(admin('currency', 'set', ' chf').stdout).toContain('1.00 CHF');
   expect((await town.register(shop, voucher)).currency).toBe('CHF');
 
@@ -98,7 +101,24 @@ test('a statement agrees to the cent with the merchant, and no cell runs as a fo
       registered: '2027-08-12 12:00',
     })),
   );
-  expect(admin('statement', '--month', '2020-01').stdout).toMatch(/^\ufeffmonth,.*currency\r\n$/);
+});
+
+test("a statement begins with release 1.0.0's columns, in their order", () => {
+  const heading = (...options) => admin('statement', '--month', '2020-01', ...options).stdout;
+  expect(heading()).toMatch(
+    /^\ufeffmonth,merchant_id,merchant,address,email,vouchers,total,currency,\w.*\r\n$/,
+  );
+  expect(heading('--vouchers')).toMatch(
+    /^\ufeffmonth,merchant_id,merchant,address,email,voucher_id,registered,purchase,discount,commission,currency,/,
+  );
+});
+
+test('--output writes a new file, and never over an old one', () => {
+  const file = join(tmpdir(), `ospiva-${crypto.randomUUID()}.csv`);
+  onTestFinished(() => rmSync(file));
+  expect(admin('statement', '--month', '2027-08', '--output', file).status).toBe(0);
+  expect(admin('balances', '--output', file).stderr).toContain('already exists');
+  expect(csvRows(readFileSync(file))).toEqual(statement());
 });
 
 test('a name cannot start a formula in a spreadsheet that splits on the other separator', async () => {
@@ -116,7 +136,7 @@ test("a deleted merchant's trade name and address stay on the statement only", a
   expect(statement().find((line) => line.merchant_id === shop.id)).toMatchObject({
     merchant: 'Trattoria del Ponte',
     address: 'Via Roma 1, Orvieto',
-    email: '',
+    email: shop.email,
     total: '1.00',
   });
   expect(JSON.stringify(await guest.read('/vouchers'))).not.toMatch(/Trattoria|Via Roma/);
@@ -135,4 +155,63 @@ test('a business is suspended and restored', async () => {
   admin('business', 'restore', shop.id);
   expect((await town.activate(guest, shop)).status).toBe('active');
   expect(admin('business', 'suspend', 'Trattoria').stderr).toContain('business list');
+});
+
+test('payments are recorded, reversed and settled, and a voucher credited', async () => {
+  // The command goes by the real clock, so this month must have begun by it.
+  await api.travel('2025-03-10T10:00:00Z');
+  const { shop, voucher } = await town.sceneWithVoucher();
+  await town.register(shop, voucher);
+  const balance = () =>
+    csvRows(admin('balances').stdout).find((row) => row.merchant_id === shop.id);
+  expect(balance()).toMatchObject({ balance: '1.00', due: '1.00', open_since: '2025-03' });
+
+  const payment = admin('payment', 'record', shop.id, '14,00', '--note', 'Cash').stdout;
+  expect(payment).toMatch(/^[\da-f-]{36}\n$/);
+  const credit = admin('voucher', 'credit', voucher.id, '--reason', 'Refund').stdout;
+  expect(balance()).toMatchObject({ balance: '-14.00', open_since: '' });
+  for (const id of [payment, credit]) admin('payment', 'reverse', id);
+  expect(admin('payment', 'reverse', payment).stderr).toContain('already been reversed');
+  expect(admin('payment', 'list', shop.id).stdout).toMatch(
+    /payment +14.00 +\(reversed\) +Cash\n.*: 1.00\n$/,
+  );
+
+  expect(admin('payment', 'settle', '--through', 'marzo 2025').stdout).toContain(
+    'recorded: 1, for 1.00',
+  );
+  expect((await shop.read('/home')).balance).toBe('0.00');
+});
+
+test('a business is verified and administrators come and go, each with a line in the log', async () => {
+  const host = await town.host();
+  expect(admin('business', 'verify', host.id).stdout).toBe('Casa Lucia is verified.\n');
+  expect((await host.read('/me')).business.verified).toBe(true);
+  admin('administrator', 'add', ' Ada@Office.example');
+  expect(admin('administrator', 'list').stdout).toBe('ada@office.example\n');
+  admin('administrator', 'remove', 'ADA@office.example');
+  expect(admin('administrator', 'add', 'ada').stderr).toContain('email address like');
+
+  expect(await api.database.audit.list({ administrator: null }, { limit: 3 })).toMatchObject([
+    { action: 'administrator_removed', before: 'ada@office.example' },
+    { action: 'administrator_added' },
+    { action: 'business_verified' },
+  ]);
+});
+
+test("an account's address is changed even while no mail goes, and the command says so", async () => {
+  const [guest, email] = [await town.customer(), town.newEmail()];
+  const change = ['account', 'change-email', guest.email.toUpperCase(), email];
+  expect(admin(...change).stderr).toContain('SMTP_URL is missing');
+
+  // This process waits for the command, so its mail server never answers.
+  const smtp = await startSmtp();
+  onTestFinished(smtp.stop);
+  const settings = {
+    DATABASE_URL: api.databaseUrl,
+    SMTP_URL: smtp.url,
+    MAIL_FROM: 'a@ospiva.example',
+  };
+  expect(runBuilt('admin', settings, ...change).stdout).toContain(`${guest.email} was not sent`);
+  expect((await guest.get('/me')).status).toBe(401);
+  expect((await town.signIn(email)).user.id).toBe(guest.id);
 });

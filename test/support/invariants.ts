@@ -19,6 +19,13 @@ const BREACHES = {
   'an active voucher of a deleted customer or merchant': `select v.id from vouchers v
     join users u on u.id = v.customer_id join businesses b on b.id = v.merchant_id
     where v.status = 'active' and (u.deleted or b.closed)`,
+  'a voucher credited twice': `select voucher_id from voucher_credits group by 1 having count(*) > 1`,
+  'a credit or a reversal of the wrong amount': `select e.id from ledger_entries e
+    left join vouchers v on v.id = e.voucher_id left join ledger_entries r on r.id = e.reverses_id
+    where e.amount_cents <> coalesce(v.commission_cents, -r.amount_cents)`,
+  'a deleted merchant with vouchers and no name': `select b.id from businesses b
+    join commission_totals t on t.merchant_id = b.id
+    where b.closed and not exists (select from former_identities where merchant_id = b.id)`,
 };
 
 const ALL = Object.entries(BREACHES)
