@@ -33,6 +33,11 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
+/** A tone as a block of colour. An amber dark enough for text would look brown there. */
+export function solidColor(tone: Tone): string {
+  return tone === 'warning' ? colors.sun : tones[tone].ink;
+}
+
 /** For illustrations only. None of them is meant to carry text. */
 export const paints = {
   white: colors.page,

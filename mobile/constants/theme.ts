@@ -1,6 +1,6 @@
 import { moderateScale } from 'react-native-size-matters';
 
-export { colors, paints, tones, type Tone } from './palette';
+export { colors, paints, solidColor, tones, type Tone } from './palette';
 
 /** Grows a little with the width of the phone, and never shrinks. */
 function scaled(size: number): number {

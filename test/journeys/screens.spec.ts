@@ -60,7 +60,7 @@ async function tourCheckIn(phone, t, { guest, walkIn }) {
   await phone.tap(t.common.done);
   await phone.tap(t.customers.accommodation.title, 'tab');
   await phone.stop('host-guests', /^Anna/);
-  await phone.tap(/Nora/);
+  await phone.tap(/Nora Berg/);
   await phone.tap(t.stay.changeDeparture);
   await phone.stop('host-departure', t.common.save);
   await phone.tap(t.common.close);

@@ -7,10 +7,8 @@ import { colors, paints } from '@/constants/theme';
 import { Layers } from './scenes/scene';
 import { cloud, oval, repeat, ripple, scallop, type Layer } from './scenes/shapes';
 
-const AWNING: Layer[] = [
-  [paints.sun, repeat(8, 0, 48, (x) => scallop(x, 0, 24, 20))],
-  [paints.coral, repeat(7, 24, 48, (x) => scallop(x, 0, 24, 20))],
-];
+const ODD_STRIPES = repeat(8, 0, 48, (x) => scallop(x, 0, 24, 20));
+const EVEN_STRIPES = repeat(7, 24, 48, (x) => scallop(x, 0, 24, 20));
 const WAVES: Layer[] = [
   [colors.shade, `M0 12${'q30 -16 60 0t60 0'.repeat(3)}V48H0z`],
   [colors.shade, `M-40 30${'q30 -16 60 0t60 0'.repeat(4)}V48H-40z`],
@@ -23,11 +21,16 @@ const FAIR_WEATHER: Layer[] = [
 ];
 
 /** Behind a hero card's words: an awning along its top, and waves along its foot. */
-export function Seafront(): ReactNode {
+export function Seafront({ stripe }: { stripe: string }): ReactNode {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.edges]}>
       <Svg width="100%" height={18} viewBox="0 0 360 20" preserveAspectRatio="none">
-        <Layers of={AWNING} />
+        <Layers
+          of={[
+            [paints.sun, ODD_STRIPES],
+            [stripe, EVEN_STRIPES],
+          ]}
+        />
       </Svg>
       <Svg width="100%" height={48} viewBox="0 0 360 48" preserveAspectRatio="none">
         <Layers of={WAVES} />

@@ -5,6 +5,9 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { MARK } from '@/constants/mark';
 import { colors, paints } from '@/constants/theme';
 
+import { Layers } from './scenes/scene';
+import { box, cloud, cypress, oval, ripple, type Layer } from './scenes/shapes';
+
 const { primary, primaryDeep, primaryPale, page } = colors;
 const { sun, coral, leaf } = paints;
 const AWNING_STRIPES = [0, 1, 2, 3, 4];
@@ -86,14 +89,32 @@ const FIGURES: Record<Role, ReactNode> = {
   ),
 };
 
+const GROUNDS: Record<Role, string> = {
+  customer: paints.sky,
+  accommodation: paints.mint,
+  merchant: paints.peach,
+};
+
 export function RolePicture({ of }: { of: Role }): ReactNode {
   return (
     <Svg aria-hidden width={76} height={76} viewBox="-16 -18 112 112">
-      <Rect x={-16} y={-18} width={112} height={112} rx={26} fill={paints.peach} />
+      <Rect x={-16} y={-18} width={112} height={112} rx={26} fill={GROUNDS[of]} />
       {FIGURES[of]}
     </Svg>
   );
 }
+
+/** It runs far past the picture's edges, to fill a frame of any shape. */
+const PROMENADE: Layer[] = [
+  [paints.peach, box(-400, -400, 1120, 620)],
+  [sun, oval(166, 142, 38)],
+  [page, cloud(18, 44) + cloud(258, 30) + cloud(-70, 84) + cloud(346, 76)],
+  [paints.haze, 'M-400 144v-30q300-30 400-6t110 36zM230 144q50-40 110-34t380 4v30z'],
+  [paints.sea, box(-400, 143, 1120, 60)],
+  [page, ripple(138, 153) + ripple(176, 160) + ripple(-44, 166) + ripple(336, 170), 2],
+  [paints.sand, box(-400, 190, 1120, 30)],
+  [paints.pine, cypress(10, 206, 76) + cypress(312, 206, 62)],
+];
 
 /** A voucher on its way from a guesthouse to a shop. */
 export function StreetPicture(): ReactNode {
@@ -105,8 +126,7 @@ export function StreetPicture(): ReactNode {
       viewBox="0 0 320 220"
       preserveAspectRatio="xMidYMax meet"
     >
-      <Circle cx={276} cy={42} r={17} fill={sun} />
-      <Path d="M22 52a10 10 0 0 1 12-12 13 13 0 0 1 25 0 8 8 0 0 1 9 12z" fill={page} />
+      <Layers of={PROMENADE} />
       <Path
         d="M92 84C120 30 210 30 246 104"
         fill="none"
@@ -128,7 +148,6 @@ export function StreetPicture(): ReactNode {
       <G transform="translate(10 86) scale(1.5)">{FIGURES.accommodation}</G>
       <G transform="translate(138 154) scale(0.65)">{FIGURES.customer}</G>
       <G transform="translate(198 94) scale(1.4)">{FIGURES.merchant}</G>
-      <Rect x={-400} y={206} width={1120} height={14} fill={primaryPale} />
     </Svg>
   );
 }

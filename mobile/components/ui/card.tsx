@@ -2,7 +2,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Seafront } from '@/components/brand/ornaments';
-import { colors, radii, shadows, space, tones, type Tone } from '@/constants/theme';
+import {
+  colors,
+  paints,
+  radii,
+  shadows,
+  solidColor,
+  space,
+  tones,
+  type Tone,
+} from '@/constants/theme';
 
 import { Touchable } from './touchable';
 
@@ -17,7 +26,7 @@ interface CardProps {
 export function Card({ children, onPress, tone, style }: CardProps): ReactNode {
   const content = (
     <>
-      {tone && <View style={[styles.strip, { backgroundColor: tones[tone].ink }]} />}
+      {tone && <View style={[styles.strip, { backgroundColor: solidColor(tone) }]} />}
       {children}
     </>
   );
@@ -43,7 +52,7 @@ export function HeroCard({
 }: Omit<CardProps, 'style'>): ReactNode {
   return (
     <Card onPress={onPress} style={[styles.hero, { backgroundColor: tones[tone].ink }]}>
-      <Seafront />
+      <Seafront stripe={tone === 'success' ? paints.lime : paints.coral} />
       {children}
     </Card>
   );

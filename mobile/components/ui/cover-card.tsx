@@ -6,13 +6,13 @@ import { space } from '@/constants/theme';
 import { Avatar } from './avatar';
 import { Card } from './card';
 import { Cover, type Pictured } from './cover';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 
 interface Props {
   business: Pictured;
   /** A tile has its picture above its words, and a row beside them. */
   layout: 'tile' | 'row';
-  /** Lies on the picture's top corner: the place for a discount. */
+  /** A discount: on a tile's picture, and under a row's words, whose picture it would hide. */
   tag?: ReactNode;
   children: ReactNode;
   style?: ViewProps['style'];
@@ -26,11 +26,12 @@ export function CoverCard({ business, layout, tag, children, style, onPress }: P
     <Card onPress={onPress} style={[styles.card, isRow && styles.sideways, style]}>
       <View style={[styles.picture, styles[layout]]}>
         <Cover business={business} style={StyleSheet.absoluteFill} />
-        <View>{tag}</View>
-        {business.logoUrl && <Avatar {...business} size={isRow ? 32 : 40} />}
+        <View>{!isRow && tag}</View>
+        {business.logoUrl && <Avatar {...business} size={isRow ? 30 : 40} />}
       </View>
       <Column gap="xs" fill={isRow} style={styles.words}>
         {children}
+        {isRow && tag && <Row>{tag}</Row>}
       </Column>
     </Card>
   );
@@ -41,6 +42,6 @@ const styles = StyleSheet.create({
   sideways: { flexDirection: 'row' },
   picture: { alignItems: 'flex-start', justifyContent: 'space-between' },
   tile: { width: '100%', aspectRatio: 2, minHeight: 108, padding: space.sm },
-  row: { width: 100, minHeight: 100, padding: 6 },
+  row: { width: '32%', minHeight: 104, padding: 6 },
   words: { justifyContent: 'center', padding: space.md },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { icons, type IconName } from '@/constants/icons';
-import { colors, radii, tones, type Tone } from '@/constants/theme';
+import { colors, radii, solidColor, tones, type Tone } from '@/constants/theme';
 
 import { inkColor, type Ink } from './text';
 
@@ -26,13 +26,6 @@ interface IconPlateProps extends IconProps {
   shape?: 'square' | 'disc' | 'pebble';
 }
 
-function plateColors(tone: Tone, solid: boolean): { backgroundColor: string; ink: Ink } {
-  if (!solid) return { backgroundColor: tones[tone].tint, ink: tone };
-  // An amber dark enough to carry white looks brown.
-  if (tone === 'warning') return { backgroundColor: colors.sun, ink: 'plain' };
-  return { backgroundColor: tones[tone].ink, ink: 'inverse' };
-}
-
 /** An icon on a tinted square or disc, or on a solid pebble. */
 export function IconPlate({
   name,
@@ -40,10 +33,12 @@ export function IconPlate({
   tone = 'primary',
   shape = 'square',
 }: IconPlateProps): ReactNode {
-  const { backgroundColor, ink } = plateColors(tone, shape === 'pebble');
+  const solid = shape === 'pebble';
+  const backgroundColor = solid ? solidColor(tone) : tones[tone].tint;
+  const onSolid = backgroundColor === colors.sun ? 'plain' : 'inverse';
   return (
     <View style={[styles.plate, styles[shape], { width: size, height: size, backgroundColor }]}>
-      <Icon name={name} size={Math.round(size * 0.52)} ink={ink} />
+      <Icon name={name} size={Math.round(size * 0.52)} ink={solid ? onSolid : tone} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import { space, type Tone } from '@/constants/theme';
+import { space, tones, type Tone } from '@/constants/theme';
 
 import { Card } from './card';
 import { Icon, IconPlate } from './icon';
@@ -21,9 +21,13 @@ export function StatTiles({ stats }: { stats: Stat[] }): ReactNode {
   return (
     <Row style={styles.row}>
       {stats.map(({ icon, tone, label, value, onPress }) => (
-        <Card key={label} onPress={onPress} style={styles.tile}>
+        <Card
+          key={label}
+          onPress={onPress}
+          style={[styles.tile, { backgroundColor: tones[tone].tint }]}
+        >
           <Row style={styles.top}>
-            <IconPlate name={icon} tone={tone} />
+            <IconPlate name={icon} tone={tone} shape="pebble" />
             {onPress && <Icon name="forward" size={18} />}
           </Row>
           <Column>
@@ -40,6 +44,6 @@ export function StatTiles({ stats }: { stats: Stat[] }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  tile: { flex: 1, gap: space.sm, padding: 14 },
+  tile: { flex: 1, gap: space.sm, padding: 14, borderWidth: 0, boxShadow: 'none' },
   top: { justifyContent: 'space-between' },
 });

@@ -36,7 +36,7 @@ function doubleType() {
 
 /** Runs in the page. How many points of the screen on show are scrolled out of sight. */
 function hiddenHeight() {
-  const scrollers = document.querySelectorAll('[tabindex]:not([aria-hidden=true] *)');
+  const scrollers = document.querySelectorAll('div[tabindex]:not([aria-hidden=true] *)');
   return Math.max(...[...scrollers].map((each) => each.scrollHeight - each.clientHeight));
 }
 
