@@ -17,7 +17,7 @@ test("Crashlytics gets the user's id, errors, and the rejections that Hermes fin
   reporter.identify('user-1');
   reporter.report(new Error('Caught'));
   const [[{ onUnhandled }]] = track.mock.calls;
-  onUnhandled(1, new Error('Rejected'));
+  onUnhandled(1, new Error('Unable to open URL: tel:+393331234567'));
   onUnhandled(2, 'Not an error');
   reporter.identify(null);
 
@@ -25,8 +25,9 @@ test("Crashlytics gets the user's id, errors, and the rejections that Hermes fin
   await waitFor(() =>
     expect(native.recordErrorPromise.mock.calls.map(([{ message }]) => message)).toEqual([
       'Caught',
-      'Rejected',
+      'Unable to open URL: tel:…',
       'Not an error',
     ]),
   );
+  expect(JSON.stringify(native.recordErrorPromise.mock.calls)).not.toContain('3331234567');
 });
