@@ -76,13 +76,17 @@ export const logPage: OfficePage = {
                   </>
                 ),
               },
-              { heading: t('office.when'), cell: ({ createdAt }) => <Time instant={createdAt} /> },
               {
                 heading: t('office.log.who'),
-                cell: ({ administrator }) => (
-                  <a href={hrefHere(visit, { by: administrator ?? COMMAND, cursor: null })}>
-                    {administrator ? displayEmail(administrator) : t('office.log.command')}
-                  </a>
+                cell: ({ administrator, createdAt }) => (
+                  <>
+                    <a href={hrefHere(visit, { by: administrator ?? COMMAND, cursor: null })}>
+                      {administrator ? displayEmail(administrator) : t('office.log.command')}
+                    </a>
+                    <small>
+                      <Time instant={createdAt} />
+                    </small>
+                  </>
                 ),
               },
               {

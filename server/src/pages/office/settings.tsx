@@ -17,7 +17,11 @@ function CommissionCard({ currencyIsFixed }: { currencyIsFixed: boolean }): Reac
   const rate = formatCents(settings.commissionCents);
   return (
     <Card title={t('office.measures.commissionCents')}>
-      <Form name="saveCommission" submit={t('office.settings.saveCommission')}>
+      <Form
+        name="saveCommission"
+        hidden={{ shownCents: String(settings.commissionCents) }}
+        submit={t('office.settings.saveCommission')}
+      >
         <div className="fields">
           <Field
             name="rate"
@@ -136,7 +140,11 @@ export const settingsPage: OfficePage = {
   ),
   forms: {
     async saveCommission(visit) {
-      await updateSettings(visit, readForm(commissionSettingsForm, visit.request.body));
+      const { body } = visit.request;
+      const { commissionCents, ...others } = readForm(commissionSettingsForm, body);
+      // A page that was left open must not put back a rate that someone has changed since.
+      const isUntouched = String(commissionCents) === body.shownCents;
+      await updateSettings(visit, isUntouched ? others : { commissionCents, ...others });
       confirm(visit, visit.t('office.settings.saved'));
     },
     async saveOperator(visit) {
