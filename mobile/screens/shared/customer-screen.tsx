@@ -1,14 +1,15 @@
 import { can, formatPhone, isOpenStay, type CustomerHistory } from '@ospiva/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
+import { NoAppNotice } from '@/components/businesses/directions';
 import { StayActions } from '@/components/stays/stay-actions';
 import { StayCard } from '@/components/stays/stay-card';
 import { VoidDialog } from '@/components/stays/void-dialog';
 import { SaleCard } from '@/components/till/sale-card';
 import { Button, List, Portrait, Screen, SectionTitle } from '@/components/ui';
 import { VoucherCard } from '@/components/vouchers/voucher-card';
+import { useOpenLink } from '@/hooks/use-open-link';
 import { useFormat } from '@/i18n/format';
 import type { BusinessRoutes, ScreenProps } from '@/navigation/routes';
 import { useCustomer } from '@/store/customers';
@@ -22,6 +23,7 @@ interface DetailsProps {
 function Details({ customer, onVoid }: DetailsProps): ReactNode {
   const { t } = useTranslation();
   const name = useFormat().name(customer);
+  const { open, failed } = useOpenLink();
   const { phone, stays } = customer;
   return (
     <>
@@ -32,10 +34,11 @@ function Details({ customer, onVoid }: DetailsProps): ReactNode {
             variant="outline"
             icon="phone"
             label={t('customers.call', { phone: formatPhone(phone) })}
-            onPress={() => Linking.openURL(`tel:${phone}`)}
+            onPress={() => open(`tel:${phone}`)}
           />
         )}
       </Portrait>
+      {failed && <NoAppNotice />}
       {stays.length > 0 && <SectionTitle>{t('customers.stays')}</SectionTitle>}
       {stays.map((stay) => (
         <StayCard key={stay.id} stay={stay}>
