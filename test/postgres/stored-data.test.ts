@@ -38,7 +38,7 @@ test('a database of release 1.0.0 opens whole, and carries on', async () => {
 
   await app.town.register(shop, home.activeVoucher);
   expect(statementOf(app)).toMatch(
-    /Trattoria del Ponte.*,3,2\.80,EUR\r\n.*Caffè Chiuso.*,1,0\.80,EUR/,
+    /Trattoria del Ponte.*,3,2\.80,EUR,.*\r\n.*Caffè Chiuso.*,1,0\.80,EUR/,
   );
   await expectInvariants(app.databaseUrl);
 });
