@@ -93,6 +93,23 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['mobile/{screens,components,navigation,hooks}/**'],
+    rules: {
+      ...restrictImports(REAL_ADAPTERS, ZONE_PLUGIN, {
+        group: ['@/store/reads', '@/store/use-write', '@/store/define-write'],
+        importNames: ['useRead', 'usePages', 'readKey', 'useWrite', 'useWrites', 'defineWrite'],
+        message: "Call a named hook from the feature's store file.",
+      }),
+      'no-restricted-properties': [
+        'error',
+        ...['api', 'queryClient'].map((property) => ({
+          property,
+          message: 'Only store/ calls a route or touches the cache.',
+        })),
+      ],
+    },
+  },
+  {
     // These run in Node, where nothing is inlined.
     files: ['dev/start.ts', 'mobile/app.config.ts'],
     rules: { 'expo/no-env-var-destructuring': 'off' },
