@@ -44,9 +44,9 @@ test('a waiter is hired, registers a voucher, and is removed with the app open',
 
   await waiter.tap('Confirm');
   await waiter.see('You were signed out', /The owner removed you from the staff/);
-  expect(await waiter.page.evaluate(() => JSON.stringify(sessionStorage))).not.toMatch(
-    /Anna|Marco|Token/,
-  );
+  await expect
+    .poll(() => waiter.page.evaluate(() => JSON.stringify(sessionStorage)))
+    .not.toMatch(/Anna|Marco|Token/);
   expect((await guest.read('/vouchers')).items.map(({ status }) => status)).toEqual([
     'active',
     'registered',

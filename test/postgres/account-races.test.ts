@@ -130,3 +130,14 @@ test('of two phones that change the address at once, one does', async () => {
   const change = (phone, index) => phone.send('put', '/me/email', bodies[index]);
   expect(await tally(crowd(2, guest, change))).toEqual({ 200: 1, '400 wrong_email_code': 1 });
 });
+
+test("two accounts that ask for each other's address are both refused", async () => {
+  onTestFinished(await dawdle('after delete on sign_in_codes'));
+  const [one, other] = await Promise.all([town.customer(), town.customer()]);
+  const bodies = [
+    await emailChange(town, one, other.email),
+    await emailChange(town, other, one.email),
+  ];
+  const replies = [one, other].map((guest, index) => guest.send('put', '/me/email', bodies[index]));
+  expect(await tally(replies)).toEqual({ '409 email_taken': 2 });
+});

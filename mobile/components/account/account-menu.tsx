@@ -37,7 +37,12 @@ export function AccountMenu(): ReactNode {
         detail={displayEmail(email)}
         onPress={() => navigate('NewEmail')}
       />
-      <MenuRow icon="phones" title={t('phones.title')} onPress={() => navigate('Phones')} />
+      <MenuRow
+        icon="phones"
+        tone="berry"
+        title={t('phones.title')}
+        onPress={() => navigate('Phones')}
+      />
       <LanguageChoice>
         {(name, open) => (
           <MenuRow icon="globe" title={t('profile.language')} detail={name} onPress={open} />

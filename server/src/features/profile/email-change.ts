@@ -24,10 +24,16 @@ function assertDifferent(user: UserRecord, email: string): void {
   if (user.email === email) throw ApiError.from({ code: 'email_unchanged', field: 'email' });
 }
 
-async function moveAccount(stores: Stores, user: UserRecord, email: string): Promise<void> {
+/** Signing in and never choosing a role does not make an account, or hold its address. */
+async function eraseUnfinishedSignUp(stores: Stores, email: string): Promise<void> {
+  // Real accounts are left unlocked: two that asked for each other's address would deadlock.
+  if ((await stores.users.findByEmail(email))?.user.role) return;
   const holder = await lockByEmail(stores, email);
-  // Signing in and never choosing a role does not make an account.
   if (holder && !holder.role) await eraseUser(stores, holder.id, 'signed_out_elsewhere');
+}
+
+async function moveAccount(stores: Stores, user: UserRecord, email: string): Promise<void> {
+  await eraseUnfinishedSignUp(stores, email);
   await rememberSuspensionOf(stores, user.id);
   if (!(await stores.users.setEmail(user.id, email))) {
     throw ApiError.from({ code: 'email_taken', field: 'email' });
@@ -41,14 +47,18 @@ export async function changeEmail(
   ipAddress: string,
 ): Promise<ProfileRecord> {
   const { user: before, now } = context;
+  // In order of address, so that two changes cannot each hold a code that the other needs.
+  const codes = [
+    { email: before.email, code: currentCode },
+    { email, code },
+  ].sort((a, b) => (a.email < b.email ? -1 : 1));
   let isChanged = false;
   const change = (): Promise<ProfileRecord> =>
     writeProfile(context, async (stores, user) => {
       assertDifferent(user, email);
       // The account has just moved to a third address, so the old one proves nothing.
       if (user.email !== before.email) throw new WrongCodeError(before.email);
-      await consumeCode(stores, { purpose: 'app', email: user.email, code: currentCode }, now);
-      await consumeCode(stores, { purpose: 'app', email, code }, now);
+      for (const typed of codes) await consumeCode(stores, { purpose: 'app', ...typed }, now);
       await moveAccount(stores, user, email);
       isChanged = true;
     });
