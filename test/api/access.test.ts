@@ -71,7 +71,7 @@ test.each(SIGNED_IN_ROUTES)('%s gives staff their job and nothing else', async (
     const { role } = owner.user;
     const isOwn = owner === host || owner === shop;
     const atOwn = OWN_STAFF[name]?.[role];
-    const expected = atOwn && (isOwn ? atOwn : STRANGERS[name][role]);
+    const expected = !isOwn && atOwn === SUCCESS ? STRANGERS[name][role] : atOwn;
 
     const member = await hire(town, owner);
     const reply = await sendCall(member, name, call);

@@ -98,7 +98,7 @@ export const LISTS_FOR_ANYONE = [
 
 /**
  * What the staff of the sample's own businesses get. Any route or kind left out must be refused.
- * Where it is named here, another business's staff get what its owner gets as a stranger.
+ * Where they succeed, another business's staff get what its owner gets as a stranger.
  */
 export const OWN_STAFF = {
   signOut: businesses(SUCCESS),
