@@ -4,39 +4,23 @@ import { sendOfficeCode, signInToOffice } from '../../features/administrators/si
 import { readForm } from '../../read-form';
 import { hrefTo } from '../links';
 import type { Page } from '../page';
-import { Brand } from '../parts/brand';
 import { Card } from '../parts/card';
 import { addressForm, codeForm, CodeForms } from '../parts/code-forms';
-import { Document } from '../parts/document';
-import { RefusalNotice } from '../parts/form';
-import { LanguageLinks } from '../parts/language-links';
+import { Site } from '../parts/site';
 
 export const signInPage: Page = {
   path: SIGN_IN_PATH,
   view: async ({ t, request }) => (
-    <Document title={t('office.name')}>
-      <div className="site narrow">
-        <header className="row spread">
-          <Brand />
-          <LanguageLinks offered={OFFICE_LANGUAGES} />
-        </header>
-        <main className="stack">
-          <div className="banner">
-            <h1>{t('office.name')}</h1>
-            <p>{t('office.signIn.lead')}</p>
-          </div>
-          {request.query.unsaved && <p className="notice warning">{t('office.signIn.unsaved')}</p>}
-          <RefusalNotice />
-          <Card>
-            <CodeForms
-              sentTo={(email) => t('office.signIn.sent', { email })}
-              submit={t('office.signIn.submit')}
-              look="ticket"
-            />
-          </Card>
-        </main>
-      </div>
-    </Document>
+    <Site title={t('office.name')} lead={t('office.signIn.lead')} languages={OFFICE_LANGUAGES}>
+      {request.query.unsaved && <p className="notice warning">{t('office.signIn.unsaved')}</p>}
+      <Card>
+        <CodeForms
+          sentTo={(email) => t('office.signIn.sent', { email })}
+          submit={t('office.signIn.submit')}
+          look="ticket"
+        />
+      </Card>
+    </Site>
   ),
   forms: {
     async sendCode(visit) {

@@ -12,7 +12,7 @@ import { hrefHere } from '../links';
 import { useVisit, type Page, type Visit } from '../page';
 import { Card, Points } from '../parts/card';
 import { addressForm, codeForm, CodeForms } from '../parts/code-forms';
-import { Form, RefusalNotice } from '../parts/form';
+import { Form } from '../parts/form';
 
 const deletionForm = codeForm.extend({ balanceSeen: fields.flag.default(false) });
 
@@ -57,7 +57,6 @@ export const deleteAccountPage: Page = {
   path: PAGE_PATHS.deleteAccount,
   view: async ({ t }) => (
     <PublicLayout title={t('site.pages.deleteAccount')} lead={t('deletion.lead')}>
-      <RefusalNotice />
       <Card>
         <CodeForms
           sentTo={(email) => t('deletion.sent', { email })}

@@ -1,5 +1,5 @@
 const publicPages = `
-.brand { display: inline-flex; align-items: center; gap: 10px; font-size: 1.375rem; font-weight: 700; }
+.brand { display: inline-flex; align-items: center; gap: 10px; color: var(--primary); font-size: 1.375rem; font-weight: 700; }
 .brand svg { flex: none; width: 40px; height: 40px; }
 .links { gap: 0 16px; }
 .links a { display: inline-flex; align-items: center; min-height: 44px; font-size: 0.9375rem; }
@@ -7,7 +7,6 @@ const publicPages = `
 
 .site { min-height: 100vh; background: var(--surface); }
 .site > * { max-width: 44rem; margin: auto; padding: 16px; }
-.site.narrow > * { max-width: 30rem; }
 .banner { display: grid; gap: 8px; padding: 32px 24px; border-radius: 24px; color: var(--page); background: radial-gradient(circle at 100% 0, var(--sun) 44px, transparent 45px), var(--primary); }
 .banner h1 { font-size: clamp(1.375rem, 6.5vw, 2rem); }
 `;

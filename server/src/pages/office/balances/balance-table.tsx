@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { RequestStatus } from './request';
+import { RequestStatus } from './recipients';
 import type { MerchantBalance } from '../../../features/balances/records';
 import { hrefTo } from '../../links';
 import { Standing } from '../businesses/frame';

@@ -1,7 +1,7 @@
 import { displayEmail, sumBy } from '@ospiva/contract';
 import { v7 as newId } from 'uuid';
 
-import { RequestStatus } from './request';
+import { Recipients } from './recipients';
 import { listBalances } from '../../../features/balances/service';
 import { requestAddress } from '../../../features/payment-requests/records';
 import { requestPayments } from '../../../features/payment-requests/service';
@@ -9,8 +9,7 @@ import { hrefTo } from '../../links';
 import { Card } from '../../parts/card';
 import { Form } from '../../parts/form';
 import { OfficeLayout } from '../layout';
-import { Link, Pager, readListQuery, slicePage } from '../parts/navigation';
-import { Table } from '../parts/table';
+import { Link } from '../parts/navigation';
 import type { OfficePage, OfficeVisit } from '../visit';
 
 /** The address has `?all=true`, or a `merchant` for each one that was ticked. */
@@ -30,7 +29,13 @@ export const newRequestPage: OfficePage = {
     );
     const count = merchants.length;
     const amount = format.money(sumBy(merchants, ({ dueCents }) => dueCents));
-    const page = slicePage(merchants, readListQuery(visit));
+    const recipients = merchants.map((merchant) => ({
+      merchantId: merchant.merchantId,
+      name: merchant.name,
+      email: displayEmail(requestAddress(merchant) ?? ''),
+      amountCents: merchant.dueCents,
+      request: merchant.lastRequest,
+    }));
 
     if (count === 0) {
       return (
@@ -63,32 +68,7 @@ export const newRequestPage: OfficePage = {
             submit={t('office.request.send', { count })}
           />
         </Card>
-        <Card title={t('office.request.recipients')}>
-          <Table
-            rows={page.items}
-            columns={[
-              {
-                heading: t('office.roles.merchant'),
-                cell: (merchant) => (
-                  <>
-                    {merchant.name}
-                    <small>{displayEmail(requestAddress(merchant) ?? '')}</small>
-                  </>
-                ),
-              },
-              {
-                heading: t('office.balances.lastAsked'),
-                cell: ({ lastRequest }) => lastRequest && <RequestStatus request={lastRequest} />,
-              },
-              {
-                heading: t('office.amount'),
-                kind: 'number',
-                cell: ({ dueCents }) => format.money(dueCents),
-              },
-            ]}
-          />
-          <Pager nextCursor={page.nextCursor} />
-        </Card>
+        <Recipients requestHeading={t('office.balances.lastAsked')} recipients={recipients} />
       </OfficeLayout>
     );
   },

@@ -1,40 +1,18 @@
 import type { ReactElement } from 'react';
 
+import { Recipients } from './recipients';
 import { orNotFound } from '../../../errors';
-import type {
-  PaymentRequestRecord,
-  RequestBatch,
-} from '../../../features/payment-requests/records';
+import type { RequestBatch } from '../../../features/payment-requests/records';
 import { getRequestBatch, retryFailedRequests } from '../../../features/payment-requests/service';
 import { Card } from '../../parts/card';
 import { Form } from '../../parts/form';
 import { OfficeLayout } from '../layout';
-import { Badge, Time, type Tone } from '../parts/facts';
-import { Link, Pager, readListQuery, slicePage } from '../parts/navigation';
+import { Badge, Time } from '../parts/facts';
+import { Link } from '../parts/navigation';
 import { Table } from '../parts/table';
 import { confirm, idInPath, useOffice, type OfficePage } from '../visit';
 
 const RELOAD_SECONDS = 3;
-
-const TONES: Record<PaymentRequestRecord['status'], Tone> = {
-  queued: 'info',
-  sending: 'info',
-  sent: 'success',
-  failed: 'danger',
-  skipped: 'neutral',
-};
-
-export function RequestStatus({ request }: { request: PaymentRequestRecord }): ReactElement {
-  const { t } = useOffice();
-  return (
-    <>
-      <Badge tone={TONES[request.status]}>{t(`office.request.status.${request.status}`)}</Badge>
-      <small>
-        <Time instant={request.sentAt ?? request.requestedAt} />
-      </small>
-    </>
-  );
-}
 
 function Progress({ batch }: { batch: RequestBatch }): ReactElement {
   const { t } = useOffice();
@@ -74,13 +52,12 @@ export function LatestRequests({ batches }: { batches: RequestBatch[] }): ReactE
 export const requestPage: OfficePage = {
   path: '/office/requests/:id',
   async view(visit) {
-    const { t, format } = visit;
+    const { t } = visit;
     const batch = orNotFound(await getRequestBatch(visit, idInPath(visit)));
     const { total, waiting, failed } = batch;
     const failedFirst = batch.requests.toSorted(
       (a, b) => Number(b.status === 'failed') - Number(a.status === 'failed'),
     );
-    const page = slicePage(failedFirst, readListQuery(visit));
     if (waiting > 0) visit.response.set('Refresh', String(RELOAD_SECONDS));
 
     return (
@@ -99,26 +76,10 @@ export const requestPage: OfficePage = {
             </Form>
           )}
         </Card>
-        <Card title={t('office.request.recipients')}>
-          <Table
-            rows={page.items}
-            columns={[
-              {
-                heading: t('office.roles.merchant'),
-                cell: ({ merchantId, name }) => (
-                  <Link to={`/office/businesses/${merchantId}/account`}>{name}</Link>
-                ),
-              },
-              { heading: t('office.state'), cell: (each) => <RequestStatus request={each} /> },
-              {
-                heading: t('office.amount'),
-                kind: 'number',
-                cell: ({ amountCents }) => format.money(amountCents),
-              },
-            ]}
-          />
-          <Pager nextCursor={page.nextCursor} />
-        </Card>
+        <Recipients
+          requestHeading={t('office.state')}
+          recipients={failedFirst.map((request) => ({ request, ...request }))}
+        />
       </OfficeLayout>
     );
   },

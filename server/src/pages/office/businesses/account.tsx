@@ -9,7 +9,7 @@ import type { MerchantAccount } from '../../../features/balances/records';
 import { recordPayment, reverseEntry } from '../../../features/ledger/service';
 import { Card } from '../../parts/card';
 import { balanceText } from '../balances/balance-table';
-import { RequestStatus } from '../balances/request';
+import { RequestStatus } from '../balances/recipients';
 import { Badge, Figures, type Tone } from '../parts/facts';
 import { Link } from '../parts/navigation';
 import { Table } from '../parts/table';
