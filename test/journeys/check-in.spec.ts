@@ -30,7 +30,7 @@ test('an overlapping check-in is offered the one remedy that fits', async ({
 
   await checkIn('08', '09');
   await phone.see('Anna Keller is already checked in', '8 January – 12 January');
-  await expect(phone.control(/./)).toHaveText(['', 'Enter another code']);
+  await expect(phone.control(/./)).toHaveText(['', 'Done', 'Enter another code']);
   expect(await staysOf(host, guest)).toEqual(['08–12']);
 
   await server.travel('2028-01-13T10:00:00Z');

@@ -13,7 +13,11 @@ for (const [setUp, { words: t }] of Object.entries(SET_UPS)) {
     const voucher = await town.activate(guest, shop);
 
     const phone = await open(guest);
+    await phone.tap(t.myQr.title);
+    await phone.stop('my-qr', t.myQr.send);
+    await phone.back();
     await phone.tap(new RegExp(t.voucher.show));
+    await phone.stop('voucher', /^Dinner only/, t.business.directions);
     await phone.tap(t.voucher.cancel);
     await phone.see(t.voucher.keep);
     await cutLinkAt(phone, 'cancelVoucher', { arrives: false });
@@ -31,7 +35,7 @@ for (const [setUp, { words: t }] of Object.entries(SET_UPS)) {
     await till.fill(t.till.amount, '45');
     await till.context.setOffline(true);
     await till.tap(t.till.confirm);
-    await till.stop('sale-unsent', t.failure.offline);
+    await till.stop('sale-unsent', t.failure.offline, /^Dinner only/);
     await till.context.setOffline(false);
     await till.page.reload();
     await till.stop('sale-waiting', t.waiting.sale.unsent);
@@ -69,6 +73,10 @@ for (const [setUp, { words: t }] of Object.entries(SET_UPS)) {
     await phone.tap(t.scanner.customer.submit);
     await phone.stop('check-in-overlap', t.checkIn.widen.question);
     await phone.tap(t.checkIn.widen.confirm);
+    await phone.tap(t.checkIn.another);
+    await phone.fill(t.scanner.customer.field, guest.code);
+    await phone.tap(t.scanner.customer.submit);
+    await phone.stop('check-in-covered', t.scanner.anotherCode);
     await phone.tap(t.common.done);
 
     await phone.tap(t.customers.accommodation.title, 'tab');

@@ -2,7 +2,7 @@ import { overlapRemedy, type Stay, type StayDates } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FailureNotice, Notice, Text, WriteButton } from '@/components/ui';
+import { Button, FailureNotice, Message, Text, WriteButton } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 import type { ApiError } from '@/services/api/failure';
 import { useToday } from '@/store/home';
@@ -17,10 +17,11 @@ interface Props {
   requested: StayDates;
   onCheckIn(dates: StayDates): void;
   onExtended(stay: Stay): void;
+  onDone(): void;
 }
 
 /** Says which stay is in the way of a check-in, and offers the one remedy that fits. */
-export function Overlap({ error, requested, onCheckIn, onExtended }: Props): ReactNode {
+export function Overlap({ error, requested, onCheckIn, onExtended, onDone }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { today = requested.arrival } = useToday();
@@ -34,13 +35,15 @@ export function Overlap({ error, requested, onCheckIn, onExtended }: Props): Rea
 
   if (remedy.kind === 'covered') {
     return (
-      <Notice
-        urgent
-        tone="success"
-        icon="done"
-        title={t('checkIn.already', { name: guest })}
-        detail={format.days(existing)}
-      />
+      <>
+        <Message
+          urgent
+          icon="done"
+          title={t('checkIn.already', { name: guest })}
+          detail={format.days(existing)}
+        />
+        <Button label={t('common.done')} onPress={onDone} />
+      </>
     );
   }
   if (remedy.kind === 'none') return <FailureNotice error={error} detail={t('checkIn.noRemedy')} />;

@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { BusinessHeading } from '@/components/businesses/business-heading';
 import { Directions } from '@/components/businesses/directions';
 import { QrPanel } from '@/components/qr/qr-panel';
-import { Body, Button, Card, ConfirmDialog, IconLine, WriteNotice } from '@/components/ui';
+import { Body, Button, Card, ConfirmDialog, IconLine, Text, WriteNotice } from '@/components/ui';
 import { StaleLine, type Source } from '@/components/ui/load-states';
 import { useFormat } from '@/i18n/format';
 import { useCancelVoucher, useUnconfirmedChange } from '@/store/vouchers';
 
-import { Conditions } from './conditions';
 import { UnconfirmedChange } from './unconfirmed-change';
 
 /** An active voucher, ready for the till unless it may have been cancelled. */
@@ -26,7 +25,7 @@ export function ActiveVoucher({
   const [asking, setAsking] = useState(false);
   const cancellation = useCancelVoucher();
   const change = useUnconfirmedChange();
-  const { id, code, merchant, expiresOn } = voucher;
+  const { id, code, merchant, conditions, expiresOn } = voucher;
 
   return (
     <>
@@ -36,13 +35,17 @@ export function ActiveVoucher({
           !asking && <UnconfirmedChange change={change} />
         ) : (
           <>
+            <Text ink="neutral" centered>
+              {t('voucher.hint')}
+            </Text>
             <QrPanel code={code} label={t('voucher.qr')} />
             <StaleLine source={source} />
-            <Conditions voucher={voucher} />
             <Card>
-              <IconLine icon="scan" ink="plain">
-                {t('voucher.hint')}
-              </IconLine>
+              {conditions && (
+                <IconLine icon="info" ink="plain">
+                  {conditions}
+                </IconLine>
+              )}
               <IconLine icon="waiting">
                 {t('voucher.validUntil', { day: format.day(expiresOn) })}
               </IconLine>

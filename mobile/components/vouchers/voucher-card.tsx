@@ -2,7 +2,7 @@ import type { BusinessVoucher, OwnVoucher, VoucherStatus } from '@ospiva/contrac
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Badge, Card, CardFoot, Column, Row, Text } from '@/components/ui';
+import { Avatar, Badge, Card, CardFoot, Column, DiscountTag, Row, Text } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 
@@ -51,6 +51,7 @@ export function VoucherCard({ voucher, party, unconfirmed, onPress, children }: 
             </Text>
           </Row>
         </Column>
+        {status === 'active' && <DiscountTag percent={voucher.discountPercent} />}
       </Row>
       {status === 'registered' && (
         <CardFoot>{children ?? <BillFacts voucher={voucher} />}</CardFoot>

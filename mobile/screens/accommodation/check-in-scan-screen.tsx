@@ -75,6 +75,7 @@ export function CheckInScanScreen({
       error={write.error}
       requested={dates}
       onExtended={setExtended}
+      onDone={() => navigation.popToTop()}
       onCheckIn={(later) => {
         navigation.setParams(later);
         void checkIn(code, later);

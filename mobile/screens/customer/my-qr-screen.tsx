@@ -49,15 +49,9 @@ export function MyQrScreen({ navigation }: ScreenProps<CustomerRoutes, 'MyQr'>):
           </Text>
         </Column>
         <QrPanel code={code} label={t('myQr.qr')} />
-        <Button
-          variant="outline"
-          icon="share"
-          label={t('myQr.send')}
-          onPress={() => device.share(t('myQr.message', { name, code: sharedCode(code) }))}
-        />
         <StaleLine source={home} />
       </Body>
-      {stay && (
+      {stay ? (
         <Footer>
           <Notice
             urgent
@@ -69,6 +63,16 @@ export function MyQrScreen({ navigation }: ScreenProps<CustomerRoutes, 'MyQr'>):
           <Button
             label={t('common.done')}
             onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+          />
+        </Footer>
+      ) : (
+        <Footer>
+          {' '}
+          <Button
+            variant="outline"
+            icon="share"
+            label={t('myQr.send')}
+            onPress={() => device.share(t('myQr.message', { name, code: sharedCode(code) }))}
           />
         </Footer>
       )}

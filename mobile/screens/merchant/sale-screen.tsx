@@ -10,12 +10,12 @@ import {
   DiscountTag,
   Column,
   Footer,
+  Notice,
   Row,
   Screen,
   Text,
   WriteButton,
 } from '@/components/ui';
-import { Conditions } from '@/components/vouchers/conditions';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useWriteResult } from '@/hooks/use-write-result';
 import { useFormat } from '@/i18n/format';
@@ -61,7 +61,14 @@ export function SaleScreen({ navigation, route }: ScreenProps<MerchantRoutes, 'S
         <>
           <Body>
             <Customer voucher={voucher} />
-            <Conditions voucher={voucher} />
+            {voucher.conditions && (
+              <Notice
+                tone="primary"
+                icon="info"
+                title={t('voucher.conditions')}
+                detail={voucher.conditions}
+              />
+            )}
             {/* The guest may have been charged this amount, so it is fixed until that is known. */}
             <AmountEntry amount={amount} voucher={voucher} locked={isInDoubt(sale)} />
           </Body>
