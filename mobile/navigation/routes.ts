@@ -24,7 +24,7 @@ export type CustomerRoutes = EveryoneRoutes & {
   Voucher: { id: string };
 };
 
-export type Presence = RequestOf<'listCustomers'>['query']['presence'];
+type Presence = RequestOf<'listCustomers'>['query']['presence'];
 export type BusinessTabs = {
   Home: undefined;
   Customers: { presence: Presence } | undefined;

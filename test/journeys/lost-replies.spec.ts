@@ -2,7 +2,7 @@ import { groupCode } from '@ospiva/contract';
 
 import { expect, test } from './support/fixtures';
 import { cutLinkAt } from './support/link';
-import { openCheckIn, openSale } from './support/steps';
+import { openCheckIn, openSale, tillWithBill } from './support/steps';
 
 test('an unconfirmed switch hides the old QR, through a restart, until a read settles it', async ({
   town,
@@ -80,10 +80,7 @@ test('after a restart, scanning again shows that the sale went through, once', a
   town,
   phoneOf,
 }) => {
-  const { shop, voucher } = await town.sceneWithVoucher();
-  const till = await phoneOf(shop, { camera: false });
-  await openSale(till, voucher);
-  await till.fill('Purchase amount', '45');
+  const { voucher, till } = await tillWithBill(town, phoneOf);
   const mend = await cutLinkAt(till, 'registerVoucher');
   await till.tap('Confirm');
   await till.see('Not confirmed yet');
@@ -105,10 +102,7 @@ test('an unsent sale survives Back and a restart, and is sent only by a tap', as
   town,
   phoneOf,
 }) => {
-  const { shop, voucher } = await town.sceneWithVoucher();
-  const till = await phoneOf(shop, { camera: false });
-  await openSale(till, voucher);
-  await till.fill('Purchase amount', '45');
+  const { till } = await tillWithBill(town, phoneOf);
   await till.context.setOffline(true);
   await till.tap('Confirm');
   await till.see("You're offline");
@@ -130,11 +124,8 @@ test('a retried sale owes one commission, and an unconfirmed correction shows no
   town,
   phoneOf,
 }) => {
-  const { shop, voucher } = await town.sceneWithVoucher();
-  const till = await phoneOf(shop, { camera: false });
+  const { shop, till } = await tillWithBill(town, phoneOf);
   await till.page.route('**/writes/*', (route) => route.abort());
-  await openSale(till, voucher);
-  await till.fill('Purchase amount', '45');
   let mend = await cutLinkAt(till, 'registerVoucher');
   await till.tap('Confirm');
   await till.see('Not confirmed yet');

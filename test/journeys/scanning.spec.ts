@@ -1,15 +1,12 @@
 import { ok } from '../support/client';
 import { expect, test } from './support/fixtures';
-import { openSale } from './support/steps';
+import { openSale, tillWithBill } from './support/steps';
 
 test('the second tap of a double tap on Confirm does not dismiss To pay', async ({
   town,
   phoneOf,
 }) => {
-  const { shop, voucher } = await town.sceneWithVoucher();
-  const till = await phoneOf(shop, { camera: false });
-  await openSale(till, voucher);
-  await till.fill('Purchase amount', '45');
+  const { till } = await tillWithBill(town, phoneOf);
   const { x, y, width, height } = await till.control('Confirm').boundingBox();
   await till.control('Confirm').hover();
   // However slow this machine is, the half second after the first tap never passes.
@@ -53,10 +50,7 @@ test('an ambiguous amount is questioned, and a mistyped one corrected on a phone
 });
 
 test('a voucher cancelled after its scan is refused at Confirm', async ({ town, phoneOf }) => {
-  const { guest, shop, voucher } = await town.sceneWithVoucher();
-  const till = await phoneOf(shop, { camera: false });
-  await openSale(till, voucher);
-  await till.fill('Purchase amount', '45');
+  const { guest, voucher, till } = await tillWithBill(town, phoneOf);
   await ok(guest.post(`/vouchers/${voucher.id}/cancel`));
   await till.tap('Confirm');
   await till.see('Voucher was cancelled', 'Scan next');

@@ -1,10 +1,14 @@
-import { readdirSync } from 'node:fs';
-import { createRequire } from 'node:module';
-
 import { ROUTES } from '@ospiva/contract';
 
 import { expect, test } from './support/fixtures';
 import { cutLinkAt, isCallTo } from './support/link';
+import { cases as accounts } from './writes/accounts';
+import { cases as agreements } from './writes/agreements';
+import { cases as commission } from './writes/commission';
+import { cases as listings } from './writes/listings';
+import { cases as reports } from './writes/reports';
+import { cases as stays } from './writes/stays';
+import { cases as vouchers } from './writes/vouchers';
 
 /**
  * A case brings a phone to the last tap before its write, and returns:
@@ -15,12 +19,15 @@ import { cutLinkAt, isCallTo } from './support/link';
  * - `needsRetry`, if no read can tell the outcome.
  * For a route that is no write of the user's, the case is a sentence that says why.
  */
-const CASES = Object.assign(
-  {},
-  ...readdirSync(`${__dirname}/writes`).map(
-    (file) => createRequire(__filename)(`./writes/${file}`).cases,
-  ),
-);
+const CASES = {
+  ...accounts,
+  ...agreements,
+  ...commission,
+  ...listings,
+  ...reports,
+  ...stays,
+  ...vouchers,
+};
 
 const WRITES = Object.keys(ROUTES).filter((name) => ROUTES[name].method !== 'get');
 

@@ -12,3 +12,12 @@ export async function openCheckIn(host, arrival?, departure?) {
   await host.tap('Review dates');
   await host.tap('Confirm and scan');
 }
+
+/** A till with a voucher found and its bill typed, one tap away from Confirm. */
+export async function tillWithBill(town, phoneOf, bill = '45') {
+  const scene = await town.sceneWithVoucher();
+  const till = await phoneOf(scene.shop, { camera: false });
+  await openSale(till, scene.voucher);
+  await till.fill('Purchase amount', bill);
+  return { ...scene, till };
+}

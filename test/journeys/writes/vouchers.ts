@@ -1,7 +1,7 @@
 import { groupCode } from '@ospiva/contract';
 
 import { expect } from '../support/fixtures';
-import { openSale } from '../support/steps';
+import { tillWithBill } from '../support/steps';
 
 const statuses = async (guest) => (await guest.read('/vouchers')).items.map(({ status }) => status);
 
@@ -41,10 +41,7 @@ export const cases = {
   },
 
   async registerVoucher({ town, phoneOf }) {
-    const { shop, voucher } = await town.sceneWithVoucher();
-    const phone = await phoneOf(shop, { camera: false });
-    await openSale(phone, voucher);
-    await phone.fill('Purchase amount', '40,15');
+    const { shop, till: phone } = await tillWithBill(town, phoneOf, '40,15');
     return {
       phone,
       send: () => phone.tap('Confirm'),
