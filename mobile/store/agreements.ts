@@ -33,7 +33,7 @@ function useBadgeInStep(list: Pages<AgreementPage>, listed: AgreementCounts | un
     if (homeReadAt > list.dataUpdatedAt) void list.refetch({ cancelRefetch: false });
     else if (listed) updateHome<BusinessRole>(queryClient, { agreements: listed });
   });
-  useEffect(() => reconcile(), [onHome, listed]);
+  useEffect(() => reconcile(), [onHome, listed, list.dataUpdatedAt]);
 }
 
 export function useAgreements(query: RequestOf<'listAgreements'>['query']): Pages<AgreementPage> {
@@ -52,9 +52,9 @@ export function useAgreements(query: RequestOf<'listAgreements'>['query']): Page
 }
 
 /** Every invitation that awaits an answer. */
-export function usePendingAgreements(): UseQueryResult<AgreementPage> {
+export function usePendingAgreements(enabled = true): UseQueryResult<AgreementPage> {
   const query = { status: 'pending', limit: LIMITS.maxPageSize } as const;
-  return useRead('listAgreements', { query }, { gcTime: 0 });
+  return useRead('listAgreements', { query }, { enabled, gcTime: 0 });
 }
 
 export function useAgreement(id = ''): UseQueryResult<AgreementDetail> {

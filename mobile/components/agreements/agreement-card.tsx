@@ -3,18 +3,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, CardFoot, Column, FactRow, Touchable } from '@/components/ui';
+import { Card, CardFoot, Column, FactRow, IconLine, Touchable } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useStack, type BusinessRoutes } from '@/navigation/routes';
 import { useUser } from '@/store/runtime';
-import { awaitsEmail, eventsOf, type AgreementEvent } from '@/utils/agreements';
+import { awaitsEmail, eventsOf, partnerIn, type AgreementEvent } from '@/utils/agreements';
 
 import { EmailRetry } from './email-retry';
-import { PartnerHeading } from './partner-heading';
+import { PartnerLine } from './partner-line';
+import { PartnerMarks } from './partner-marks';
 import { AGREEMENT_TONES } from './tones';
 
-export function AgreementCard({ agreement }: { agreement: Agreement }): ReactNode {
+interface Props {
+  agreement: Agreement;
+  /** A change was sent and got no reply, so the state shown may no longer hold. */
+  unconfirmed: boolean;
+}
+
+export function AgreementCard({ agreement, unconfirmed }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useStack<BusinessRoutes>();
@@ -24,10 +31,17 @@ export function AgreementCard({ agreement }: { agreement: Agreement }): ReactNod
   return (
     <Card tone={AGREEMENT_TONES[status]} style={styles.card}>
       <Touchable onPress={() => navigation.navigate('Agreement', { id })} style={styles.summary}>
-        <PartnerHeading
-          agreement={agreement}
-          state={t(`agreements.since.${latest.kind}`, { day: format.shortDay(latest.at) })}
-        />
+        <PartnerLine business={partnerIn(agreement, role)}>
+          <PartnerMarks
+            agreement={agreement}
+            state={t(`agreements.since.${latest.kind}`, { day: format.shortDay(latest.at) })}
+          />
+        </PartnerLine>
+        {unconfirmed && (
+          <IconLine icon="waiting" ink="warning">
+            {t('write.unconfirmed')}
+          </IconLine>
+        )}
         {(status === 'active' || partnerVouchers > 0) && (
           <CardFoot>
             <FactRow label={t('agreements.vouchersRegistered')} value={String(partnerVouchers)} />

@@ -6,7 +6,6 @@ import {
   Body,
   Button,
   Card,
-  FailureNotice,
   Footer,
   Message,
   ProgressBar,
@@ -27,13 +26,10 @@ import { PartnerLine } from './partner-line';
 export interface BatchEntry {
   business: BusinessSummary;
   write: WriteState;
-  /** What is still missing, though the write is done. */
+  done: boolean;
+  /** What is missing, where that is less than everything. */
   shortfall?: string;
   send: Job;
-}
-
-function isDone({ write, shortfall }: BatchEntry): boolean {
-  return write.status === 'done' && !shortfall;
 }
 
 function Unfinished({ entry: { business, write, shortfall } }: { entry: BatchEntry }): ReactNode {
@@ -56,15 +52,19 @@ function Retry({ entries, batch }: { entries: BatchEntry[]; batch: Batch }): Rea
   const writes = retryable.map(({ write }) => write);
   const cause = writes.find(isUnconfirmed) ?? writes.find(affectsAll) ?? writes[0];
   if (!cause) return null;
-  if (failedWith(cause.error, 'too_many_invitations')) return <DailyLimit reached />;
-  if (cause.status === 'refused') return <FailureNotice error={cause.error} />;
+
+  const atLimit = failedWith(cause.error, 'too_many_invitations');
   return (
-    <WriteButton
-      write={cause}
-      icon="retry"
-      label={t('batch.retry', { count: retryable.length })}
-      onPress={() => batch.run(retryable.map(({ send }) => send))}
-    />
+    <>
+      {atLimit && <DailyLimit reached />}
+      <WriteButton
+        write={atLimit ? { ...cause, error: undefined } : cause}
+        variant={cause.status === 'refused' ? 'text' : 'solid'}
+        icon="retry"
+        label={t('batch.retry', { count: retryable.length })}
+        onPress={() => batch.run(retryable.map(({ send }) => send))}
+      />
+    </>
   );
 }
 
@@ -78,7 +78,7 @@ interface Props {
 export function BatchProgress({ action, entries, batch }: Props): ReactNode {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const unfinished = entries.filter((entry) => !isDone(entry));
+  const unfinished = entries.filter((entry) => !entry.done);
   const total = entries.length;
   const done = total - unfinished.length;
   const complete = done === total;

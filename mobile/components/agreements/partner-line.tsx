@@ -2,21 +2,23 @@ import type { BusinessSummary } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 
 import { Avatar, Column, Row, Text, VerifiedMark } from '@/components/ui';
+import { useFormat } from '@/i18n/format';
 
 interface Props {
   business: BusinessSummary;
   children: ReactNode;
 }
 
-/** A business in a row that has little room, as beside a checkbox. */
+/** A business's picture and name, with the whole width beside the picture left for words. */
 export function PartnerLine({ business, children }: Props): ReactNode {
+  const format = useFormat();
   return (
     <Row>
       <Avatar {...business} size={44} />
       <Column fill>
         <Row gap="xs">
-          <Text variant="label" numberOfLines={2}>
-            {business.name}
+          <Text variant="strong" numberOfLines={2}>
+            {format.name(business)}
           </Text>
           {business.verified && <VerifiedMark />}
         </Row>

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { InvitationScreen } from '@/screens/accommodation/invitation-screen';
 import { InvitationsScreen } from '@/screens/accommodation/invitations-screen';
 import { InviteMerchantScreen } from '@/screens/accommodation/invite-merchant-screen';
+import { UnsentEmailsScreen } from '@/screens/accommodation/unsent-emails-screen';
 import { WelcomeGuestsScreen } from '@/screens/accommodation/welcome-guests-screen';
 import { AcceptAllScreen } from '@/screens/merchant/accept-all-screen';
 import { AgreementScreen } from '@/screens/shared/agreement-screen';
@@ -14,6 +15,7 @@ export type AgreementRoutes = {
   InviteMerchant: undefined;
   Invitation: { merchant: BusinessSummary };
   Invitations: { merchants: BusinessSummary[] };
+  UnsentEmails: undefined;
   WelcomeGuests: undefined;
 };
 
@@ -31,6 +33,7 @@ export const invitationScreens = (
     <Screen name="InviteMerchant" component={InviteMerchantScreen} />
     <Screen name="Invitation" component={InvitationScreen} />
     <Screen name="Invitations" component={InvitationsScreen} />
+    <Screen name="UnsentEmails" component={UnsentEmailsScreen} />
     <Screen name="WelcomeGuests" component={WelcomeGuestsScreen} />
   </>
 );

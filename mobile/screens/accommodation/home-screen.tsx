@@ -44,7 +44,6 @@ function Overview({ home }: { home: AccommodationHome }): ReactNode {
       />
       <MenuRow
         icon="person"
-        tone="neutral"
         title={t('profile.title')}
         detail={t('home.profileHint')}
         onPress={() => navigation.navigate('Profile')}

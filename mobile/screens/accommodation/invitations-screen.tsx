@@ -13,12 +13,13 @@ import { useTranslation } from 'react-i18next';
 import { BatchProgress, type BatchEntry } from '@/components/agreements/batch-progress';
 import { DailyLimit } from '@/components/agreements/daily-limit';
 import { InvitationFields } from '@/components/agreements/invitation-fields';
+import { useResendEntry } from '@/components/agreements/use-resend-entry';
 import { Avatar, Body, Button, Card, Footer, Row, Screen, Text } from '@/components/ui';
 import { useBatch } from '@/hooks/use-batch';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { errorText } from '@/i18n/errors';
 import type { AccommodationRoutes, ScreenProps } from '@/navigation/routes';
-import { useInvitations, useResends } from '@/store/invitations';
+import { useInvitations } from '@/store/invitations';
 
 const PICTURED = 5;
 
@@ -71,24 +72,15 @@ export function InvitationsScreen({
   const { t } = useTranslation();
   const { merchants } = route.params;
   const invitations = useInvitations();
-  const resends = useResends();
+  const resendEntryOf = useResendEntry();
   const batch = useBatch();
   const [sent, setSent] = useState<InvitationMessage>();
 
   const entryOf = (business: BusinessSummary, { message }: InvitationMessage): BatchEntry => {
     const write = invitations.of(business.id);
+    if (write.reply) return resendEntryOf(write.reply);
     const body = { merchantId: business.id, message };
-    if (!write.reply) return { business, write, send: () => write.send({ body }) };
-
-    const params = { id: write.reply.id };
-    const resend = resends.of(params.id);
-    const { emailSent, emailSending } = resend.reply ?? write.reply;
-    return {
-      business,
-      write: resend.status === 'idle' ? write : resend,
-      shortfall: emailSent || emailSending ? undefined : t('batch.emailNotSent'),
-      send: () => resend.send({ params }),
-    };
+    return { business, write, done: false, send: () => write.send({ body }) };
   };
   const start = (values: InvitationMessage): void => {
     setSent(values);

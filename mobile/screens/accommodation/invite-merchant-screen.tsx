@@ -74,6 +74,7 @@ export function InviteMerchantScreen(): ReactNode {
   const toggle = (merchant: BusinessSummary): void =>
     isPicked(merchant) ? setPicked(picked.filter(({ id }) => id !== merchant.id)) : add([merchant]);
   const [first, second] = picked;
+  const emptiness = Object.values(filter).some(Boolean) ? 'noneHere' : 'noneLeft';
 
   const selection = (first || !!merchants?.length) && (
     <>
@@ -109,8 +110,8 @@ export function InviteMerchantScreen(): ReactNode {
         filters={[filter.q, filter.town, filter.category]}
         empty={{
           icon: 'noResults',
-          title: t('invite.noMerchant'),
-          detail: t('invite.noMerchantHint'),
+          title: t(`invite.${emptiness}.title`),
+          detail: t(`invite.${emptiness}.hint`),
         }}
       />
       <Footer>

@@ -20,6 +20,7 @@ export function AcceptAllScreen(): ReactNode {
     return {
       business: invitation.accommodation,
       write,
+      done: write.status === 'done',
       send: () => write.send(moveRequest(invitation, 'accept')),
     };
   };

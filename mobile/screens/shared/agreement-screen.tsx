@@ -1,18 +1,21 @@
 import { isOpenAgreement, type AgreementDetail, type BusinessRole } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AgreementActions } from '@/components/agreements/agreement-actions';
 import { AgreementRate } from '@/components/agreements/agreement-rate';
 import { AgreementResults } from '@/components/agreements/agreement-results';
 import { EmailRetry } from '@/components/agreements/email-retry';
-import { PartnerHeading } from '@/components/agreements/partner-heading';
+import { PartnerLine } from '@/components/agreements/partner-line';
+import { PartnerMarks } from '@/components/agreements/partner-marks';
 import { Timeline } from '@/components/agreements/timeline';
 import { AGREEMENT_TONES } from '@/components/agreements/tones';
 import { ReportButton } from '@/components/support/report-button';
 import {
   Card,
   CardFoot,
+  Cover,
   IconLine,
   LoadedBody,
   Notice,
@@ -20,6 +23,7 @@ import {
   SectionTitle,
   Text,
 } from '@/components/ui';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useStack, type BusinessRoutes, type ScreenProps } from '@/navigation/routes';
 import { useAgreement } from '@/store/agreements';
@@ -37,14 +41,19 @@ function Partner({ agreement, role }: Props): ReactNode {
   const navigation = useStack<BusinessRoutes>();
   const partner = partnerIn(agreement, role);
   const { status, partnerDescription } = agreement;
+  // An invitation needs the room for the rate and the message.
+  const pictured = status === 'active';
   return (
     <Card
-      tone={AGREEMENT_TONES[status]}
+      tone={pictured ? undefined : AGREEMENT_TONES[status]}
       onPress={
         partner.closed ? undefined : () => navigation.navigate('Business', { id: partner.id })
       }
     >
-      <PartnerHeading agreement={agreement} state={t(`agreements.status.${status}`)} />
+      {pictured && <Cover business={partner} style={styles.cover} />}
+      <PartnerLine business={partner}>
+        <PartnerMarks agreement={agreement} state={t(`agreements.status.${status}`)} />
+      </PartnerLine>
       {!partner.closed && (
         <CardFoot>
           <IconLine icon="place" numberOfLines={2}>
@@ -111,3 +120,7 @@ export function AgreementScreen({ route }: ScreenProps<BusinessRoutes, 'Agreemen
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  cover: { height: 132, margin: -space.lg, marginBottom: 0 },
+});

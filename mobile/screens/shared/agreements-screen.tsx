@@ -10,6 +10,7 @@ import {
   Chip,
   ChipStrip,
   List,
+  MenuRow,
   Row,
   Screen,
   SearchBox,
@@ -18,7 +19,8 @@ import {
 } from '@/components/ui';
 import { useSearch } from '@/hooks/use-search';
 import { useStack, type BusinessRoutes } from '@/navigation/routes';
-import { useAgreements } from '@/store/agreements';
+import { useAgreementMoves, useAgreements } from '@/store/agreements';
+import { isUnconfirmed } from '@/store/attempts';
 import { itemsOf } from '@/store/reads';
 import { useUser } from '@/store/runtime';
 
@@ -42,7 +44,10 @@ export function AgreementsScreen(): ReactNode {
   const order = byUse ? 'use' : 'state';
   const agreements = useAgreements({ q: search.q, status, order });
   const counts = agreements.data?.pages[0]?.counts;
+  const moves = useAgreementMoves();
+  const unsent = role === 'accommodation' && !search.q ? (counts?.unsent ?? 0) : 0;
   const states = AGREEMENT_STATUSES.filter((each) => each === status || counts?.[each]);
+  const hasNone = counts && states.length === 0 && !search.q && !agreements.isPlaceholderData;
 
   return (
     <Screen>
@@ -62,34 +67,50 @@ export function AgreementsScreen(): ReactNode {
           />
         )}
       </TabHeader>
-      <SearchBox label={t('agreements.search')} search={search} />
-      {states.length > 0 && (
-        <ChipStrip>
-          <Chip
-            icon="sort"
-            label={t('agreements.mostUsed')}
-            selected={byUse}
-            onPress={() => setByUse(!byUse)}
-          />
-          {states.map((each) => (
+      {!hasNone && (
+        <>
+          <SearchBox label={t('agreements.search')} search={search} />{' '}
+          <ChipStrip>
             <Chip
-              key={each}
-              label={t(`agreements.groups.${each}`)}
-              selected={each === status}
-              onPress={() => setStatus(each === status ? undefined : each)}
+              icon="sort"
+              label={t('agreements.mostUsed')}
+              selected={byUse}
+              onPress={() => setByUse(!byUse)}
             />
-          ))}
-        </ChipStrip>
+            {states.map((each) => (
+              <Chip
+                key={each}
+                label={t(`agreements.groups.${each}`)}
+                selected={each === status}
+                onPress={() => setStatus(each === status ? undefined : each)}
+              />
+            ))}
+          </ChipStrip>
+        </>
       )}
       <List
         source={agreements}
         items={itemsOf(agreements)}
+        header={
+          unsent > 1 && (
+            <MenuRow
+              icon="mail"
+              tone="failure"
+              title={t('home.unsentEmails', { count: unsent })}
+              detail={t('agreements.retryAll')}
+              onPress={() => navigation.navigate('UnsentEmails')}
+            />
+          )
+        }
         renderItem={(agreement, previous) => (
           <>
             {agreement.status !== previous?.status && (
               <GroupTitle status={agreement.status} count={counts?.[agreement.status]} />
             )}
-            <AgreementCard agreement={agreement} />
+            <AgreementCard
+              agreement={agreement}
+              unconfirmed={isUnconfirmed(moves.of(agreement.id))}
+            />
           </>
         )}
         search={search.q}

@@ -34,7 +34,7 @@ nav { border-bottom: 1px solid var(--border); }
 .partner :is(strong, small) { display: block; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
 footer small { font-size: 9pt; }
 @media print {
-  nav { display: none; }
+  nav.row { display: none; }
   .sheet { min-height: 250mm; padding: 0; }
 }
 `;

@@ -2,8 +2,7 @@ import { isOpenAgreement, type Agreement } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BusinessHeading } from '@/components/businesses/business-heading';
-import { Badge, Row, VerifiedBadge } from '@/components/ui';
+import { Badge, Column, DiscountTag, Row, Text, VerifiedBadge } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 import { useUser } from '@/store/runtime';
 import { partnerIn } from '@/utils/agreements';
@@ -16,21 +15,24 @@ interface Props {
   state: string;
 }
 
-/** The other party of an agreement, and whatever bears on dealing with it. */
-export function PartnerHeading({ agreement, state }: Props): ReactNode {
+/** What goes under the other party's name: what it is, and whatever bears on dealing with it. */
+export function PartnerMarks({ agreement, state }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { role } = useUser();
   const { status, blocked } = agreement;
   const partner = partnerIn(agreement, role);
-  const { active, closed, closedUntil, verified } = partner;
+  const { city, discountPercent, active, closed, closedUntil, verified } = partner;
   const isMerchant = role === 'merchant';
   return (
-    <>
-      <BusinessHeading business={partner} />
+    <Column gap="xs">
+      {!closed && <Text variant="detail" ink="neutral">{`${format.kind(partner)} · ${city}`}</Text>}
       <Row gap="xs" wrap>
+        {discountPercent !== null && isOpenAgreement(status) && (
+          <DiscountTag percent={discountPercent} unavailable={!active || closedUntil !== null} />
+        )}
         <Badge tone={AGREEMENT_TONES[status]} label={state} />
-        {isMerchant && isOpenAgreement(status) && <VerifiedBadge verified={verified} />}
+        {isMerchant && status === 'pending' && <VerifiedBadge verified={verified} />}
         {isMerchant && blocked && (
           <Badge tone="danger" icon="block" label={t('agreements.blocked')} />
         )}
@@ -45,6 +47,6 @@ export function PartnerHeading({ agreement, state }: Props): ReactNode {
           />
         )}
       </Row>
-    </>
+    </Column>
   );
 }
