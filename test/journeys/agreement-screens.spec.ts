@@ -83,7 +83,7 @@ for (const [setUp, { words }] of Object.entries(SET_UPS)) {
     await desk.tap(new RegExp(agreements.retryAll));
     server.mailWorks = true;
     await desk.tap(counted(batch.retry_other, 4));
-    await desk.stop('sent', batch.invite.next, words.common.done);
+    await desk.stop('sent', batch.resend.done, words.common.done);
 
     const { url, printUrl } = await host.read('/welcome-page');
     for (const [name, address] of Object.entries({ page: url, sheet: printUrl })) {

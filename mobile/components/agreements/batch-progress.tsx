@@ -69,7 +69,7 @@ function Retry({ entries, batch }: { entries: BatchEntry[]; batch: Batch }): Rea
 }
 
 interface Props {
-  action: 'invite' | 'accept';
+  action: 'invite' | 'resend' | 'accept';
   entries: BatchEntry[];
   batch: Batch;
 }

@@ -1,5 +1,6 @@
 import type { BusinessSummary } from '@ospiva/contract';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Avatar, Column, Row, Text, VerifiedMark } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
@@ -13,7 +14,7 @@ interface Props {
 export function PartnerLine({ business, children }: Props): ReactNode {
   const format = useFormat();
   return (
-    <Row>
+    <Row style={styles.line}>
       <Avatar {...business} size={44} />
       <Column fill>
         <Row gap="xs">
@@ -27,3 +28,7 @@ export function PartnerLine({ business, children }: Props): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+});

@@ -21,7 +21,7 @@ export function UnsentEmailsScreen(): ReactNode {
   return (
     <Screen title={t('agreements.unsentEmails')}>
       {unsent ? (
-        <BatchProgress action="invite" entries={unsent.map(entryOf)} batch={batch} />
+        <BatchProgress action="resend" entries={unsent.map(entryOf)} batch={batch} />
       ) : (
         <AwaitingBody source={pending} />
       )}
