@@ -2,20 +2,19 @@ import { addDays, formatCents } from '@ospiva/contract';
 import { v7 as newId } from 'uuid';
 
 import type { AdminContext } from '../../server/src/context';
-import type { MerchantBalance } from '../../server/src/features/balances/records';
-import { listBalances } from '../../server/src/features/balances/service';
+import { readAccount } from '../../server/src/features/commission/account';
+import type { AccountRecord } from '../../server/src/features/commission/records';
+import type { Debtor } from '../../server/src/features/debtors/records';
 import { creditVoucher, recordPayment } from '../../server/src/features/ledger/service';
 import { updateSettings } from '../../server/src/features/settings/service';
 import { monthIn } from '../../server/src/zones';
 
+type Shop = Debtor & AccountRecord;
+
 /** Made up, with correct check digits. There is one too few, so that a shop lacks its details. */
 const TAX_NUMBERS = ['12345670017', '12345670025', '12345670033', '12345670041'];
 
-function saveBilling(
-  { db }: AdminContext,
-  shop: MerchantBalance,
-  taxNumber: string,
-): Promise<void> {
+function saveBilling({ db }: AdminContext, shop: Shop, taxNumber: string): Promise<void> {
   return db.billing.save(shop.merchantId, {
     legalName: `${shop.name} S.r.l.`,
     taxNumber,
@@ -29,12 +28,8 @@ function saveBilling(
 }
 
 /** Pays each month early in the next, but for the last `unpaid` of those that have ended. */
-async function payMonths(
-  office: AdminContext,
-  shop: MerchantBalance,
-  unpaid: number,
-): Promise<void> {
-  const ended = shop.openMonths.filter(({ month }) => month < monthIn(office.now, shop.timeZone));
+async function payMonths(office: AdminContext, shop: Shop, unpaid: number): Promise<void> {
+  const ended = shop.months.filter(({ month }) => month < monthIn(office.now, shop.timeZone));
   for (const { month, openCents } of ended.slice(unpaid).reverse()) {
     await recordPayment(office, {
       id: newId(),
@@ -46,11 +41,11 @@ async function payMonths(
   }
 }
 
-async function creditRefund(
-  office: AdminContext,
-  { merchantId, openSince }: MerchantBalance,
-): Promise<void> {
-  const [sale] = await office.db.commission.listVoucherLines([merchantId], openSince ?? '');
+async function creditRefund(office: AdminContext, { merchantId, months }: Shop): Promise<void> {
+  const [sale] = await office.db.commission.listVoucherLines(
+    [merchantId],
+    months.at(-1)?.month ?? '',
+  );
   if (!sale) return;
   await creditVoucher(office, { id: newId(), voucherId: sale.voucherId, reason: 'Sale refunded' });
 }
@@ -61,7 +56,11 @@ export async function keepBooks(office: AdminContext): Promise<void> {
     taxNote: 'plus VAT',
     howToPay: 'Bank transfer within 30 days\nIBAN IT00 X000 0000 0000 0000 0000 000',
   });
-  const busiestFirst = (await listBalances(office))
+  const shops: Shop[] = [];
+  for (const debtor of await office.db.debtorsAdmin.list()) {
+    shops.push({ ...debtor, ...(await readAccount(office.db, debtor.merchantId)) });
+  }
+  const busiestFirst = shops
     .filter(({ balanceCents }) => balanceCents > 0)
     .sort((a, b) => b.balanceCents - a.balanceCents);
   for (const [index, shop] of busiestFirst.entries()) {

@@ -49,7 +49,9 @@ test('a request names the open past months and how to pay, with their vouchers a
 
   const [mail] = api.mailTo('conti@ponte.example');
   expect(mail.subject).toBe('Ospiva commission: €9.25 to pay');
-  expect(mail.text).toMatch(/January 2027[^]*2 vouchers × €0.75[^]*€4.75[^]*plus VAT[^]*IBAN IT00/);
+  expect(mail.text).toMatch(
+    /€9.25 \(plus VAT\)[^]*January 2027[^]*2 vouchers × €0.75[^]*€4.75[^]*IBAN IT00/,
+  );
   expect(mail.text).not.toMatch(/December|February/);
   expect(mail.html).toContain('Ponte &lt;b&gt;&amp; Figli');
   expect(csvRows(mail.attachments[0].content)).toMatchObject([

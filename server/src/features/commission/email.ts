@@ -22,6 +22,10 @@ function wordingOf({ language, settings }: Letter): { t: TFunction; format: Form
   return { t: translator(language), format: new Format(language, settings.currency) };
 }
 
+function withTaxNote({ settings: { taxNote } }: Letter, amount: string): string {
+  return taxNote ? `${amount} (${taxNote})` : amount;
+}
+
 /** A month's count × rate, and what is left to pay of it. */
 function summary(letter: Letter, month: MonthRecord): Block {
   const { t, format } = wordingOf(letter);
@@ -47,14 +51,13 @@ interface Content {
 
 function compose(letter: Letter, { subject, blocks, filename, owes }: Content): Mail {
   const { to, language, name, vouchers } = letter;
-  const { currency, howToPay, taxNote } = letter.settings;
+  const { currency, howToPay } = letter.settings;
   const t = translator(language);
   const body: Block[] = [
     ['heading', subject],
     ['paragraph', t('commissionEmail.greeting', { name })],
     ...blocks,
   ];
-  if (taxNote) body.push(['paragraph', t('commissionEmail.taxNote', { taxNote })]);
   if (owes && howToPay)
     body.push(['paragraph', t('commissionEmail.howToPay')], ['quote', howToPay]);
   if (owes && !howToPay) body.push(['paragraph', t('commissionEmail.askHowToPay')]);
@@ -79,7 +82,10 @@ export function statementEmail(letter: Letter, month: MonthRecord, balanceCents:
     blocks: [
       ['paragraph', t('commissionEmail.sales', sales)],
       summary(letter, month),
-      ['paragraph', t(standing, { amount: format.money(Math.abs(balanceCents)) })],
+      [
+        'paragraph',
+        t(standing, { amount: withTaxNote(letter, format.money(Math.abs(balanceCents))) }),
+      ],
     ],
     filename: `ospiva-${month.month}.csv`,
     owes: balanceCents > 0,
@@ -92,7 +98,7 @@ export function paymentRequestEmail(letter: Letter, months: MonthRecord[]): Mail
   return compose(letter, {
     subject: t('commissionEmail.requestSubject', { amount }),
     blocks: [
-      ['paragraph', t('commissionEmail.request', { amount })],
+      ['paragraph', t('commissionEmail.request', { amount: withTaxNote(letter, amount) })],
       ...months.map((month) => summary(letter, month)),
     ],
     filename: 'ospiva-vouchers.csv',

@@ -1,4 +1,5 @@
 import { dueMonths, formatCents, totalOpenCents } from '@ospiva/contract';
+import { z } from 'zod';
 
 import { listAccountVouchers, readAccount, sumMonth } from './account';
 import { presentMonth } from './present';
@@ -12,9 +13,9 @@ import { presentBusinessLabel } from '../businesses/present';
 import type { LedgerEntryRecord } from '../ledger/records';
 import { presentBusinessVoucher } from '../vouchers/present';
 
-const lastRecordedFirst: Ordering<LedgerEntryRecord, number> = {
-  key: keyPart.rank,
-  keyOf: ({ position }) => position,
+const lastRecordedFirst: Ordering<LedgerEntryRecord, [number]> = {
+  key: z.tuple([keyPart.rank]),
+  keyOf: ({ position }) => [position],
 };
 
 function emptyMonth(month: string): MonthRecord {

@@ -47,12 +47,12 @@ export class LedgerQueries extends Queries {
   }
 
   /** Last recorded first. */
-  async list(merchantId: string, slice?: Slice<number>): Promise<LedgerEntryRecord[]> {
+  async list(merchantId: string, slice?: Slice<[position: number]>): Promise<LedgerEntryRecord[]> {
     const query = entries(this.knex)
       .where('entry.merchant_id', merchantId)
       .orderBy('entry.position', 'desc');
     if (slice) query.limit(slice.limit);
-    if (slice?.after) query.where('entry.position', '<', slice.after);
+    if (slice?.after) query.where('entry.position', '<', slice.after[0]);
     return (await query).map(toEntry);
   }
 

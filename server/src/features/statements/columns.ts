@@ -21,7 +21,7 @@ interface DebtorLine {
   debtor: Debtor;
 }
 
-export interface MerchantLine extends DebtorLine, MonthTotal {
+interface MerchantLine extends DebtorLine, MonthTotal {
   creditedCents: number;
   openCents: number;
   balanceCents: number;
