@@ -2,7 +2,7 @@ import { expect, test } from './support/fixtures';
 import { ok } from '../support/client';
 
 const SEARCH = 'Search name, place or offer';
-const HERE = { latitude: 42, longitude: 12 };
+const LOCATED = { geolocation: { latitude: 42, longitude: 12 }, permissions: ['geolocation'] };
 
 /** Shops named by number. The higher the number, the nearer; every tenth has no position. */
 function addShops(knex, first, last) {
@@ -31,7 +31,7 @@ test('5,000 businesses sort by distance as a whole, with no more rows mounted th
     [501, 5000, /Shop 4999.*110 m/],
   ]) {
     await addShops(server.knex, first, last);
-    const phone = await phoneOf(guest, { geolocation: HERE, permissions: ['geolocation'] });
+    const phone = await phoneOf(guest, LOCATED);
     await phone.tap('Directory', 'tab');
     await expect(phone.control(nearest)).toBeInViewport();
     await phone.audit();
@@ -90,7 +90,7 @@ test('by distance the list follows changes and deletions, and goes back to name 
   const guest = await town.customer();
   const far = await town.merchant({ name: 'Al Lago', lat: 42.1, lng: 12 });
   const near = await town.merchant({ name: 'Vicino', lat: 42.001, lng: 12 });
-  const phone = await phoneOf(guest, { geolocation: HERE, permissions: ['geolocation'] });
+  const phone = await phoneOf(guest, LOCATED);
   const rows = phone.control(/ · /);
   await phone.tap('Directory', 'tab');
   await expect(rows).toHaveText([/Vicino/, /Al Lago/]);
@@ -111,11 +111,19 @@ test('by distance the list follows changes and deletions, and goes back to name 
   await expect(rows).toHaveText([/Al Lago/]);
 });
 
+test('a download that a search has superseded is dropped', async ({ town, phoneOf }) => {
+  await town.merchant({ name: 'Al Lago' });
+  const phone = await phoneOf(await town.customer(), LOCATED);
+  await phone.page.route('**/places?type=merchant', () => undefined);
+  await phone.tap('Directory', 'tab');
+  await expect.poll(() => phone.sent('GET', '/places')).toHaveLength(1);
+  await phone.fill(SEARCH, 'lago');
+  await phone.see('Al Lago');
+  await expect.poll(() => phone.sent('GET', '/places')[0].failure()).toEqual({ errorText: 'net::ERR_ABORTED' });
+});
+
 test('a position that never comes is given up on', async ({ town, phoneOf }) => {
-  const phone = await phoneOf(await town.customer(), {
-    geolocation: HERE,
-    permissions: ['geolocation'],
-  });
+  const phone = await phoneOf(await town.customer(), LOCATED);
   await phone.page.evaluate(() => (navigator.geolocation.getCurrentPosition = () => undefined));
   await phone.tap('Directory', 'tab');
   await phone.see('No merchants yet');

@@ -54,6 +54,6 @@ for (const [setUp, { words }] of Object.entries(SET_UPS)) {
     await owner.stop('7-form', listing.livePreview);
     await showFrom('8-form-offer', business.offer);
     await owner.tap(listing.closed, 'checkbox');
-    await showFrom('9-form-contact', listing.contact);
+    await showFrom('9-form-contact', business.contact);
   });
 }

@@ -160,7 +160,7 @@ test('quitting set-up halfway leads back to the choice of role', async ({ town, 
   await phone.tap(/^Customer/);
   await phone.fill('Name', 'Jo March');
   await phone.fill('Phone (optional)', '(202) 555-0143');
-  await phone.see(/^Will be saved as \+1 202 555 0143 \(US\)\. For another country/);
+  await phone.see(/^Will be saved as \+1 202 555 0143 \(United States\)\. For another country/);
   await phone.tap('Save');
   await phone.tap('Profile');
   await phone.see('+1 202 555 0143');

@@ -11,7 +11,8 @@ export type BusinessFormState = UseFormReturn<
   z.output<typeof merchantForm>
 >;
 
-export const AS_IF_TYPED = { shouldDirty: true, shouldValidate: true };
+/** The style of a field for a line or two. */
+export const SHORT_NOTE = { minHeight: 72 };
 
 /** What the form's fields hold when it opens. */
 export function entriesOf(business: Partial<Business> = {}): DefaultValues<BusinessEntries> {

@@ -6,11 +6,13 @@ import { Platform } from 'react-native';
 
 import { FormField, SectionTitle } from '@/components/ui';
 
-import { AS_IF_TYPED, type BusinessFormState } from './business-entries';
+import { SHORT_NOTE, type BusinessFormState } from './business-entries';
 import { CategoryField, ClosedUntilField, OfferFields } from './merchant-fields';
 import { PhoneField } from './phone-field';
 import { PositionField } from './position-field';
 import { TimeZoneField } from './time-zone-field';
+
+const AS_IF_TYPED = { shouldDirty: true, shouldValidate: true };
 
 interface Props {
   type: BusinessRole;
@@ -68,7 +70,7 @@ function ContactFields({ type, form }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <SectionTitle>{t('listing.contact')}</SectionTitle>
+      <SectionTitle>{t('business.contact')}</SectionTitle>
       <PhoneField form={form} name="phone" next="website" label={t('listing.phone')} />
       <FormField
         form={form}
@@ -84,7 +86,7 @@ function ContactFields({ type, form }: Props): ReactNode {
         form={form}
         name="openingHours"
         label={t('listing.hours')}
-        hint={t(`listing.hoursHint.${type}`)}
+        hint={t(`listing.hoursHint.${type}`)} style={SHORT_NOTE}
         multiline
       />
       {type === 'merchant' && <ClosedUntilField form={form} />}

@@ -7,7 +7,7 @@ import { CategoryChips } from '@/components/businesses/category-chips';
 import { DayField } from '@/components/stays/day-field';
 import { CheckRow, FormField, Labelled, Row, SectionTitle, Text } from '@/components/ui';
 
-import type { BusinessFormState } from './business-entries';
+import { SHORT_NOTE, type BusinessFormState } from './business-entries';
 
 interface Props {
   form: BusinessFormState;
@@ -42,7 +42,7 @@ export function OfferFields({ form }: Props): ReactNode {
         form={form}
         name="conditions"
         label={t('listing.conditions')}
-        hint={t('listing.conditionsHint')}
+        hint={t('listing.conditionsHint')} style={SHORT_NOTE}
         multiline
       />
     </>

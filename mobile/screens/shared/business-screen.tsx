@@ -50,12 +50,22 @@ function Offer({ listing }: { listing: Listing }): ReactNode {
   );
 }
 
-function Section({ title, text }: { title: string; text: string | null }): ReactNode {
-  if (!text) return null;
+function HoursAndContact({ listing }: { listing: Listing }): ReactNode {
+  const { t } = useTranslation();
+  const { openingHours, phone, website } = listing;
+  if (!(openingHours ?? phone ?? website)) return null;
   return (
     <>
-      <SectionTitle>{title}</SectionTitle>
-      <Text selectable>{text}</Text>
+      <SectionTitle>{t('business.contact')}</SectionTitle>
+      <Card>
+        {openingHours && <IconLine icon="hours" ink="plain">{openingHours}</IconLine>}
+        {phone && <IconLine icon="phone" ink="plain">{formatPhone(phone)}</IconLine>}
+        {website && (
+          <IconLine icon="website" ink="plain" numberOfLines={1}>
+            {website.replace(/^https?:\/\//, '')}
+          </IconLine>
+        )}
+      </Card>
     </>
   );
 }
@@ -63,24 +73,22 @@ function Section({ title, text }: { title: string; text: string | null }): React
 function Details({ listing }: { listing: Listing }): ReactNode {
   const { t } = useTranslation();
   const isOwn = useKnownHome()?.business?.id === listing.id;
-  const { id, active, activationRefusal, description, openingHours, phone, website } = listing;
+  const { id, active, activationRefusal, description } = listing;
   return (
     <>
       <BusinessPortrait business={listing} />
       {!active && !activationRefusal && (
         <Notice tone="warning" icon="alert" title={t('business.unavailable')} />
       )}
-      <ContactActions business={listing} />
       <Offer listing={listing} />
-      <Section title={t('business.hours')} text={openingHours} />
-      <Section title={t('business.about')} text={description} />
-      {(phone ?? website) && <SectionTitle>{t('business.contact')}</SectionTitle>}
-      {phone && <IconLine icon="phone">{formatPhone(phone)}</IconLine>}
-      {website && (
-        <IconLine icon="website" numberOfLines={1}>
-          {website.replace(/^https?:\/\//, '')}
-        </IconLine>
+      <ContactActions business={listing} />
+      {description !== '' && (
+        <>
+          <SectionTitle>{t('business.about')}</SectionTitle>
+          <Text selectable>{description}</Text>
+        </>
       )}
+      <HoursAndContact listing={listing} />
       {!isOwn && <ReportButton businessId={id} />}
     </>
   );

@@ -25,10 +25,11 @@ export function presentBusinessLabel(
 export function presentBusiness(context: Context, business: BusinessRecord): Business;
 export function presentBusiness(context: Context, summary: BusinessSummaryRecord): BusinessSummary;
 export function presentBusiness(context: Context, business: BusinessSummaryRecord): object {
-  return {
+  const { name, logoUrl } = presentBusinessLabel(context, business);
+  const presented = {
+    logoUrl,
     coverUrl: business.coverId && `${context.publicUrl}/covers/${business.coverId}`,
     ...business,
-    ...presentBusinessLabel(context, business),
-    closedUntil: reopeningDay(business, context.now),
   };
+  return Object.assign(presented, { name, closedUntil: reopeningDay(business, context.now) });
 }

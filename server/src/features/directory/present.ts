@@ -10,13 +10,12 @@ export function presentListing(
   context: UserContext,
   { business, agreements, activation }: DirectoryEntry,
 ): Listing {
-  return {
+  return Object.assign(presentBusiness(context, business), {
     number: business.number,
     canActivate: activation?.value !== undefined,
     activationRefusal: activation?.error ? toErrorResponse(activation.error) : null,
     agreement: (context.business && agreements[0]) ?? null,
-    ...presentBusiness(context, business),
-  };
+  });
 }
 
 /** Four decimals are within ten metres, and further digits would not compress. */
