@@ -119,7 +119,9 @@ test('a download that a search has superseded is dropped', async ({ town, phoneO
   await expect.poll(() => phone.sent('GET', '/places')).toHaveLength(1);
   await phone.fill(SEARCH, 'lago');
   await phone.see('Al Lago');
-  await expect.poll(() => phone.sent('GET', '/places')[0].failure()).toEqual({ errorText: 'net::ERR_ABORTED' });
+  await expect
+    .poll(() => phone.sent('GET', '/places')[0].failure())
+    .toEqual({ errorText: 'net::ERR_ABORTED' });
 });
 
 test('a position that never comes is given up on', async ({ town, phoneOf }) => {

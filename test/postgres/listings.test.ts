@@ -33,7 +33,11 @@ test('the search text of release 1.0.0 is rewritten, batch after batch', async (
   const { knex, town } = await start({ dump });
   const host = await town.signIn('host@example.com');
 
-  expect(await host.readAll('/businesses?q=ristorante')).toMatchObject([{ name: 'Trattoria del Ponte' }]);
+  expect(await host.readAll('/businesses?q=ristorante')).toMatchObject([
+    { name: 'Trattoria del Ponte' },
+  ]);
   expect(await host.readAll('/customers?q=an+0151')).toMatchObject([{ name: 'Anna Keller' }]);
-  expect(await knex('users').where({ search_text: ' brien obrien' }).count()).toEqual([{ count: 10_001 }]);
+  expect(await knex('users').where({ search_text: ' brien obrien' }).count()).toEqual([
+    { count: 10_001 },
+  ]);
 });

@@ -86,7 +86,8 @@ function ContactFields({ type, form }: Props): ReactNode {
         form={form}
         name="openingHours"
         label={t('listing.hours')}
-        hint={t(`listing.hoursHint.${type}`)} style={SHORT_NOTE}
+        hint={t(`listing.hoursHint.${type}`)}
+        style={SHORT_NOTE}
         multiline
       />
       {type === 'merchant' && <ClosedUntilField form={form} />}

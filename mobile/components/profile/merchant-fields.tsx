@@ -42,7 +42,8 @@ export function OfferFields({ form }: Props): ReactNode {
         form={form}
         name="conditions"
         label={t('listing.conditions')}
-        hint={t('listing.conditionsHint')} style={SHORT_NOTE}
+        hint={t('listing.conditionsHint')}
+        style={SHORT_NOTE}
         multiline
       />
     </>

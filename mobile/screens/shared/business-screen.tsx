@@ -58,8 +58,16 @@ function HoursAndContact({ listing }: { listing: Listing }): ReactNode {
     <>
       <SectionTitle>{t('business.contact')}</SectionTitle>
       <Card>
-        {openingHours && <IconLine icon="hours" ink="plain">{openingHours}</IconLine>}
-        {phone && <IconLine icon="phone" ink="plain">{formatPhone(phone)}</IconLine>}
+        {openingHours && (
+          <IconLine icon="hours" ink="plain">
+            {openingHours}
+          </IconLine>
+        )}
+        {phone && (
+          <IconLine icon="phone" ink="plain">
+            {formatPhone(phone)}
+          </IconLine>
+        )}
         {website && (
           <IconLine icon="website" ink="plain" numberOfLines={1}>
             {website.replace(/^https?:\/\//, '')}
