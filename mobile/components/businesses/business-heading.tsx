@@ -1,8 +1,10 @@
 import type { BusinessSummary } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 
-import { Avatar, Column, DiscountTag, Row, Text, VerifiedMark } from '@/components/ui';
+import { Avatar, Column, DiscountTag, Row, Text } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
+
+import { BusinessName } from './business-name';
 
 interface Props {
   business: Omit<BusinessSummary, 'closed'> & { closed?: boolean };
@@ -20,12 +22,7 @@ export function BusinessHeading({ business, children }: Props): ReactNode {
       <Avatar {...business} name={name} size={56} />
       <Column fill gap="xs">
         <Column>
-          <Row gap="xs">
-            <Text variant="strong" numberOfLines={2}>
-              {name}
-            </Text>
-            {verified && <VerifiedMark />}
-          </Row>
+          <BusinessName name={name} verified={verified} />
           {!closed && (
             <Text variant="detail" ink="neutral" numberOfLines={1}>
               {`${format.kind(business)} · ${city}`}

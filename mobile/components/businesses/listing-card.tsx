@@ -2,10 +2,12 @@ import type { Day } from '@ospiva/contract';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Column, CoverCard, DiscountTag, Row, Text, VerifiedMark } from '@/components/ui';
+import { Badge, Column, CoverCard, DiscountTag, Row, Text } from '@/components/ui';
 import { useFormat } from '@/i18n/format';
 import type { ListingFace } from '@/utils/directory-rows';
 import type { Located } from '@/utils/distance';
+
+import { BusinessName } from './business-name';
 
 export function ClosedBadge({ until }: { until: Day }): ReactNode {
   const { t } = useTranslation();
@@ -28,12 +30,7 @@ export function ListingCard({ listing, children, ...card }: Props): ReactNode {
   return (
     <CoverCard business={listing} tag={tag} {...card}>
       <Column>
-        <Row gap="xs">
-          <Text variant="strong" numberOfLines={2}>
-            {name}
-          </Text>
-          {verified && <VerifiedMark />}
-        </Row>
+        <BusinessName name={name} verified={verified} />
         <Text variant="detail" ink="neutral" numberOfLines={2}>
           {[format.kind(listing), city].filter(Boolean).join(' · ')}
         </Text>

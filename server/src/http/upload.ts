@@ -63,7 +63,7 @@ export function uploadReader(
     const { path } = request.file;
     const hash = createHash('sha256');
     await pipeline(createReadStream(path), hash).finally(() =>
-      finished(response, () => rm(path, { force: true })),
+      finished(response, () => rm(path).catch(() => undefined)),
     );
     digests.set(request, hash.digest('base64url'));
   };
