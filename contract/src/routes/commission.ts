@@ -73,10 +73,10 @@ export const commissionRoutes = {
     reply: billing,
   },
   listCountries: {
-    summary: 'The countries of a billing address, by name',
+    summary: 'Countries, by name',
     method: 'get',
     path: '/countries',
-    access: 'manageBilling',
+    access: 'useSession',
     query: z.object({ language: z.enum(LANGUAGES).default('en') }),
     reply: pageOf(z.object({ code: z.string(), name: z.string() })),
   },
