@@ -30,19 +30,29 @@ function Initials({ name, size }: { name: string; size: number }): ReactNode {
   );
 }
 
-function Logo({ business, size }: { business: Pictured; size: number }): ReactNode {
+interface LogoProps {
+  business: Pictured;
+  size: number;
+  /** How wide the frame may grow for a wide logo, where there is room. */
+  maxWidth?: number;
+}
+
+export function Logo({ business, size, maxWidth = size }: LogoProps): ReactNode {
   const [failedUrl, setFailedUrl] = useState<string>();
+  const [shape, setShape] = useState(1);
   const { logoUrl } = business;
   const frame = { width: size, height: size, borderRadius: size / 4 };
   if (!logoUrl || logoUrl === failedUrl) return <Cover business={business} style={frame} />;
+  const width = Math.min(size * Math.max(shape, 1), maxWidth);
   return (
     // The padding keeps a square logo's corners inside the frame's round ones.
-    <View aria-hidden style={[styles.logo, frame, { padding: size * 0.08 }]}>
+    <View aria-hidden style={[styles.logo, frame, { width, padding: size * 0.08 }]}>
       <Image
         source={logoUrl}
         recyclingKey={logoUrl}
         contentFit="contain"
         accessibilityLabel=""
+        onLoad={({ source }) => setShape(source.width / source.height)}
         onError={() => setFailedUrl(logoUrl)}
         style={[styles.image, { borderRadius: size / 8 }]}
       />

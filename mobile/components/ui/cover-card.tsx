@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { space } from '@/constants/theme';
 
-import { Avatar } from './avatar';
+import { Logo } from './avatar';
 import { Card } from './card';
 import { Cover, type Pictured } from './cover';
 import { Column, Row } from './layout';
@@ -27,7 +27,9 @@ export function CoverCard({ business, layout, tag, children, style, onPress }: P
       <View style={[styles.picture, styles[layout]]}>
         <Cover business={business} style={StyleSheet.absoluteFill} />
         <View>{!isRow && tag}</View>
-        {business.logoUrl && <Avatar {...business} size={isRow ? 30 : 40} />}
+        {business.logoUrl && (
+          <Logo business={business} size={isRow ? 30 : 40} maxWidth={isRow ? 66 : 96} />
+        )}
       </View>
       <Column gap="xs" fill={isRow} style={styles.words}>
         {children}

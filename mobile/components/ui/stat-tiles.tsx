@@ -18,6 +18,7 @@ interface Stat {
 }
 
 export function StatTiles({ stats }: { stats: Stat[] }): ReactNode {
+  const isLong = stats.some(({ value }) => String(value).length > 7);
   return (
     <Row style={styles.row}>
       {stats.map(({ icon, tone, label, value, onPress }) => (
@@ -31,7 +32,7 @@ export function StatTiles({ stats }: { stats: Stat[] }): ReactNode {
             {onPress && <Icon name="forward" size={18} />}
           </Row>
           <Column>
-            <Text variant={String(value).length > 7 ? 'heading' : 'display'}>{value}</Text>
+            <Text variant={isLong ? 'heading' : 'display'}>{value}</Text>
             <Text variant="detail" ink="neutral">
               {label}
             </Text>

@@ -37,7 +37,7 @@ function doubleType() {
 /** Runs in the page. How many points of the screen on show are scrolled out of sight. */
 function hiddenHeight() {
   const scrollers = document.querySelectorAll('div[tabindex]:not([aria-hidden=true] *)');
-  return Math.max(...[...scrollers].map((each) => each.scrollHeight - each.clientHeight));
+  return Math.max(0, ...[...scrollers].map((each) => each.scrollHeight - each.clientHeight));
 }
 
 /** A picture from a phone tall enough to need no scrolling, within reason. */
