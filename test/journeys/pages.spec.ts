@@ -13,7 +13,7 @@ import { BILLING } from '../support/samples/commission';
 
 /** Markup, a translation's placeholders, and a word far wider than a phone. */
 const TYPED =
-  '"></textarea><u>B&B</u> {{count}} $t(site.code) Donaudampfschifffahrtsgesellschaftskapitän';
+  '"></textarea><u>B&B</u> {{amount}} $t(site.code) Donaudampfschifffahrtsgesellschaftskapitän';
 
 const LAPTOP = { width: 1280, height: 800 };
 const PHONE = { width: 320, height: 568 };
@@ -49,31 +49,30 @@ async function fillTown(server) {
   return { businessId: shop.id, batchId };
 }
 
-/** Checks the page with all its forms unfolded, and saves a picture of it. */
-async function audit({ page, open }, path, { language, viewport, showsTyped = true, query = '' }) {
-  await page.setViewportSize(viewport);
-  const response = await open(`${path}?language=${language}${query}`);
+/** Checks the page on show, with all its forms unfolded, and saves a picture of it. */
+async function check(page, name, showsTyped) {
+  const { width } = page.viewportSize();
   await page.locator('details').evaluateAll((all) => all.forEach((each) => (each.open = true)));
-  const name = path
-    .slice(1)
-    .replace(/\/[\w-]{36}/, '/id')
-    .replaceAll('/', '-');
   await page.screenshot({
-    path: `test-results/screens/pages-${language}-${viewport.width}/${name}.png`,
+    path: `test-results/screens/pages-${width}/${name}.png`,
     fullPage: true,
   });
 
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const found = {
-    status: response.status(),
     faults: violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
     width: await page.evaluate(() => document.documentElement.scrollWidth),
     markup: await page.locator('u, script').count(),
     showsTyped: (await page.locator('main').textContent()).includes(TYPED),
   };
-  expect
-    .soft(found, `${path} in ${language}`)
-    .toEqual({ status: 200, faults: [], width: viewport.width, markup: 0, showsTyped });
+  expect.soft(found, name).toEqual({ faults: [], width, markup: 0, showsTyped });
+}
+
+async function audit({ page, open }, path, { language, viewport, showsTyped, query = '' }) {
+  await page.setViewportSize(viewport);
+  expect((await open(`${path}?language=${language}${query}`)).status(), path).toBe(200);
+  const name = path.replace(/[\w-]{36}/, 'id').replaceAll('/', '-');
+  await check(page, language + name, showsTyped);
 }
 
 test('every page passes axe, fits the screen and shows typed text as text', async ({
@@ -101,4 +100,45 @@ test('every page passes axe, fits the screen and shows typed text as text', asyn
       await audit(desk, path, { language, viewport, showsTyped });
     }
   }
+});
+
+test('a debtor gets a new address, and deletes its account without the app', async ({
+  page,
+  server,
+  town,
+}) => {
+  const { shop, voucher } = await town.sceneWithVoucher();
+  await town.register(shop, voucher);
+  await ok(shop.patch(`/businesses/${shop.id}`, { name: TYPED }));
+  const email = 'ponte@example.com';
+  const desk = deskAt(page, server);
+  await page.setViewportSize(PHONE);
+
+  await desk.signIn();
+  await desk.click('Accounts');
+  await desk.fill('Old address', shop.email);
+  await desk.fill('New address', 'ponte');
+  await desk.click('Find the account');
+  await expect(page.getByLabel('New address')).toBeFocused();
+  await check(page, 'mailbox-refused', false);
+  await desk.fill('New address', email);
+  await desk.click('Find the account');
+  await desk.see('Is this the right account?');
+  await check(page, 'mailbox-review', true);
+  await desk.click('Change the address');
+  await desk.see('The address is changed');
+
+  await desk.open('/delete-account');
+  await desk.fill('Email', email);
+  await desk.click('Send code');
+  await desk.see('We sent a code');
+  await desk.fill('Six-digit code', await town.lastCode(email));
+  await check(page, 'deletion-code', false);
+  await desk.click('Delete my account');
+  await desk.see('owes €1.00 in commission');
+  await check(page, 'deletion-balance', true);
+  await desk.click('Delete my account');
+  await desk.see('Account deleted');
+  await check(page, 'deletion-done', false);
+  expect((await town.signIn(email)).user).toBeNull();
 });

@@ -22,7 +22,7 @@ export interface Visit extends PageContext {
 }
 
 /** What to draw, or nothing once the request has been answered with a redirect or a file. */
-export type View<V> = (visit: V) => Promise<ReactElement | void>;
+type View<V> = (visit: V) => Promise<ReactElement | void>;
 
 export interface Page<V extends Visit = Visit> {
   path: string;

@@ -1,13 +1,16 @@
-import { fields, hasSearchWords, searchText, searchWords, sumBy } from '@ospiva/contract';
+import { fields, sumBy } from '@ospiva/contract';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { BalanceTable } from './balance-table';
 import { LatestRequests } from './request';
-import type { MerchantBalance } from '../../../features/balances/records';
 import { listBalances } from '../../../features/balances/service';
 import { settleThrough } from '../../../features/ledger/service';
-import { BALANCE_LISTS, sortIntoLists } from '../../../features/overview/balance-lists';
+import {
+  BALANCE_LISTS,
+  searchBalances,
+  sortIntoLists,
+} from '../../../features/overview/balance-lists';
 import { listMonthsSoFar } from '../../../features/overview/service';
 import { listRequestBatches } from '../../../features/payment-requests/service';
 import { readForm } from '../../../read-form';
@@ -27,20 +30,6 @@ import {
 import { confirm, useOffice, type OfficePage } from '../visit';
 
 const settleForm = z.object({ through: fields.month });
-
-/** A bank transfer may come under any name that the merchant has had, or under its legal name. */
-function search(balances: MerchantBalance[], query: string): MerchantBalance[] {
-  const words = searchWords(query);
-  if (words.length === 0) return balances;
-  return balances.filter((merchant) =>
-    [merchant, ...merchant.history].some(({ name, billing }) =>
-      hasSearchWords(
-        searchText(name, billing && `${billing.legalName} ${billing.taxNumber}`),
-        words,
-      ),
-    ),
-  );
-}
 
 function SettleCard({ pastMonths }: { pastMonths: string[] }): ReactElement {
   const { t, format } = useOffice();
@@ -76,7 +65,7 @@ export const balancesPage: OfficePage = {
       listRequestBatches(visit),
       listMonthsSoFar(visit, thisMonth),
     ]);
-    const lists = sortIntoLists(search(balances, query.q), thisMonth);
+    const lists = sortIntoLists(searchBalances(balances, query.q), thisMonth);
     const page = slicePage(lists[show], query);
     const dueCents = sumBy(balances, (each) => each.dueCents);
     const openCents = sumBy(balances, (each) => Math.max(each.balanceCents, 0));
