@@ -13,9 +13,12 @@ import { StyleSheet } from 'react-native';
 import { FormField, Text } from '@/components/ui';
 import { typography } from '@/constants/theme';
 import { useWriteForm, type WriteForm } from '@/hooks/use-write-form';
+import { useLanguage } from '@/i18n';
 import type { Write } from '@/store/use-write';
 
 import { AmountDue } from './amount-due';
+
+const AS_TYPED = { minimumFractionDigits: 2, useGrouping: false };
 
 type AmountForm = WriteForm<{ purchaseAmount: string | number }, { purchaseAmount: number }>;
 
@@ -26,9 +29,13 @@ export function useAmountForm(
   send: (purchaseAmount: string) => unknown,
   onSaved?: () => void,
 ): AmountForm {
+  const language = useLanguage();
+  const waiting = write.request?.body.purchaseAmount;
   return useWriteForm({
     schema: billForm(currency),
-    defaultValues: { purchaseAmount: write.request?.body.purchaseAmount ?? '' },
+    defaultValues: {
+      purchaseAmount: waiting ? Number(waiting).toLocaleString(language, AS_TYPED) : '',
+    },
     write,
     send: ({ purchaseAmount }) => send(formatCents(purchaseAmount)),
     onSaved,

@@ -101,10 +101,12 @@ function Overview({ home }: { home: CustomerHome }): ReactNode {
   const navigation = useStack<CustomerRoutes>();
   const openTab = useOpenTab();
   const { user, activeStays, nextStay } = home;
+  const voucherFirst = home.activeVoucher?.status === 'active';
 
   return (
     <>
       <Banner title={t('home.greeting', { name: user.name })} />
+      {voucherFirst && <CurrentVoucher home={home} />}
       {activeStays.map((stay) => (
         <StayCard key={stay.id} stay={stay} named />
       ))}
@@ -122,7 +124,7 @@ function Overview({ home }: { home: CustomerHome }): ReactNode {
         />
       )}
       {nextStay && <StayCard stay={nextStay} named />}
-      <CurrentVoucher home={home} />
+      {!voucherFirst && <CurrentVoucher home={home} />}
       <PartnersPreview />
       <MenuRow
         icon="wallet"

@@ -7,6 +7,7 @@ import {
   Avatar,
   Card,
   Chip,
+  ChipStrip,
   Column,
   Icon,
   List,
@@ -67,7 +68,7 @@ export function CustomersScreen({
   const shown = presence ?? (can(user, 'viewHistory') ? role : 'staff');
 
   const filters = (
-    <Row gap="sm" wrap role="radiogroup" aria-label={t('customers.show')}>
+    <ChipStrip>
       {PRESENCES.map((each) => (
         <Chip
           key={each ?? 'all'}
@@ -77,18 +78,18 @@ export function CustomersScreen({
           onPress={() => setPresence(each)}
         />
       ))}
-    </Row>
+    </ChipStrip>
   );
 
   return (
     <Screen>
       <TabHeader title={t(`customers.${role}.title`)} />
       <SearchBox label={t('customers.search')} search={search} />
+      {role === 'accommodation' && filters}
       <List
         source={customers}
         items={itemsOf(customers)}
         renderItem={(customer) => <CustomerRow customer={customer} seenBy={role} />}
-        header={role === 'accommodation' && filters}
         search={search.q}
         filters={[presence]}
         empty={{
