@@ -15,9 +15,11 @@ export function MonthAtAGlance({ home }: { home: MerchantHome }): ReactNode {
   const navigation = useStack<MerchantRoutes>();
   const { label, figure, note } = useBalanceText({ ...home, thisMonth: home.commissionOwed });
   const vouchers = t('home.vouchersThisMonth', { count: home.vouchersThisMonth });
+  // A Home stored by release 1.0.0 has vouchers and no sales, until it is read again.
+  const salesKnown = home.vouchersThisMonth === 0 || Number(home.salesThisMonth) > 0;
   return (
     <>
-      {Number(home.salesThisMonth) > 0 ? (
+      {salesKnown ? (
         <HeroFigure
           label={t('commission.brought')}
           figure={format.money(home.salesThisMonth, home.currency)}

@@ -1,11 +1,10 @@
 import { billingForm, displayEmail, type Billing, type Business } from '@ospiva/contract';
 import { useNavigation } from '@react-navigation/native';
-import { getLocales } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CountryField } from '@/components/commission/country-field';
+import { CountryField, guessCountry } from '@/components/commission/country-field';
 import {
   AwaitingBody,
   Body,
@@ -32,7 +31,7 @@ function BillingForm({ business, saved }: { business: Business; saved: Billing }
     // Most businesses are billed where they trade.
     defaultValues: {
       legalName: saved.legalName ?? '',
-      country: saved.country ?? getLocales()[0].regionCode ?? '',
+      country: saved.country ?? guessCountry(business.timeZone),
       taxNumber: saved.taxNumber ?? '',
       address: saved.address ?? business.address,
       postcode: saved.postcode ?? '',

@@ -23,17 +23,17 @@ export const cases = {
     const { shop } = await town.scene();
     const phone = await phoneOf(shop);
     await phone.tap(/Add your billing details/);
-    await phone.tap(/^Country/);
-    await phone.fill('Search countries', 'ital');
-    await phone.tap('Italy', 'radio');
+    await phone.tap('Country, Italy');
+    await phone.fill('Search countries', 'germ');
+    await phone.tap('Germany', 'radio');
     await phone.fill('Legal name', 'Ponte S.r.l.');
-    await phone.fill('VAT or tax number', 'it 123 4567 0017');
+    await phone.fill('VAT or tax number', 'de 136 695 976');
     await phone.fill('Postcode', '05018');
     return {
       phone,
       send: () => phone.tap('Save'),
       happened: async () =>
-        (await shop.read(`/businesses/${shop.id}/billing`)).taxNumber === '12345670017',
+        (await shop.read(`/businesses/${shop.id}/billing`)).taxNumber === '136695976',
       kept: () => expect(phone.field('Legal name')).toHaveValue('Ponte S.r.l.'),
       async done() {
         await phone.see('Billing details saved', 'Commission owed');
