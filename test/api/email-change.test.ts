@@ -2,14 +2,13 @@ import { expect, test } from 'vitest';
 
 import { startApi } from '../support/api';
 import { ok, outcome } from '../support/client';
-import { emailChange, signOutReason } from '../support/sessions';
+import { another, emailChange, signOutReason } from '../support/sessions';
 import { hire } from '../support/staff';
 import { ownNetwork } from '../support/town';
 
 const { api, town } = await startApi();
 
 const change = (person, body, headers?) => person.send('put', '/me/email', body, headers);
-const another = (code) => (code === '000000' ? '111111' : '000000');
 
 test('the account moves to the new address, and the old one is told and freed', async () => {
   const shop = await town.merchant();

@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 
 import { outcome } from './client';
+import { ownNetwork } from './town';
 
 /** Checks that neither of a phone's tokens works, and returns the reason that it is given. */
 export async function signOutReason(phone) {
@@ -18,3 +19,13 @@ export async function emailChange(town, person, email = town.newEmail()) {
     code: await town.requestCode(email),
   };
 }
+
+/** A wrong code. */
+export const another = (code) => (code === '000000' ? '111111' : '000000');
+
+/** The two steps of signing in, each from a network of its own unless one is given. */
+export const signInSteps = ({ anyone }) => ({
+  askCode: (email, network = ownNetwork()) => anyone.post('/auth/code', { email }, network),
+  tryCode: (email, code, network = ownNetwork()) =>
+    anyone.post('/auth/session', { email, code }, network),
+});

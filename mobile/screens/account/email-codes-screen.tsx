@@ -44,6 +44,7 @@ export function EmailCodesScreen({
               name={name}
               label={t('emailChange.codeFor', { email: displayEmail(email) })}
               icon="lock"
+              placeholder={t('signIn.code')}
               inputMode="numeric"
               autoComplete="one-time-code"
             />

@@ -1,8 +1,11 @@
 import { can, formatPhone } from '@ospiva/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AccountMenu } from '@/components/account/account-menu';
+import { DeleteAccountRow } from '@/components/account/delete-account-row';
+import { SignOutRow } from '@/components/account/sign-out-row';
 import { BusinessPortrait } from '@/components/businesses/business-portrait';
 import { BillingRow } from '@/components/commission/billing-rows';
 import { ListingPreview } from '@/components/profile/listing-preview';
@@ -10,6 +13,7 @@ import { SupportMenu } from '@/components/support/support-menu';
 import {
   Body,
   Button,
+  Column,
   IconLine,
   MenuRow,
   Notice,
@@ -18,6 +22,7 @@ import {
   SectionTitle,
   Text,
 } from '@/components/ui';
+import { space } from '@/constants/theme';
 import type { EveryoneRoutes, ScreenProps } from '@/navigation/routes';
 import { useHome } from '@/store/home';
 import { useUser } from '@/store/runtime';
@@ -78,6 +83,10 @@ export function ProfileScreen({ navigation }: ScreenProps<EveryoneRoutes, 'Profi
         <BillingRow />
         <AccountMenu />
         <SupportMenu />
+        <Column gap="md" style={styles.exits}>
+          <SignOutRow />
+          <DeleteAccountRow />
+        </Column>
         <Text variant="caption" ink="neutral" centered>
           {t('profile.credits')}
         </Text>
@@ -85,3 +94,7 @@ export function ProfileScreen({ navigation }: ScreenProps<EveryoneRoutes, 'Profi
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  exits: { marginTop: space.xl },
+});
