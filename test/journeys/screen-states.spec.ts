@@ -41,7 +41,7 @@ for (const [setUp, { words: t }] of Object.entries(SET_UPS)) {
     await host.tap(t.agreements.title, 'tab');
     await host.stop('empty-agreements', t.agreements.accommodation.emptyHint);
     await host.tap(t.invite.title);
-    await host.stop('empty-invite', t.invite.noMerchant);
+    await host.stop('empty-invite', t.invite.noneLeft.title);
 
     const till = await open(await town.merchant());
     await till.stop('empty-merchant-home', t.customers.merchant.empty);

@@ -7,6 +7,9 @@ import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 
+/** In characters. A longer figure already fills a small phone's width. */
+const LONGEST_TO_SCALE = 8;
+
 interface Props {
   label: string;
   figure: string;
@@ -23,7 +26,7 @@ export function HeroFigure({ label, figure, note, tone, onPress }: Props): React
           <Text variant="label" ink="inverse">
             {label}
           </Text>
-          <Text variant="figure" ink="inverse">
+          <Text variant="figure" ink="inverse" allowFontScaling={figure.length <= LONGEST_TO_SCALE}>
             {figure}
           </Text>
           <Text variant="detail" ink="inverse">

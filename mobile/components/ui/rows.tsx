@@ -99,7 +99,8 @@ export function SectionTitle({ children }: { children: string }): ReactNode {
 const styles = StyleSheet.create({
   menu: { padding: space.md },
   fact: { justifyContent: 'space-between' },
-  value: { textAlign: 'right' },
+  // The label wraps first, so that an amount is never split.
+  value: { textAlign: 'right', flexShrink: 0, maxWidth: '65%' },
   line: { maxWidth: '100%', alignItems: 'flex-start' },
   section: { marginTop: space.sm },
 });

@@ -32,7 +32,9 @@ export function StatTiles({ stats }: { stats: Stat[] }): ReactNode {
             {onPress && <Icon name="forward" size={18} />}
           </Row>
           <Column>
-            <Text variant={isLong ? 'heading' : 'display'}>{value}</Text>
+            <Text variant={isLong ? 'heading' : 'display'} maxFontSizeMultiplier={1.2}>
+              {value}
+            </Text>
             <Text variant="detail" ink="neutral">
               {label}
             </Text>
