@@ -29,7 +29,7 @@ import { itemsOf, readKey, usePages } from './reads';
 import { useRuntime } from './runtime';
 
 interface DirectoryFilter {
-  type: BusinessRole;
+  type: BusinessRole | undefined;
   q: string | undefined;
   category: Category | undefined;
   partnersOnly: boolean;
@@ -73,7 +73,7 @@ function partnerRows(
   const words = searchWords(q);
   const matching = partners.filter(
     (partner) =>
-      partner.type === type &&
+      partner.type === (type ?? partner.type) &&
       partner.category === (category ?? partner.category) &&
       (!q || hasSearchWords(businessSearchText(partner), words)),
   );

@@ -27,8 +27,8 @@ test('5,000 businesses sort by distance as a whole, with no more rows mounted th
   const guest = await town.customer();
   const mounted = [];
   for (const [first, last, nearest] of [
-    [1, 500, /Shop 0499.*501 km/],
-    [501, 5000, /Shop 4999.*110 m/],
+    [1, 500, /Shop 0499.*501\skm/],
+    [501, 5000, /Shop 4999.*110\sm/],
   ]) {
     await addShops(server.knex, first, last);
     const phone = await phoneOf(guest, LOCATED);
@@ -79,6 +79,8 @@ test('without location the list is by name, pages on, and filters', async ({
   await phone.see("None of your host's partners is of this kind.");
   await phone.tap('See all merchants');
   await expect(rows).toHaveText([/Caffè/]);
+  await phone.fill(SEARCH, 'lucia');
+  await expect(rows).toHaveText([/Casa Lucia/]);
   await phone.tap('Accommodations', 'tab');
   await expect(rows).toHaveText([/Casa Lucia/]);
 });
@@ -97,7 +99,7 @@ test('by distance the list follows changes and deletions, and goes back to name 
   await phone.tap('Near me', 'checkbox');
   await expect(rows).toHaveText([/Al Lago/, /Vicino/]);
   await phone.tap('Near me', 'checkbox');
-  await phone.tap(/Vicino.*110 m/);
+  await phone.tap(/Vicino.*110\sm/);
   await phone.see('Directions');
 
   await ok(far.patch(`/businesses/${far.id}`, { discountPercent: 5 }));

@@ -29,9 +29,11 @@ export function BusinessHeading({ business, children }: Props): ReactNode {
             </Text>
           )}
         </Column>
-        {children}
+        <Row gap="xs" wrap>
+          {discountPercent !== null && <DiscountTag percent={discountPercent} />}
+          {children}
+        </Row>
       </Column>
-      {discountPercent !== null && <DiscountTag percent={discountPercent} />}
     </Row>
   );
 }

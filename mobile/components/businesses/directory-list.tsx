@@ -45,9 +45,20 @@ export function DirectoryList({ type }: { type: BusinessRole }): ReactNode {
 
   const hasStay = isMerchants && partners.stays.length > 0;
   const partnersOnly = hasStay && !showAll && !search.q;
-  const filter = { type, q: search.q, category, partnersOnly, position };
+  const filter = {
+    type: search.q ? undefined : type,
+    q: search.q,
+    category,
+    partnersOnly,
+    position,
+  };
   const { source, rows, partial } = useDirectory(filter, partners);
 
+  // A search starts from every business. A category can then narrow it.
+  const setTyped = (text: string): void => {
+    if (search.typed === '') setCategory(undefined);
+    search.setTyped(text);
+  };
   const showPartners = (): void => {
     setShowAll(false);
     search.setTyped('');
@@ -73,7 +84,7 @@ export function DirectoryList({ type }: { type: BusinessRole }): ReactNode {
 
   return (
     <>
-      <SearchBox label={t('directory.search')} search={search} />
+      <SearchBox label={t('directory.search')} search={{ ...search, setTyped }} />
       <ChipStrip>
         {hasStay && (
           <>

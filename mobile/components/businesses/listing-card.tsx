@@ -24,6 +24,7 @@ interface Props extends Pick<ComponentProps<typeof CoverCard>, 'layout' | 'style
 export function ListingCard({ listing, children, ...card }: Props): ReactNode {
   const format = useFormat();
   const { name, city, discountPercent, canActivate, verified, closedUntil, metres } = listing;
+  const distance = metres !== undefined && format.distance(metres).replace(' ', '\u00a0');
   const tag = discountPercent !== null && (
     <DiscountTag percent={discountPercent} unavailable={!canActivate || closedUntil !== null} />
   );
@@ -32,15 +33,12 @@ export function ListingCard({ listing, children, ...card }: Props): ReactNode {
       <Column>
         <BusinessName name={name} verified={verified} />
         <Text variant="detail" ink="neutral" numberOfLines={2}>
-          {[format.kind(listing), city].filter(Boolean).join(' · ')}
+          {[format.kind(listing), city, distance].filter(Boolean).join(' · ')}
         </Text>
       </Column>
-      {(closedUntil !== null || metres !== undefined) && (
-        <Row gap="xs" wrap>
-          {metres !== undefined && (
-            <Badge tone="neutral" icon="place" label={format.distance(metres)} />
-          )}
-          {closedUntil && <ClosedBadge until={closedUntil} />}
+      {closedUntil && (
+        <Row>
+          <ClosedBadge until={closedUntil} />
         </Row>
       )}
       {children}

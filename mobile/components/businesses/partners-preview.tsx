@@ -27,7 +27,7 @@ export function PartnersPreview(): ReactNode {
       Number(b.discountPercent) - Number(a.discountPercent),
   );
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Row gap="sm">
         <Column fill>
           <Text variant="heading" role="heading">
