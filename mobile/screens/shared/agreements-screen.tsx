@@ -55,7 +55,8 @@ export function AgreementsScreen(): ReactNode {
         {role === 'accommodation' && (
           <Button
             compact
-            label={t('invite.title')}
+            label={t('invite.short')}
+            aria-label={t('invite.title')}
             onPress={() => navigation.navigate('InviteMerchant')}
           />
         )}

@@ -17,15 +17,19 @@ interface ListRow {
 }
 
 // Hand-written and prepared, because planning it takes longer than running it. As one statement,
-// its counts and its rows are also of the same moment.
-function listStatement(own: BusinessRole, isSearch: boolean): PreparedStatement {
+// its counts and its rows are also of the same moment. Each variant has its own text: given a
+// switch as a binding, PostgreSQL would plan it again for every call.
+function listStatement(own: BusinessRole, isSearch: boolean, byUse: boolean): PreparedStatement {
   const partnerId = `${partnerRole(own)}_id`;
   const hasEveryWord = `(
     select bool_and(strpos(search_text, word) > 0)
     from businesses, unnest(cast(:words as text[])) word where id = ${partnerId}
   )`;
+  const voucherCount = `(
+    select coalesce(sum(voucher_count), 0) from partnership_totals where agreement_id = matching.id
+  )`;
   return {
-    name: `${own}-agreements${isSearch ? '-search' : ''}`,
+    name: `${own}-agreements${isSearch ? '-search' : ''}${byUse ? '-by-use' : ''}`,
     sql: `
       with matching as (
         select id, status, email_sent, email_sending_until from agreements
@@ -39,10 +43,7 @@ function listStatement(own: BusinessRole, isSearch: boolean): PreparedStatement 
             status = 'pending' and not email_sent and (email_sending_until > :now) is not true
             as integer
           ) - 2 * array_position(:statuses, status) as place,
-          case when :byUse then (
-            select coalesce(sum(voucher_count), 0) from partnership_totals
-            where agreement_id = matching.id
-          ) else 0 end as vouchers
+          ${byUse ? voucherCount : '0'} as vouchers
         from matching where status = any(:statuses)
       ), chosen as (
         select * from sortable
@@ -66,9 +67,9 @@ export class AgreementListQueries extends Queries {
     { statuses, byUse, words, now }: AgreementFilter,
     { after, limit }: Slice<AgreementKey>,
   ): Promise<AgreementList> {
-    const statement = listStatement(party.type, words.length > 0);
+    const statement = listStatement(party.type, words.length > 0, byUse);
     const [place, vouchers, id] = after ?? [null, null, null];
-    const filter = { businessId: party.id, words, statuses: [...statuses], byUse, now };
+    const filter = { businessId: party.id, words, statuses: [...statuses], now };
     const slice = { place, vouchers, id, limit };
     const [row] = (await this.run(statement, { ...filter, ...slice })) as [ListRow];
     return {
