@@ -28,12 +28,10 @@ export function PartnersPreview(): ReactNode {
   );
   return (
     <Column gap="sm">
-      <Row gap="sm">
-        <Column fill>
-          <Text variant="heading" role="heading">
-            {t('directory.partnersTitle')}
-          </Text>
-        </Column>
+      <Row gap="sm" wrap style={styles.heading}>
+        <Text variant="heading" role="heading">
+          {t('directory.partnersTitle')}
+        </Text>
         <Button
           compact
           variant="text"
@@ -62,6 +60,7 @@ export function PartnersPreview(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  heading: { justifyContent: 'space-between' },
   strip: { marginHorizontal: -space.lg },
   tiles: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.xs },
   tile: { width: 220 },
