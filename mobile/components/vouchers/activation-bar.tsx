@@ -19,13 +19,16 @@ export function ActivationBar({ merchant }: { merchant: Listing }): ReactNode {
   const [toReplace, setToReplace] = useState<string>();
   const stored = useHome<'customer'>(toReplace ? SCAN_POLL_MS : undefined).data?.activeVoucher;
   const active = stored?.status === 'active' ? stored : undefined;
-  const show = ({ id }: { id: string }): void => {
-    if (navigation.isFocused()) navigation.navigate('Voucher', { id });
-  };
-  const activation = useActivateVoucher(show);
+  const show = ({ id }: { id: string }): void => navigation.navigate('Voucher', { id });
+  // Late news of an activation from an earlier visit must not move the guest off this page.
+  const [tapped, setTapped] = useState(false);
+  const activation = useActivateVoucher((voucher) => {
+    if (tapped && navigation.isFocused()) show(voucher);
+  });
   const change = useUnconfirmedChange();
 
   const activate = async (replacesVoucherId?: string): Promise<void> => {
+    setTapped(true);
     const discountPercent = merchant.discountPercent ?? undefined;
     const { error } = await activation.send(
       { body: { merchantId: merchant.id, discountPercent, replacesVoucherId } },
