@@ -1,4 +1,4 @@
-import { find, type Tables } from './tables';
+import { find, without, type Tables } from './tables';
 
 const NO_OPERATOR = {
   name: null,
@@ -19,6 +19,10 @@ export function officeStores(t: Tables) {
     },
     reports: {
       insert: async (report) => void t.reports.push(report),
+      async deleteOfUser(userId) {
+        const businessId = find(t.businesses, { ownerId: userId })?.id;
+        t.reports = without(without(t.reports, { reporterId: userId }), { businessId });
+      },
       isInvitation: async (id, accommodationId, merchantId) =>
         Boolean(find(t.agreements, { id, accommodationId, merchantId })),
     },

@@ -58,19 +58,5 @@ create index reports_by_business on reports (business_id);
 create index reports_by_reporter on reports (reporter_id);
 create index open_reports on reports (id) where closed_at is null;
 
--- Free text may name a person, so it goes with their account, however that comes to be deleted.
-create function forget_user() returns trigger language plpgsql as $$
-begin
-  update audit_log set old_value = null, new_value = null where user_id = old.id;
-  delete from reports
-  where reporter_id = old.id or business_id = (select id from businesses where owner_id = old.id);
-  return null;
-end $$;
-
-create trigger forget_deleted_user after update of deleted on users
-  for each row when (new.deleted) execute function forget_user();
-create trigger forget_abandoned_user after delete on users
-  for each row execute function forget_user();
-
 create index stays_by_arrival on stays (arrival) where not voided;
 `;

@@ -15,6 +15,7 @@ export async function eraseUser(
   await stores.users.anonymise(userId);
   await stores.auth.endSessions({ userId }, reason);
   await stores.staff.deleteOfUser(userId);
+  await stores.reports.deleteOfUser(userId);
 }
 
 async function dismissAllStaff(stores: Stores, businessId: string): Promise<void> {

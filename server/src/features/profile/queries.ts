@@ -89,6 +89,9 @@ export class UserQueries extends Queries {
       .where({ id })
       .update({ deleted: true, email: null, name: null, phone: null, customer_code: null });
     await this.#setSearchText(id, '');
+    await this.knex('audit_log')
+      .where({ user_id: id })
+      .update({ old_value: null, new_value: null });
   }
 
   async #findProfileBy(column: 'id' | 'email', value: string): Promise<ProfileRecord | undefined> {

@@ -39,6 +39,15 @@ export class ReportQueries extends Queries {
     });
   }
 
+  /** Deletes the reports by a user and about their business, whose free text may name them. */
+  async deleteOfUser(userId: string): Promise<void> {
+    const ownBusiness = this.knex('businesses').select('id').where({ owner_id: userId });
+    await this.knex('reports')
+      .where({ reporter_id: userId })
+      .orWhere('business_id', ownBusiness)
+      .delete();
+  }
+
   async isInvitation(id: string, accommodationId: string, merchantId: string): Promise<boolean> {
     const agreement = await this.knex('agreements')
       .where({ id, accommodation_id: accommodationId, merchant_id: merchantId })
