@@ -75,7 +75,11 @@ export function tourist(phoneOf, tour, setUp) {
         await phone.see(...texts);
         await expect(phone.control(words.common.loading, 'progressbar')).toHaveCount(0);
         await phone.page.waitForFunction(() =>
-          [...document.images].every((image) => image.complete || !image.checkVisibility()),
+          [...document.images].every((image) => {
+            // A lazy image that is scrolled out of sight would never load.
+            image.loading = 'eager';
+            return image.complete || !image.checkVisibility();
+          }),
         );
         await snap(name);
       },
