@@ -32,18 +32,16 @@ const WRONG_FOR = {
   timeZone: ['Rome', '+02:00'],
 };
 
-const cursors = [
-  {},
-  [],
-  7,
-  [NUL, id],
-  [false, NUL, id],
-  [2 ** 40, id],
-  ['2027-02-30', id],
-  ['0000-01-01T00:00:00Z', id],
-];
+const cursorsOf = (...keys) =>
+  keys.map((key) => Buffer.from(JSON.stringify(key)).toString('base64url'));
+// In a list that is ordered by name, these would be names like any other.
+const IMPOSSIBLE_DATE_CURSORS = cursorsOf(['2027-02-30', id], ['0000-01-01T00:00:00Z', id]);
 const WRONG_IN_QUERY = {
-  cursor: ['!', ...cursors.map((key) => Buffer.from(JSON.stringify(key)).toString('base64url'))],
+  cursor: [
+    '!',
+    ...cursorsOf({}, [], 7, [NUL, id], [false, NUL, id], [2 ** 40, id]),
+    ...IMPOSSIBLE_DATE_CURSORS,
+  ],
   limit: ['0', '1001', '1.5', '-1'],
   month: ['2027-13', '2027'],
   q: ['q'.repeat(101)],
@@ -77,6 +75,7 @@ function* spoiledQueries(name, call) {
   for (const field of Object.keys(ROUTES[name].query?.shape ?? {})) {
     const expected = field === 'cursor' ? '400 invalid_cursor' : invalid(field);
     for (const wrong of [NUL, ...(WRONG_IN_QUERY[field] ?? [])]) {
+      if (name === 'listInvitableMerchants' && IMPOSSIBLE_DATE_CURSORS.includes(wrong)) continue;
       yield [`?${field}=${wrong}`, expected, { ...call, query: { ...call.query, [field]: wrong } }];
     }
     const query = `${new URLSearchParams(call.query)}&${field}=1&${field}=2`;
@@ -119,9 +118,12 @@ function* spoilings(name, call) {
   }
 }
 
-/** The dump's rows, without the count of unknown codes and the lines that pg_dump varies. */
+/** The dump's rows, without the rate limits' counters and the lines that pg_dump varies. */
 const storedRows = () =>
-  api.everythingStored().replace(/^(\\(un)?restrict |unknownCodes:).*\n/gm, '');
+  api
+    .everythingStored()
+    .replace(/^COPY public\.rate_limits [^]*?^\\\.$/m, '')
+    .replace(/^\\(un)?restrict .*\n/gm, '');
 
 const withInput = Object.keys(ROUTES).filter((name) => !spoilings(name, { body: {} }).next().done);
 

@@ -11,10 +11,11 @@ export async function startSmtp(hooks = {}) {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
-    onData: async (stream, _session, done) => {
-      mails.push(await simpleParser(stream));
-      done();
-    },
+    onData: (stream, _session, done) =>
+      simpleParser(stream).then((mail) => {
+        mails.push(mail);
+        done();
+      }, done),
     ...hooks,
   }).on('error', () => undefined);
   await once(smtp.listen(0, '127.0.0.1'), 'listening');

@@ -10,7 +10,7 @@ import {
   DiscountTag,
   Column,
   Footer,
-  Notice,
+  IconLine,
   Row,
   Screen,
   Text,
@@ -62,12 +62,9 @@ export function SaleScreen({ navigation, route }: ScreenProps<MerchantRoutes, 'S
           <Body>
             <Customer voucher={voucher} />
             {voucher.conditions && (
-              <Notice
-                tone="primary"
-                icon="info"
-                title={t('voucher.conditions')}
-                detail={voucher.conditions}
-              />
+              <IconLine icon="info" ink="primary">
+                {voucher.conditions}
+              </IconLine>
             )}
             {/* The guest may have been charged this amount, so it is fixed until that is known. */}
             <AmountEntry amount={amount} voucher={voucher} locked={isInDoubt(sale)} />
