@@ -1,4 +1,3 @@
-import { ok } from '../support/client';
 import { expect, test } from './support/fixtures';
 import { cutLinkAt } from './support/link';
 

@@ -7,7 +7,7 @@ import {
   requestPayments,
   retryFailedRequests,
 } from '../../server/src/features/payment-requests/service';
-import { updateSettings } from '../../server/src/features/settings/service';
+import { updateOperator, updateSettings } from '../../server/src/features/settings/service';
 import { startApi } from '../support/api';
 import { ok } from '../support/client';
 import { backOffice, csvRows, saveBilling, threeMonths } from '../support/commission';
@@ -42,6 +42,7 @@ test('a request names the open past months and how to pay, with their vouchers a
     howToPay: 'Bank transfer\nIBAN IT00 X000',
     taxNote: 'plus VAT',
   });
+  await updateOperator(office.context(), { name: 'Pro Loco', email: 'help@town.example' });
   await Promise.all([office.pay(shop, '10'), office.credit(voucher, '=1+1')]);
   const batchId = await ask([shop]);
   expect(await progress(batchId)).toMatchObject({ total: 1, waiting: 1, sent: 0 });
@@ -52,6 +53,7 @@ test('a request names the open past months and how to pay, with their vouchers a
   expect(mail.text).toMatch(
     /€9.25 \(plus VAT\)[^]*January 2027[^]*2 vouchers × €0.75[^]*€4.75[^]*IBAN IT00/,
   );
+  expect(mail.text).toContain('run by Pro Loco. For questions, write to help@town.example.');
   expect(mail.text).not.toMatch(/December|February/);
   expect(mail.html).toContain('Ponte &lt;b&gt;&amp; Figli');
   expect(csvRows(mail.attachments[0].content)).toMatchObject([

@@ -32,7 +32,8 @@ test('the pages say what the operator has not published, and show it once they h
     appStoreUrl: 'apps.example.com/ospiva',
     playStoreUrl: '',
   };
-  const save = (form, fields) => office.submit('/office/settings', form, fields);
+  const save = (form, fields) =>
+    office.submit(`/office/settings/${form === 'saveTerms' ? 'terms' : 'operator'}`, form, fields);
   const refused = await save('saveOperator', {
     ...operator,
     email: 'nobody',

@@ -1,12 +1,12 @@
 import type { z } from 'zod';
 
-import { staffRoutes } from './staff';
 import { accountRoutes } from './accounts';
 import { agreementRoutes } from './agreements';
 import { businessRoutes } from './businesses';
 import { commissionRoutes } from './commission';
 import { customerRoutes } from './customers';
 import { serviceRoutes } from './service';
+import { staffRoutes } from './staff';
 import { stayRoutes } from './stays';
 import { voucherRoutes } from './vouchers';
 import { writeRoutes } from './writes';

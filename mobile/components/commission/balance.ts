@@ -21,8 +21,10 @@ export function useBalanceText({
   const figure = format.money(balance.replace('-', ''), currency);
   if (owed < 0) return { label: t('commission.inCredit'), figure, note: t('commission.creditUse') };
 
+  const label = t('commission.owed');
+  if (owed === 0) return { label, figure, note: t('commission.nothingToPay') };
+  if (Number(thisMonth) === 0) return { label, figure, note: t('commission.allDue') };
   // Payments cover this month last.
   const amount = format.money(owed < Number(thisMonth) ? balance : thisMonth, currency);
-  const note = owed > 0 ? t('commission.thisMonthPart', { amount }) : t('commission.nothingToPay');
-  return { label: t('commission.owed'), figure, note };
+  return { label, figure, note: t('commission.thisMonthPart', { amount }) };
 }

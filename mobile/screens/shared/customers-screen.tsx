@@ -41,7 +41,7 @@ function CustomerRow({
   return (
     <Card onPress={() => navigation.navigate('Customer', { id: customer.id })}>
       <Row>
-        <Avatar name={name} size={44} />
+        <Avatar name={customer.deleted ? '' : name} size={44} />
         <Column fill>
           <Text variant="strong" numberOfLines={2}>
             {name}

@@ -1,13 +1,13 @@
 import type { Knex } from 'knex';
 
-import { picturesAndSearch } from './migrations/005-pictures-and-search';
-import { backOffice } from './migrations/008-back-office';
-import { blocksAndWelcome } from './migrations/006-blocks-and-welcome';
-import { accounts } from './migrations/004-accounts';
-import { commission } from './migrations/007-commission';
 import { schema } from './migrations/001-schema';
 import { runningTotals } from './migrations/002-running-totals';
 import { staffListingsTotals } from './migrations/003-staff-listings-totals';
+import { accounts } from './migrations/004-accounts';
+import { picturesAndSearch } from './migrations/005-pictures-and-search';
+import { blocksAndWelcome } from './migrations/006-blocks-and-welcome';
+import { commission } from './migrations/007-commission';
+import { backOffice } from './migrations/008-back-office';
 
 /** A change is SQL, or a function where it needs a rule that is written in TypeScript. */
 type Migration = [name: string, change: string | ((knex: Knex) => Promise<void>)];

@@ -1,7 +1,4 @@
 import type { Handlers } from '../http/handler';
-import { reportHandlers } from './reports/handlers';
-import { staffHandlers } from './staff/handlers';
-import { pictureHandlers } from './pictures/handlers';
 import { agreementHandlers } from './agreements/handlers';
 import { authHandlers } from './auth/handlers';
 import { businessHandlers } from './businesses/handlers';
@@ -10,7 +7,10 @@ import { customerHandlers } from './customers/handlers';
 import { directoryHandlers } from './directory/handlers';
 import { homeHandlers } from './home/handlers';
 import { idempotencyHandlers } from './idempotency/handlers';
+import { pictureHandlers } from './pictures/handlers';
 import { profileHandlers } from './profile/handlers';
+import { reportHandlers } from './reports/handlers';
+import { staffHandlers } from './staff/handlers';
 import { stayHandlers } from './stays/handlers';
 import { tillHandlers } from './till/handlers';
 import { voucherHandlers } from './vouchers/handlers';

@@ -5,41 +5,41 @@ import {
   type RateLimiterAbstract,
 } from 'rate-limiter-flexible';
 
-import { PaymentRequestQueries } from './payment-requests/queries';
-import { BalanceQueries } from './balances/queries';
-import { SuspensionQueries } from './suspensions/queries';
-import { LedgerQueries, LedgerAdminQueries } from './ledger/queries';
-import { DebtorQueries, DebtorAdminQueries } from './debtors/queries';
-import { BillingQueries } from './billing/queries';
-import { StaffQueries } from './staff/queries';
-import { CodeQueries } from './auth/code-queries';
-import { WelcomeQueries } from './welcome/queries';
+import { AdministratorQueries } from './administrators/queries';
 import { InvitationQueries } from './agreements/invitation-queries';
 import { AgreementListQueries } from './agreements/list-queries';
-import { OverviewQueries } from './overview/queries';
-import { AuditQueries } from './audit/queries';
-import { AdministratorQueries } from './administrators/queries';
-import { ReportQueries, ReportAdminQueries } from './reports/queries';
-import { PictureQueries } from './pictures/queries';
 import { AgreementQueries } from './agreements/queries';
+import { AuditQueries } from './audit/queries';
+import { CodeQueries } from './auth/code-queries';
 import { AuthQueries } from './auth/queries';
+import { BalanceQueries } from './balances/queries';
+import { BillingQueries } from './billing/queries';
 import { BusinessQueries } from './businesses/queries';
 import { CommissionQueries } from './commission/queries';
 import { CustomerQueries } from './customers/queries';
+import { DebtorQueries, DebtorAdminQueries } from './debtors/queries';
 import { DirectoryQueries } from './directory/queries';
 import { HomeQueries } from './home/queries';
 import { HousekeepingQueries } from './housekeeping/queries';
 import { IdempotencyQueries } from './idempotency/queries';
+import { LedgerQueries, LedgerAdminQueries } from './ledger/queries';
 import { ModerationQueries } from './moderation/queries';
+import { OverviewQueries } from './overview/queries';
+import { PaymentRequestQueries } from './payment-requests/queries';
+import { PictureQueries } from './pictures/queries';
 import { UserQueries } from './profile/queries';
+import { ReportQueries, ReportAdminQueries } from './reports/queries';
 import { SettingsAdminQueries, SettingsQueries } from './settings/queries';
+import { StaffQueries } from './staff/queries';
 import { StatementQueries } from './statements/queries';
 import { StayQueries } from './stays/queries';
+import { SuspensionQueries } from './suspensions/queries';
 import { TillQueries } from './till/queries';
 import { TotalsQueries } from './totals/queries';
 import { ActivationQueries } from './vouchers/activation-queries';
 import { BusinessVoucherQueries } from './vouchers/business-queries';
 import { VoucherQueries } from './vouchers/queries';
+import { WelcomeQueries } from './welcome/queries';
 
 /** What the app's routes use. Each has a twin over arrays in the tests' stand-in. */
 export const APP_QUERIES = {

@@ -2,9 +2,9 @@ import { basename, dirname } from 'node:path';
 
 import { Router } from 'express';
 
+import { digest } from '../secrets';
 import { baseStyles } from './styles/base';
 import { layoutStyles } from './styles/layouts';
-import { digest } from '../secrets';
 
 const FOREVER = { 'Cache-Control': 'public, max-age=31536000, immutable' };
 

@@ -1,4 +1,4 @@
-import { totalOpenCents, type Language } from '@ospiva/contract';
+import { displayEmail, totalOpenCents, type Language } from '@ospiva/contract';
 import type { TFunction } from 'i18next';
 
 import type { MonthRecord, VoucherLine } from './records';
@@ -6,29 +6,30 @@ import { translator } from '../../i18n';
 import { Format } from '../../i18n/format';
 import type { Mail } from '../../mail/mailer';
 import { renderEmail, type Block } from '../../mail/template';
-import type { PlatformSettings } from '../settings/records';
+import type { Operator, PlatformSettings } from '../settings/records';
 import { vouchersCsv } from '../statements/columns';
 
 /** What a statement and a payment request have in common. */
-interface Letter {
+interface EmailDetails {
   to: string;
   language: Language;
   name: string;
   settings: PlatformSettings;
+  operator: Operator;
   vouchers: VoucherLine[];
 }
 
-function wordingOf({ language, settings }: Letter): { t: TFunction; format: Format } {
+function wordingOf({ language, settings }: EmailDetails): { t: TFunction; format: Format } {
   return { t: translator(language), format: new Format(language, settings.currency) };
 }
 
-function withTaxNote({ settings: { taxNote } }: Letter, amount: string): string {
+function withTaxNote({ settings: { taxNote } }: EmailDetails, amount: string): string {
   return taxNote ? `${amount} (${taxNote})` : amount;
 }
 
 /** A month's count × rate, and what is left to pay of it. */
-function summary(letter: Letter, month: MonthRecord): Block {
-  const { t, format } = wordingOf(letter);
+function summary(details: EmailDetails, month: MonthRecord): Block {
+  const { t, format } = wordingOf(details);
   const lines = month.lines.map(({ voucherCount: count, rateCents }) =>
     t('commissionEmail.line', {
       count,
@@ -49,9 +50,9 @@ interface Content {
   owes: boolean;
 }
 
-function compose(letter: Letter, { subject, blocks, filename, owes }: Content): Mail {
-  const { to, language, name, vouchers } = letter;
-  const { currency, howToPay } = letter.settings;
+function compose(details: EmailDetails, { subject, blocks, filename, owes }: Content): Mail {
+  const { to, language, name, vouchers } = details;
+  const { currency, howToPay } = details.settings;
   const t = translator(language);
   const body: Block[] = [
     ['heading', subject],
@@ -61,6 +62,13 @@ function compose(letter: Letter, { subject, blocks, filename, owes }: Content): 
   if (owes && howToPay)
     body.push(['paragraph', t('commissionEmail.howToPay')], ['quote', howToPay]);
   if (owes && !howToPay) body.push(['paragraph', t('commissionEmail.askHowToPay')]);
+  const { name: operator, email } = details.operator;
+  if (operator && email) {
+    body.push([
+      'paragraph',
+      t('commissionEmail.contact', { operator, email: displayEmail(email) }),
+    ]);
+  }
   body.push(['note', t('commissionEmail.note')]);
 
   const content = vouchersCsv(vouchers, { currency, semicolons: language !== 'en' });
@@ -70,21 +78,25 @@ function compose(letter: Letter, { subject, blocks, filename, owes }: Content): 
   };
 }
 
-export function statementEmail(letter: Letter, month: MonthRecord, balanceCents: number): Mail {
-  const { t, format } = wordingOf(letter);
+export function statementEmail(
+  details: EmailDetails,
+  month: MonthRecord,
+  balanceCents: number,
+): Mail {
+  const { t, format } = wordingOf(details);
   const sales = {
     sales: format.money(month.salesCents),
     discounts: format.money(month.discountCents),
   };
   const standing = balanceCents < 0 ? 'commissionEmail.inCredit' : 'commissionEmail.balance';
-  return compose(letter, {
+  return compose(details, {
     subject: t('commissionEmail.statementSubject', { month: format.month(month.month) }),
     blocks: [
       ['paragraph', t('commissionEmail.sales', sales)],
-      summary(letter, month),
+      summary(details, month),
       [
         'paragraph',
-        t(standing, { amount: withTaxNote(letter, format.money(Math.abs(balanceCents))) }),
+        t(standing, { amount: withTaxNote(details, format.money(Math.abs(balanceCents))) }),
       ],
     ],
     filename: `ospiva-${month.month}.csv`,
@@ -92,14 +104,14 @@ export function statementEmail(letter: Letter, month: MonthRecord, balanceCents:
   });
 }
 
-export function paymentRequestEmail(letter: Letter, months: MonthRecord[]): Mail {
-  const { t, format } = wordingOf(letter);
+export function paymentRequestEmail(details: EmailDetails, months: MonthRecord[]): Mail {
+  const { t, format } = wordingOf(details);
   const amount = format.money(totalOpenCents(months));
-  return compose(letter, {
+  return compose(details, {
     subject: t('commissionEmail.requestSubject', { amount }),
     blocks: [
-      ['paragraph', t('commissionEmail.request', { amount: withTaxNote(letter, amount) })],
-      ...months.map((month) => summary(letter, month)),
+      ['paragraph', t('commissionEmail.request', { amount: withTaxNote(details, amount) })],
+      ...months.map((month) => summary(details, month)),
     ],
     filename: 'ospiva-vouchers.csv',
     owes: true,

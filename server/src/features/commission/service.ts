@@ -28,14 +28,15 @@ async function writeStatement(
   const account = await readAccount(db, business.id);
   const totals = account.months.find((each) => each.month === month);
   if (!totals) throw new ApiError('empty_statement');
-  const letter = {
+  const details = {
     to: user.email,
     language: user.language,
     name: business.name,
     settings: await db.settings.get(),
+    operator: await db.settings.getOperator(),
     vouchers: await db.commission.listVoucherLines([business.id], month),
   };
-  return statementEmail(letter, totals, account.balanceCents);
+  return statementEmail(details, totals, account.balanceCents);
 }
 
 /** The email is the whole action, so its idempotency key is stored only once it has gone. */

@@ -37,14 +37,15 @@ async function askToPay(parts: SenderParts, merchantId: string): Promise<Request
   for (const { month } of months) {
     vouchers.push(await db.commission.listVoucherLines([merchantId], month));
   }
-  const letter = {
+  const details = {
     to,
     language: debtor.language,
     name: debtor.billing?.legalName ?? debtor.name,
     settings: await db.settings.get(),
+    operator: await db.settings.getOperator(),
     vouchers: vouchers.flat(),
   };
-  const outcome = await sendMail(parts, paymentRequestEmail(letter, months));
+  const outcome = await sendMail(parts, paymentRequestEmail(details, months));
   if (outcome !== 'sent') return { status: 'failed' };
   return { status: 'sent', amountCents: totalOpenCents(months), sentAt: clock().toISOString() };
 }

@@ -9,7 +9,9 @@ import { vouchersPage } from './businesses/vouchers';
 import { logPage } from './log';
 import { overviewPage } from './overview/overview';
 import { reportsPage } from './reports';
-import { settingsPage } from './settings';
+import { commissionSettingsPage } from './settings/commission';
+import { operatorSettingsPage } from './settings/operator';
+import { termsSettingsPage } from './settings/terms';
 import { signOut } from './sign-in';
 import { statementsPage } from './statements';
 import type { OfficePage } from './visit';
@@ -27,6 +29,8 @@ export const OFFICE_PAGES: OfficePage[] = [
   vouchersPage,
   reportsPage,
   accountsPage,
-  settingsPage,
+  commissionSettingsPage,
+  operatorSettingsPage,
+  termsSettingsPage,
   logPage,
 ].map((page) => ({ ...page, forms: { ...page.forms, signOut } }));

@@ -54,12 +54,14 @@ export function BillingHistory({ history }: Debtor): ReactElement {
           {
             heading: t('office.billing.title'),
             cell: ({ billing }) =>
-              billing && (
+              billing ? (
                 <span className="typed">
                   {`${billing.legalName}, ${billing.taxNumber}`}
                   <small>{postalAddress(billing)}</small>
                   <small>{billing.eInvoiceAddress}</small>
                 </span>
+              ) : (
+                t('office.billing.notGiven')
               ),
           },
           {

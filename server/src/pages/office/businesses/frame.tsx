@@ -6,7 +6,7 @@ import { getAccount } from '../../../features/balances/service';
 import type { BusinessRecord } from '../../../features/businesses/records';
 import { OfficeLayout } from '../layout';
 import { Badge } from '../parts/facts';
-import { Link } from '../parts/navigation';
+import { Link, Tab } from '../parts/navigation';
 import { idInPath, useOffice, type OfficeVisit } from '../visit';
 
 interface Subject {
@@ -40,13 +40,8 @@ export function BusinessFrame({
   account,
   children,
 }: Subject & { children: ReactNode }): ReactElement {
-  const { t, request } = useOffice();
+  const { t } = useOffice();
   const home = `/office/businesses/${business.id}`;
-  const tab = (to: string, label: string): ReactElement => (
-    <Link to={to} current={to === request.path}>
-      {label}
-    </Link>
-  );
   return (
     <OfficeLayout
       section="businesses"
@@ -54,9 +49,9 @@ export function BusinessFrame({
       badges={<Standing {...business} />}
     >
       <nav className="row chips" aria-label={t('office.business')}>
-        {tab(home, t('office.listing.title'))}
-        {account && tab(`${home}/account`, t('office.account.title'))}
-        {account && tab(`${home}/vouchers`, t('office.measures.voucherCount'))}
+        <Tab to={home}>{t('office.listing.title')}</Tab>
+        {account && <Tab to={`${home}/account`}>{t('office.account.title')}</Tab>}
+        {account && <Tab to={`${home}/vouchers`}>{t('office.measures.voucherCount')}</Tab>}
         <Link to="/office/log" query={{ business: business.id }}>
           {t('office.menu.log')}
         </Link>

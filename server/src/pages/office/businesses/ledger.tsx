@@ -28,6 +28,7 @@ export function PaymentCard({ timeZone }: MerchantAccount): ReactElement {
           <Field
             name="amount"
             label={`${t('office.amount')} (${settings.currency})`}
+            hint={t('office.payment.withoutTax')}
             inputMode="decimal"
             autoComplete="off"
             required

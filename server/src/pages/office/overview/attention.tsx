@@ -22,6 +22,11 @@ interface Props {
   missingSettings: ExpectedSetting[];
 }
 
+function settingsPageFor(setting?: ExpectedSetting): string {
+  if (setting === 'howToPay') return '/office/settings';
+  return setting === 'terms' ? '/office/settings/terms' : '/office/settings/operator';
+}
+
 export function Attention({ counts, dueCents, missingSettings }: Props): ReactElement {
   const { t, format } = useOffice();
   const tasks = TASKS.filter(({ name }) => counts[name] > 0);
@@ -41,7 +46,7 @@ export function Attention({ counts, dueCents, missingSettings }: Props): ReactEl
         ))}
         {missing.length > 0 && (
           <li>
-            <Link to="/office/settings">
+            <Link to={settingsPageFor(missingSettings[0])}>
               <Badge tone="warning">{missing.length}</Badge>{' '}
               <span>
                 {t('office.attention.missing', { count: missing.length })}

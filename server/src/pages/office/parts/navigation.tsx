@@ -51,6 +51,11 @@ export function Link({ to, query, current, className, children }: LinkProps): Re
   );
 }
 
+/** A link that is marked while its page is the one on show. */
+export function Tab(props: Pick<LinkProps, 'to' | 'children'>): ReactElement {
+  return <Link {...props} current={props.to === useOffice().request.path} />;
+}
+
 export function BusinessLink({ business }: { business: BusinessLabelRecord }): ReactElement {
   const { t } = useOffice();
   return (
