@@ -4,13 +4,18 @@ const SHOWN_IN_DOCS = [
   'guest-home',
   'guest-voucher',
   'guest-directory',
+  'guest-merchant',
   'host-home',
+  'host-welcome',
   'host-review',
   'host-agreements',
+  'host-agreement',
+  'host-invite',
   'host-profile',
   'merchant-home',
   'merchant-registered',
   'merchant-commission',
+  'merchant-month',
 ];
 
 for (const name of SHOWN_IN_DOCS) {

@@ -9,8 +9,6 @@ import { BusIcon } from '@solar-icons/react-native/bold/bus';
 import { CalendarIcon } from '@solar-icons/react-native/bold/calendar';
 import { CameraIcon } from '@solar-icons/react-native/bold/camera';
 import { CartLarge2Icon } from '@solar-icons/react-native/bold/cart-large-2';
-import { Chart2Icon } from '@solar-icons/react-native/bold/chart-2';
-import { ChatRoundDotsIcon } from '@solar-icons/react-native/bold/chat-round-dots';
 import { CheckCircleIcon } from '@solar-icons/react-native/bold/check-circle';
 import { ChecklistMinimalisticIcon } from '@solar-icons/react-native/bold/checklist-minimalistic';
 import { ChefHatIcon } from '@solar-icons/react-native/bold/chef-hat';
@@ -35,7 +33,6 @@ import { Home2Icon } from '@solar-icons/react-native/bold/home-2';
 import { InfoCircleIcon } from '@solar-icons/react-native/bold/info-circle';
 import { KeyboardIcon } from '@solar-icons/react-native/bold/keyboard';
 import { LetterIcon } from '@solar-icons/react-native/bold/letter';
-import { LinkRoundAngleIcon } from '@solar-icons/react-native/bold/link-round-angle';
 import { LockKeyholeIcon } from '@solar-icons/react-native/bold/lock-keyhole';
 import { Login2Icon } from '@solar-icons/react-native/bold/login-2';
 import { Logout2Icon } from '@solar-icons/react-native/bold/logout-2';
@@ -94,8 +91,6 @@ export const icons = {
   cafe: CupHotIcon,
   calendar: CalendarIcon,
   camera: CameraIcon,
-  chart: Chart2Icon,
-  chat: ChatRoundDotsIcon,
   checkIn: UserPlusRoundedIcon,
   closed: MoonSleepIcon,
   copy: CopyIcon,
@@ -115,7 +110,6 @@ export const icons = {
   hours: ClockCircleIcon,
   info: InfoCircleIcon,
   keyboard: KeyboardIcon,
-  link: LinkRoundAngleIcon,
   lock: LockKeyholeIcon,
   mail: LetterIcon,
   next: ArrowRightIcon,

@@ -71,6 +71,10 @@ async function tourCheckIn(phone, t, { guest, walkIn }) {
 }
 
 async function tourAgreements(phone, t, server) {
+  await phone.tap(t.home.title, 'tab');
+  await phone.tap(new RegExp(t.guestWelcome.title));
+  await phone.stop('host-welcome', t.guestWelcome.chat);
+  await phone.back();
   await phone.tap(t.agreements.title, 'tab');
   await phone.stop('host-agreements', /^Caffè/);
   await phone.tap(/Caffè/);
