@@ -8,12 +8,12 @@ function onHermes() {
 }
 
 test.each([
-  ['en', ['0 vouchers', '1 voucher', '2 vouchers', '1000000 vouchers']],
-  ['it', ['0 voucher', '1 voucher', '2 voucher', '1000000 voucher']],
-  ['de', ['0 Gutscheine', '1 Gutschein', '2 Gutscheine', '1000000 Gutscheine']],
+  ['en', ['Same day', '1 night', '2 nights', '1000000 nights']],
+  ['it', ['In giornata', '1 notte', '2 notti', '1000000 notti']],
+  ['de', ['Ohne Übernachtung', '1 Nacht', '2 Nächte', '1000000 Nächte']],
 ])('plurals are right in %s without Intl.PluralRules', (language, texts) => {
   const t = onHermes().i18n.getFixedT(language);
-  expect([0, 1, 2, 1e6].map((count) => t('customers.voucherCount', { count }))).toEqual(texts);
+  expect([0, 1, 2, 1e6].map((count) => t('stay.nights', { count }))).toEqual(texts);
 });
 
 test("every language has its own plural rules, and not i18next's guess", () => {
