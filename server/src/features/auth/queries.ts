@@ -9,7 +9,8 @@ interface ActorRow extends ProfileRow {
   session_id: string;
 }
 
-// Hand-written and prepared, because every signed-in request runs it.
+// Hand-written and prepared, because every signed-in request runs it. The subquery hides the
+// array's length, for which PostgreSQL would plan the statement afresh on every call.
 const FIND_ACTORS: PreparedStatement = {
   name: 'find-actors',
   sql: `
@@ -20,7 +21,7 @@ const FIND_ACTORS: PreparedStatement = {
     join users account on account.id = session.user_id
     left join businesses business
       on business.owner_id = account.id or business.id = account.employer_id
-    where token.access_hash = any(:accessHashes)
+    where token.access_hash = any(array(select unnest(cast(:accessHashes as text[]))))
       and token.access_expires_at > :now and session.ended_because is null
       and not account.deleted`,
 };
