@@ -30,7 +30,7 @@ test('the page shows the host and its partners, best discount first, with their 
   expect(html).toMatch(
     /B&amp;B &lt;Sole&gt;[^]*−20%.*Osteria &lt;b&gt;.*−5%.*Not on &lt;i&gt;Sundays.*Lido/,
   );
-  expect(html).toMatch(/Closed until [^<]*September/);
+  expect(html).toContain('Closed until 1 Sep 2027');
   expect(html).not.toMatch(/Suspended|Only invited|@example\.com/);
   expect(headers.get('x-robots-tag')).toBe('noindex');
   // A store that is linked to must not learn the address.

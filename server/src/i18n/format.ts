@@ -3,6 +3,12 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/de.js';
 import 'dayjs/locale/it.js';
 
+export function formatDay(day: Day, language: Language): string {
+  return dayjs(day)
+    .locale(language)
+    .format(language === 'de' ? 'D. MMM YYYY' : 'D MMM YYYY');
+}
+
 /** Money and dates in one language, for pages and emails. */
 export class Format {
   readonly #language: Language;
@@ -40,7 +46,7 @@ export class Format {
   }
 
   day(day: Day): string {
-    return this.#date(day, 'D MMM YYYY');
+    return formatDay(day, this.#language);
   }
 
   /** A reading of a wall clock, `YYYY-MM-DDTHH:mm`, as "15 Aug 2027, 20:45". */

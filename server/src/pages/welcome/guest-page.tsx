@@ -6,15 +6,14 @@ import { StoreLinks } from './store-links';
 import { guestPageStyles } from './styles';
 import type { Operator } from '../../features/settings/records';
 import type { Welcome } from '../../features/welcome/service';
+import { formatDay } from '../../i18n/format';
 import { useVisit } from '../page';
 import { PublicLayout } from '../public/layout';
 
 function Partner({ partner }: { partner: Business }): ReactElement {
   const { t, language } = useVisit();
   const { category, address, city, conditions, closedUntil } = partner;
-  const day =
-    closedUntil &&
-    new Date(closedUntil).toLocaleDateString(language, { dateStyle: 'long', timeZone: 'UTC' });
+  const day = closedUntil && formatDay(closedUntil, language);
   return (
     <PartnerTicket partner={partner}>
       <small>{`${CATEGORY_NAMES[category ?? 'other'][language]} · ${address}, ${city}`}</small>
