@@ -89,6 +89,10 @@ module.exports = defineConfig([
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]',
           message: 'Use a theme colour.',
         },
+        {
+          selector: 'JSXText[value=/^ +$/], JSXExpressionContainer > Literal[value=/^ +$/]',
+          message: 'On a phone even a space is an error outside <Text>. A browser lets it pass.',
+        },
       ],
     },
   },

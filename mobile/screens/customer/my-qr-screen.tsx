@@ -67,7 +67,6 @@ export function MyQrScreen({ navigation }: ScreenProps<CustomerRoutes, 'MyQr'>):
         </Footer>
       ) : (
         <Footer>
-          {' '}
           <Button
             variant="outline"
             icon="share"

@@ -70,7 +70,7 @@ export function AgreementsScreen(): ReactNode {
       </TabHeader>
       {!hasNone && (
         <>
-          <SearchBox label={t('agreements.search')} search={search} />{' '}
+          <SearchBox label={t('agreements.search')} search={search} />
           <ChipStrip>
             <Chip
               icon="sort"
