@@ -32,7 +32,7 @@ export function PartnerMarks({ agreement, state }: Props): ReactNode {
           <DiscountTag percent={discountPercent} unavailable={!active || closedUntil !== null} />
         )}
         <Badge tone={AGREEMENT_TONES[status]} label={state} />
-        {isMerchant && status === 'pending' && <VerifiedBadge verified={verified} />}
+        {isMerchant && status === 'pending' && !verified && <VerifiedBadge verified={false} />}
         {isMerchant && blocked && (
           <Badge tone="danger" icon="block" label={t('agreements.blocked')} />
         )}
