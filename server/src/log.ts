@@ -5,7 +5,7 @@ const serializers = {
   err: ({ name, code, stack }: NodeJS.ErrnoException): object => ({ name, code, stack }),
 };
 
-/** JSON lines on standard output. */
+/** JSON lines on standard output, written in batches and at most a tenth of a second late. */
 export function createLog(): Logger {
-  return pino({ serializers }, destination({ sync: false }));
+  return pino({ serializers }, destination({ sync: false, minLength: 4096, periodicFlush: 100 }));
 }

@@ -40,7 +40,7 @@ const REGISTER: PreparedStatement = {
       update vouchers set
         status = 'registered', registered_at = :now, registered_local = :local,
         registered_by = :cashierId, purchase_cents = :purchaseCents,
-        discount_cents = (cast(:discountsByPercent as integer[]))[discount_percent],
+        discount_cents = cast(split_part(:discounts, ',', discount_percent) as integer),
         commission_cents = (select commission_cents from settings)
       where exists (select from cashier) and id = :id and code = :code and merchant_id = :merchantId
         and (status = 'active' and expires_at >= :now) is true
@@ -70,9 +70,10 @@ export class TillQueries extends Queries {
    * or the idempotency key has been used.
    */
   async register(sale: Registration): Promise<BusinessVoucherRecord | undefined> {
-    const { idempotencyKey: key, ...bindings } = sale;
+    const { idempotencyKey: key, discountsByPercent, ...bindings } = sale;
     try {
       const [row] = await this.run<BusinessVoucherRow>(REGISTER, {
+        discounts: discountsByPercent.join(),
         hasKey: key !== null,
         keyLock: key && keyLockName(key),
         key: key && key.key,
