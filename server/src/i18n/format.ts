@@ -3,10 +3,12 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/de.js';
 import 'dayjs/locale/it.js';
 
+function formatDate(date: string, pattern: string, language: Language): string {
+  return dayjs(date).locale(language).format(pattern);
+}
+
 export function formatDay(day: Day, language: Language): string {
-  return dayjs(day)
-    .locale(language)
-    .format(language === 'de' ? 'D. MMM YYYY' : 'D MMM YYYY');
+  return formatDate(day, language === 'de' ? 'D. MMM YYYY' : 'D MMM YYYY', language);
 }
 
 /** Money and dates in one language, for pages and emails. */
@@ -33,7 +35,7 @@ export class Format {
 
   /** "January 2027", or "gennaio 2027". */
   month(month: string): string {
-    return this.#date(month, 'MMMM YYYY');
+    return formatDate(month, 'MMMM YYYY', this.#language);
   }
 
   /** The same, where it does not stand in a sentence. */
@@ -42,7 +44,7 @@ export class Format {
   }
 
   shortMonth(month: string): string {
-    return this.#date(month, 'MMM');
+    return formatDate(month, 'MMM', this.#language);
   }
 
   day(day: Day): string {
@@ -52,9 +54,5 @@ export class Format {
   /** A reading of a wall clock, `YYYY-MM-DDTHH:mm`, as "15 Aug 2027, 20:45". */
   clock(local: string): string {
     return `${this.day(local.slice(0, 10))}, ${local.slice(11)}`;
-  }
-
-  #date(date: string, pattern: string): string {
-    return dayjs(date).locale(this.#language).format(pattern);
   }
 }
